@@ -1,0 +1,30 @@
+import type { Author, Comment, Post } from './schemas';
+
+/**
+ * What the server sends on /stream. Posts come whole, so that no phone has to refetch, and as a
+ * guest sees them: `liked` is false and means nothing. Only the author's own sockets get
+ * `submissionKey`, and get a hidden item as a change rather than a removal.
+ */
+export type StreamEvent =
+  /** Sent on connecting, with null, and again once an `auth` message is accepted. */
+  | { type: 'ready'; unreadCount: number | null }
+  | { type: 'pong' }
+  | { type: 'post.new'; postId: string; post: Post }
+  /** Counts, answer, tag, text or status changed, or the post was restored. Coalesced. */
+  | { type: 'post.changed'; postId: string; post: Post }
+  | { type: 'post.removed'; postId: string }
+  /** A comment was added, edited or restored. */
+  | { type: 'comment.changed'; postId: string; comment: Comment }
+  | { type: 'comment.removed'; postId: string; commentId: string }
+  | { type: 'profile.changed'; author: Author }
+  | { type: 'profile.removed'; profileId: string }
+  /** To the account's own sockets. */
+  | { type: 'replies.unread'; unreadCount: number }
+  | { type: 'catalog.changed' }
+  /** Events may have been missed, or what this account may see has changed. */
+  | { type: 'resync' };
+
+export type StreamMessage = { type: 'auth'; token: string } | { type: 'ping' };
+
+/** The close code for a token that is unknown or has ended. */
+export const CLOSE_SIGNED_OUT = 4401;

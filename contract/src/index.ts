@@ -1,0 +1,7 @@
+// The app imports this file, so it takes only types from the schemas: zod stays out of its bundle.
+export type * from './schemas';
+export * from './choices';
+export * from './events';
+export * from './limits';
+export * from './links';
+export * from './text';

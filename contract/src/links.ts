@@ -1,0 +1,19 @@
+export const APP_SCHEME = 'natureguide';
+export const APP_NAME = 'Nature Adventure Guide';
+
+/** The app's route to which the server's sign-in page hands the ID token. */
+export const SIGNED_IN_ROUTE = 'signed-in';
+
+/** OAuth `state` is one of these, a dot, then a random part. It picks between two fixed addresses. */
+export type SignInPlatform = 'app' | 'web';
+
+/** Pages that the server itself serves. */
+export const SERVER_PAGES = {
+  rules: '/about/rules',
+  privacy: '/about/privacy',
+  contact: '/about/contact',
+  authoring: '/about/authoring',
+} as const;
+
+export const postPath = (postId: string): `/post/${string}` => `/post/${postId}`;
+export const outingPath = (outingId: string): `/outing/${string}` => `/outing/${outingId}`;

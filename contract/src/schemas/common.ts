@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { textProblem, tidyText, type TextRule } from '../text';
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+export function textSchema(rule: TextRule): z.ZodString {
+  return z
+    .string()
+    .superRefine((text, context) => {
+      const message = textProblem(text, rule);
+      if (message) context.addIssue({ code: 'custom', message });
+    })
+    .overwrite(tidyText)
+    .describe(`${rule.min} to ${rule.max} characters as a person counts them, after trimming.`);
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.maxPageSize).default(LIMITS.defaultPageSize),
+});
+
+export const submissionKeySchema = z
+  .string()
+  .regex(/^[!-~]{1,200}$/, 'An Idempotency-Key is 1 to 200 visible ASCII characters.');
+
+export const editionSchema = z
+  .int()
+  .min(0)
+  .max(1_000_000)
+  .describe('A repeat of a key with a higher edition replaces the content in place. Default 0.');
+
+export const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string().describe('Fit to show to a person.'),
+  retryAt: timestampSchema.optional().describe('With a 429: when the limit lifts.'),
+  missingPhotoUrls: z
+    .array(z.string())
+    .optional()
+    .describe('With `photos_missing`: the photos to upload again.'),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

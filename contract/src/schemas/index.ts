@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './catalog';
+export * from './comments';
+export * from './common';
+export * from './moderation';
+export * from './posts';
