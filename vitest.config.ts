@@ -1,0 +1,14 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: {
+    alias: [{ find: /^@\//, replacement: fileURLToPath(new URL('mobile/src/', import.meta.url)) }],
+  },
+  test: {
+    include: ['{contract,server,mobile}/src/**/*.test.ts'],
+    // Generous, so that a slow machine fails nothing: speed is the benchmark's business.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
