@@ -4,4 +4,5 @@ export * from './choices';
 export * from './events';
 export * from './limits';
 export * from './links';
+export * from './outings';
 export * from './text';

@@ -1,0 +1,47 @@
+import type { Activity, DurationBucket } from './choices';
+import type { Outing } from './schemas';
+import { matchesSearch } from './text';
+
+/** The query of GET /outings. A part that is absent or empty lets every outing through. */
+export interface OutingFilter {
+  duration?: DurationBucket;
+  area?: string;
+  activity?: readonly Activity[];
+  speciesTagId?: string;
+  q?: string;
+}
+
+export const ALREADY_TAKEN_MESSAGE = 'Already marked today';
+
+function searchableText({ title, species }: Outing): string {
+  return [title, ...species.map(({ commonName }) => commonName)].join('\n');
+}
+
+/** The one rule for which outings are listed, on the server and from a phone's cache alike. */
+export function filterOutings(outings: readonly Outing[], filter: OutingFilter): Outing[] {
+  const { duration, area, activity = [], speciesTagId, q } = filter;
+  return outings.filter(
+    (outing) =>
+      outing.status === 'published' &&
+      (!duration || outing.durationBucket === duration) &&
+      (!area || outing.area === area) &&
+      (activity.length === 0 || activity.some((one) => outing.activities.includes(one))) &&
+      (!speciesTagId || outing.species.some(({ id }) => id === speciesTagId)) &&
+      (!q || matchesSearch(searchableText(outing), q)),
+  );
+}
+
+export function durationBucketOf(minutes: number): DurationBucket {
+  if (minutes < 60) return 'lt1h';
+  if (minutes <= 180) return '1to3h';
+  return minutes <= 300 ? 'half' : 'full';
+}
+
+/** The calendar day in a time zone, as YYYY-MM-DD. "Today" is always the region's day. */
+export function calendarDay(moment: Date, timeZone: string): string {
+  // Hermes and Node agree on the American order, where other locales' patterns vary.
+  const [month, day, year] = moment
+    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
