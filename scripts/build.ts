@@ -1,0 +1,5 @@
+import { buildWeb } from './build-web';
+import { bundleServer } from './bundle-server';
+
+await bundleServer('bin');
+await buildWeb();

@@ -1,0 +1,10 @@
+import { join } from 'node:path';
+import { EXPO_ENVIRONMENT, ROOT, run } from './run';
+
+// Hermes's compiler has no build for Linux on Arm. The export still finds imports that only the web accepts.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+
+run(`expo export -p android -p ios --source-maps --output-dir dist/phones ${bytecode}`, {
+  cwd: join(ROOT, 'mobile'),
+  env: EXPO_ENVIRONMENT,
+});

@@ -1,0 +1,5 @@
+import { ensureChromium } from './browser';
+import { buildWeb } from './build-web';
+
+ensureChromium();
+await buildWeb();
