@@ -1,0 +1,50 @@
+import type { Author } from '@nature-guide/contract';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge, Words } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { timeAgo } from '@/utils/wording';
+import { Avatar } from './Avatar';
+
+export function NaturalistBadge(): ReactElement {
+  return <Badge glyph={BadgeCheck} label="Naturalist" tone="fern" />;
+}
+
+interface BylineProps {
+  author: Author;
+  time?: string;
+  /** When it was written, if that was well before `time`. */
+  writtenAt?: string | null;
+  badges?: ReactNode;
+  compact?: boolean;
+}
+
+/** Avatar, name, badges and time. It fills the row that it is put in. */
+export function Byline({ author, time, writtenAt, badges, compact }: BylineProps): ReactElement {
+  return (
+    <View className={`flex-1 flex-row items-center ${compact ? 'gap-2' : 'gap-3'}`}>
+      <Avatar person={author} size={compact ? 24 : 40} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Words kind={compact ? 'smallLabel' : 'label'} numberOfLines={1} className="max-w-full">
+            {author.displayName}
+          </Words>
+          {author.role === 'naturalist' && <NaturalistBadge />}
+          {badges}
+        </View>
+        {time ? <Age time={time} writtenAt={writtenAt} /> : null}
+      </View>
+    </View>
+  );
+}
+
+function Age({ time, writtenAt }: { time: string; writtenAt?: string | null }): ReactElement {
+  const now = useNow();
+  return (
+    <Words kind="smallFigure" tone="faded">
+      {timeAgo(time, now)}
+      {writtenAt ? ` · written ${timeAgo(writtenAt, now)}` : ''}
+    </Words>
+  );
+}

@@ -1,0 +1,42 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tap, Words } from '@/components/ui';
+
+const FOLDED_LINES = 6;
+// A rough count of lines, made without measuring so that a card has its height on first layout.
+const UNITS_PER_LINE = 40;
+
+function isLong(text: string): boolean {
+  const lines = text
+    .split('\n')
+    .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / UNITS_PER_LINE)), 0);
+  return lines > FOLDED_LINES + 2;
+}
+
+/** What a person wrote, folded when it is long. */
+export function FoldedText({ text }: { text: string }): ReactElement {
+  const [unfolded, setUnfolded] = useRecyclingState(false, [text]);
+  const folds = isLong(text);
+  return (
+    <View>
+      <Words
+        numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined}
+        className="overflow-hidden"
+      >
+        {text}
+      </Words>
+      {folds && (
+        <Tap
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+          className="-mb-2 min-h-11 justify-center self-start"
+        >
+          <Words kind="smallLabel" tone="fern">
+            {unfolded ? 'Show less' : 'Show more'}
+          </Words>
+        </Tap>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Tap } from './Tap';
+import { Words, type TextTone } from './Words';
+
+interface ChipProps {
+  label: string;
+  glyph?: Glyph;
+  tone?: TextTone;
+  /** Makes the chip a toggle. */
+  selected?: boolean;
+  onPress?: () => void;
+  spokenLabel?: string;
+}
+
+/** One that can be pressed has clear space above and below it, to make a target of 44. */
+export function Chip({
+  label,
+  glyph,
+  tone = 'ink',
+  selected,
+  onPress,
+  spokenLabel,
+}: ChipProps): ReactElement {
+  const ink = selected ? 'onFill' : tone;
+  const face = (
+    <View
+      className={`min-h-7 max-w-full flex-row items-center gap-1.5 rounded-chip px-2.5 py-1 ${selected ? 'bg-fern' : 'bg-well'}`}
+    >
+      {glyph && <Icon glyph={glyph} tone={ink} size={14} />}
+      <Words kind="small" tone={ink} numberOfLines={1} className="shrink">
+        {label}
+      </Words>
+    </View>
+  );
+  if (!onPress) return face;
+  return (
+    <Tap
+      onPress={onPress}
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={spokenLabel}
+      className="min-h-11 min-w-11 max-w-full justify-center"
+    >
+      {face}
+    </Tap>
+  );
+}

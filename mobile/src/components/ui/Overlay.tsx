@@ -1,0 +1,35 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A layer above the screen that keeps focus, and closes on Escape or Back. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  useEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+  const layer = (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      {children}
+    </GestureHandlerRootView>
+  );
+  // iOS refuses to present one Modal while another is leaving, as when a menu opens a dialog.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{layer}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {layer}
+    </Modal>
+  );
+}

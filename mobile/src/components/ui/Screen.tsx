@@ -1,0 +1,94 @@
+import { useIsFocused } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/utils/navigation';
+import { Contours } from './Contours';
+import { IconButton } from './IconButton';
+import { Words } from './Words';
+
+interface TabScreenProps {
+  title: string;
+  subtitle?: ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of the three tabs. */
+export function TabScreen({ title, subtitle, actions, children }: TabScreenProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  // On the web, a tab behind another stays in the page. This takes it out of the keyboard's reach.
+  const reach = useIsFocused() ? '' : 'web:invisible';
+  return (
+    <View className={`flex-1 bg-page ${reach}`} style={{ paddingTop: top }}>
+      <Contours />
+      <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
+        <View className="flex-1">
+          <Words role="heading" kind="display" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Words>
+          {subtitle}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface ScreenProps {
+  title: string;
+  /** A task is closed; a page is gone back from. */
+  leave?: 'back' | 'close';
+  onLeave?: () => void;
+  actions?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen that opens over the tabs. */
+export function Screen({
+  title,
+  leave = 'back',
+  onLeave = goBack,
+  actions,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+      <View
+        className="flex-1 bg-page"
+        style={{ paddingTop: top, paddingBottom: footer ? 0 : bottom }}
+      >
+        <View className="min-h-14 flex-row items-center gap-1 px-1.5 pt-1">
+          <IconButton
+            glyph={leave === 'back' ? ArrowLeft : X}
+            label={leave === 'back' ? 'Back' : 'Close'}
+            tone="ink"
+            onPress={onLeave}
+          />
+          <Words role="heading" kind="heading" numberOfLines={1} className="flex-1">
+            {title}
+          </Words>
+          {actions}
+        </View>
+        <View className="flex-1">{children}</View>
+        {footer ? (
+          <View
+            className="gap-2 border-t border-line bg-paper px-4 pt-3"
+            style={{ paddingBottom: bottom + 12 }}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SHADOWS } from '@/theme';
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+interface SegmentsProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segments<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
+  return (
+    <View role="tablist" className="flex-row flex-wrap rounded-button bg-well px-1">
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            role="tab"
+            aria-selected={chosen}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 min-w-[30%] grow py-1"
+          >
+            <View
+              className={`grow items-center justify-center rounded-chip px-2 py-1 ${chosen ? 'bg-paper' : 'bg-transparent'}`}
+              style={chosen && SHADOWS.resting}
+            >
+              <Words kind="smallLabel" tone={chosen ? 'fern' : 'faded'}>
+                {option.label}
+              </Words>
+            </View>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

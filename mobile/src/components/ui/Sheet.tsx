@@ -1,0 +1,74 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/theme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+import { Words } from './Words';
+
+const COLUMN_WIDTH = 560;
+const TALL = ['100%'];
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** A tall sheet fills the screen and its children scroll by themselves. Others fit their content. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, tall = false, children }: SheetProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const content = (
+    <View className={tall ? 'flex-1' : ''} style={{ paddingBottom: insets.bottom + 12 }}>
+      <View className="flex-row items-center pb-1 pl-4 pr-1">
+        <Words role="heading" aria-level={2} kind="heading" className="flex-1">
+          {title}
+        </Words>
+        <IconButton glyph={X} label="Close" onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Scrim onPress={onClose} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableDynamicSizing={!tall}
+        enableContentPanningGesture={!tall}
+        snapPoints={tall ? TALL : undefined}
+        topInset={insets.top + 48}
+        onClose={onClose}
+        containerStyle={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
+        // The library's own handle and background announce themselves as sliders.
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={{
+          backgroundColor: palette.paper,
+          borderTopLeftRadius: 20,
+          borderTopRightRadius: 20,
+        }}
+      >
+        {tall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center py-2">
+      <View className="h-1 w-10 rounded-full bg-line" />
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import type { SpringPressableProps } from './SpringPressable';
+
+const SPRING_CLASSES =
+  'select-none transition-transform duration-200 ease-[cubic-bezier(0.3,1.6,0.6,1)] motion-safe:active:scale-[0.97]';
+
+export function SpringPressable({ className, ...pressable }: SpringPressableProps): ReactElement {
+  // react-native-web presses only buttons with the space bar. Switches and tabs should follow.
+  const onKeyDown = (event: KeyboardEvent<HTMLElement>): void => {
+    if (event.key !== ' ' || pressable.role === 'button' || pressable.role === 'link') return;
+    event.preventDefault();
+    event.currentTarget.click();
+  };
+  return (
+    <Pressable className={`${SPRING_CLASSES} ${className}`} {...{ onKeyDown }} {...pressable} />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Text } from 'react-native';
+
+const STYLES = {
+  display: 'font-strong text-30',
+  title: 'font-strong text-24',
+  heading: 'font-strong text-20',
+  subheading: 'font-strong text-18',
+  lead: 'font-text text-18',
+  body: 'font-text text-16',
+  label: 'font-strong text-16',
+  small: 'font-text text-14',
+  smallLabel: 'font-strong text-14',
+  caption: 'font-text text-12',
+  captionLabel: 'font-strong text-12',
+  figure: 'font-figure text-14',
+  smallFigure: 'font-figure text-12',
+} as const;
+
+const TONES = {
+  ink: 'text-ink',
+  faded: 'text-faded',
+  fern: 'text-fern',
+  amber: 'text-amber',
+  river: 'text-river',
+  berry: 'text-berry',
+  onFill: 'text-onFill',
+  white: 'text-white',
+} as const;
+
+export type TextTone = keyof typeof TONES;
+
+export interface WordsProps extends ComponentProps<typeof Text> {
+  kind?: keyof typeof STYLES;
+  tone?: TextTone;
+}
+
+/** The app's one text component. */
+export function Words({
+  kind = 'body',
+  tone = 'ink',
+  className = '',
+  ...text
+}: WordsProps): ReactElement {
+  return <Text className={`${STYLES[kind]} ${TONES[tone]} ${className}`} {...text} />;
+}

@@ -1,0 +1,71 @@
+import type { ErrorBody } from '@nature-guide/contract';
+import { create, isAxiosError, type AxiosInstance } from 'axios';
+
+const TIMEOUT_MS = 20_000;
+
+/** `network`: no answer came. `server`: a 5xx. `refused`: a 4xx. */
+export type FailureKind = 'network' | 'timeout' | 'server' | 'refused';
+
+const GENERAL_MESSAGES: Record<FailureKind, string> = {
+  network: 'No connection. Check your signal and try again.',
+  timeout: 'The server took too long to answer. Try again.',
+  server: 'The server is having trouble. Try again in a moment.',
+  refused: 'The server did not accept that.',
+};
+
+/** Every failed call rejects with one of these, and its message is fit to show. */
+export class ApiError extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    readonly status: number | null = null,
+    /** Null when the answer was not our server's, such as a proxy's error page. */
+    readonly body: ErrorBody | null = null,
+  ) {
+    super(body?.message ?? GENERAL_MESSAGES[kind]);
+  }
+}
+
+function toApiError(error: unknown): unknown {
+  if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) return error;
+  if (!error.response) return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  const { status, data } = error.response;
+  const body = typeof data?.code === 'string' && data.message ? (data as ErrorBody) : null;
+  return new ApiError(status >= 500 ? 'server' : 'refused', status, body);
+}
+
+export function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
+}
+
+export interface ClientOptions {
+  baseUrl: string;
+  token: string | null;
+  onTokenRefused?: (token: string) => void;
+}
+
+/** A client holds one token for life, so work begun as one person cannot go out as another. */
+export function createClient({ baseUrl, token, onTokenRefused }: ClientOptions): AxiosInstance {
+  const client = create({
+    baseURL: baseUrl,
+    timeout: TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    transitional: { clarifyTimeoutError: true },
+  });
+  client.interceptors.response.use(
+    (response) => {
+      // A trailhead's Wi-Fi login page answers everything with 200. That is not our server.
+      if (String(response.headers['content-type']).includes('html')) throw new ApiError('network');
+      return response;
+    },
+    (error: unknown) => {
+      const failure = toApiError(error);
+      if (token && hasStatus(failure, 401)) onTokenRefused?.(token);
+      throw failure;
+    },
+  );
+  return client;
+}

@@ -1,0 +1,16 @@
+import { useColorScheme } from 'react-native';
+import { PALETTES, type Palette } from './palette';
+
+export { PALETTES, type Palette, type Tone } from './palette';
+export { FONTS } from './typography';
+
+export function usePalette(): Palette {
+  return PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+}
+
+export const SHADOWS = {
+  resting: { boxShadow: '0 1px 2px rgba(30, 20, 5, 0.12)' },
+  floating: { boxShadow: '0 4px 14px rgba(20, 14, 4, 0.32)' },
+} as const;
+
+export const SPRING = { damping: 16, stiffness: 320, mass: 0.7 } as const;

@@ -1,0 +1,65 @@
+import nativewind from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { PALETTES, type Palette } from './src/theme/palette';
+import { FONTS } from './src/theme/typography';
+
+function asVariables(palette: Palette): Record<string, string> {
+  const channels = (hex: string): string =>
+    [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+  return Object.fromEntries(
+    Object.entries(palette).map(([tone, hex]) => [`--${tone}`, channels(hex)]),
+  );
+}
+
+const tones = Object.keys(PALETTES.light).map((tone) => [
+  tone,
+  `rgb(var(--${tone}) / <alpha-value>)`,
+]);
+// Space is in pixels and type in rem, so that larger text leaves the gutters as they are.
+const steps = Array.from({ length: 193 }, (_, half) => [half / 2, `${half * 2}px`]);
+
+export default {
+  content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
+  presets: [nativewind],
+  theme: {
+    colors: {
+      ...Object.fromEntries(tones),
+      black: '#000',
+      white: '#fff',
+      transparent: 'transparent',
+    },
+    spacing: { ...Object.fromEntries(steps), px: '1px' },
+    borderRadius: {
+      none: '0',
+      chip: '8px',
+      button: '10px',
+      card: '12px',
+      sheet: '20px',
+      full: '9999px',
+    },
+    fontFamily: {
+      text: [FONTS.text, 'Georgia', 'serif'],
+      strong: [FONTS.strong, 'Georgia', 'serif'],
+      figure: [FONTS.figure, 'monospace'],
+    },
+    fontSize: {
+      12: ['0.75rem', '1rem'],
+      14: ['0.875rem', '1.25rem'],
+      16: ['1rem', '1.4375rem'],
+      18: ['1.125rem', '1.625rem'],
+      20: ['1.25rem', '1.625rem'],
+      24: ['1.5rem', '1.875rem'],
+      30: ['1.875rem', '2.25rem'],
+    },
+    extend: { maxWidth: { column: '560px' } },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': asVariables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': asVariables(PALETTES.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
