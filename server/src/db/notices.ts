@@ -1,0 +1,19 @@
+/**
+ * What a transaction tells every server about itself, once it has committed. A notice names what
+ * changed and carries no content, so that it fits PostgreSQL's NOTIFY and is never stale.
+ */
+export type Notice =
+  | { kind: 'post.new'; postId: string }
+  | { kind: 'post'; postId: string }
+  | { kind: 'comment'; postId: string; commentId: string }
+  /** The unread counts of those who take part in this post's thread may have changed. */
+  | { kind: 'thread'; postId: string }
+  | { kind: 'unread'; profileId: string }
+  | { kind: 'profile'; profileId: string }
+  | { kind: 'blocks'; profileId: string }
+  | { kind: 'session'; tokenHash: string }
+  | { kind: 'catalog' }
+  /** Too much changed to list, or notices may have been missed. */
+  | { kind: 'resync' };
+
+export type Announce = (notice: Notice) => void;
