@@ -1,0 +1,60 @@
+import { useShallow } from 'zustand/shallow';
+import {
+  isWritten,
+  likeKey,
+  type PendingComment,
+  type PendingPost,
+  type TakenItem,
+} from '@/lib/outbox';
+import { usePending } from '@/store/outbox';
+
+/** Newest first. */
+export function usePendingPosts(): PendingPost[] {
+  return usePending(
+    useShallow(({ pending }) =>
+      pending.filter((entry): entry is PendingPost => entry.item.kind === 'post').reverse(),
+    ),
+  );
+}
+
+/** Oldest first. */
+export function usePendingComments(postId: string): PendingComment[] {
+  return usePending(
+    useShallow(({ pending }) =>
+      pending.filter(
+        (entry): entry is PendingComment =>
+          entry.item.kind === 'comment' && entry.item.content.postId === postId,
+      ),
+    ),
+  );
+}
+
+export function usePendingTakenMarks(): TakenItem[] {
+  return usePending(
+    useShallow(({ pending }) => pending.flatMap(({ item }) => (item.kind === 'taken' ? item : []))),
+  );
+}
+
+/** The last tap on a post's Like, for as long as the server has not confirmed it. */
+export function useLikeWish(postId: string): boolean | undefined {
+  const key = likeKey(postId);
+  return usePending(({ pending }) => {
+    const wish = pending.find(({ item }) => item.key === key)?.item;
+    return wish?.kind === 'like' ? wish.liked : undefined;
+  });
+}
+
+/** The keys whose copy on the server is not to be shown: it is being withdrawn or replaced. */
+export function useDiscardedKeys(): string[] {
+  return usePending(
+    useShallow(({ pending }) =>
+      pending
+        .filter(({ item }) => item.kind === 'withdrawal' || (isWritten(item) && item.edition > 0))
+        .map(({ item }) => item.key),
+    ),
+  );
+}
+
+export function useUnsentCount(): number {
+  return usePending(({ pending }) => pending.length);
+}

@@ -1,0 +1,78 @@
+import { nanoid } from 'nanoid/non-secure';
+import type { Device, KeyValueStorage } from './ports';
+
+const VERSION = 1;
+const ROOT = 'unsent/';
+/** A photo that was just picked may not be in a saved draft yet. */
+const STRAY_PHOTO_AGE_MS = 24 * 60 * 60 * 1000;
+
+/** All of an account's unsent work is stored under this prefix, one record to a key. */
+export function accountPrefix(profileId: string): string {
+  return `${ROOT}${profileId}/`;
+}
+
+export function newKey(): string {
+  return nanoid();
+}
+
+export function newPhotoName(now: number, extension: string): string {
+  return `${now}-${nanoid(10)}.${extension}`;
+}
+
+export function writeRecord(storage: KeyValueStorage, key: string, data: unknown): Promise<void> {
+  return storage.setItem(key, JSON.stringify({ version: VERSION, data }));
+}
+
+/** A record that is damaged, or that a later release wrote, reads as null and stays in storage. */
+export async function readRecord<Data>(
+  storage: KeyValueStorage,
+  key: string,
+): Promise<Data | null> {
+  const text = await storage.getItem(key);
+  try {
+    const record = JSON.parse(text ?? 'null') as { version: number; data: Data } | null;
+    return record?.version === VERSION ? record.data : null;
+  } catch {
+    return null;
+  }
+}
+
+export async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** Photos are looked for in the records' plain text, so that one of any version keeps its own. */
+async function textUnder(storage: KeyValueStorage, prefix: string): Promise<string> {
+  const keys = await keysUnder(storage, prefix);
+  return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
+}
+
+/** Removes those of the photos that no queued item or draft uses. What fails is swept later. */
+export async function releasePhotos({ storage, photos }: Device, names: string[]): Promise<void> {
+  if (names.length === 0) return;
+  const records = await textUnder(storage, ROOT).catch(() => null);
+  if (records === null) return;
+  const unused = names.filter((name) => !records.includes(name));
+  await Promise.allSettled(unused.map((name) => photos.remove(name)));
+}
+
+export async function sweepStrayPhotos(device: Device): Promise<void> {
+  const before = device.clock.now() - STRAY_PHOTO_AGE_MS;
+  const names = await device.photos.names().catch(() => []);
+  await releasePhotos(
+    device,
+    names.filter((name) => parseInt(name, 10) < before),
+  );
+}
+
+export async function eraseAccount(device: Device, profileId: string): Promise<void> {
+  const { storage, photos } = device;
+  const prefix = accountPrefix(profileId);
+  const records = await textUnder(storage, prefix);
+  await Promise.all((await keysUnder(storage, prefix)).map((key) => storage.removeItem(key)));
+  const names = await photos.names().catch(() => []);
+  await releasePhotos(
+    device,
+    names.filter((name) => records.includes(name)),
+  );
+}
