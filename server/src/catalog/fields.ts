@@ -1,0 +1,96 @@
+// The kinds of value in catalog files. People type these files, so each kind takes the spellings
+// that can mean only one thing, and says what to write in place of any other.
+import { foldForSearch, textProblem, tidyText, type Region } from '@nature-guide/contract';
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+
+/** Two names that differ only in case, accents, spacing or punctuation have the same key. */
+export function nameKey(name: string): string {
+  return foldForSearch(name).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+export function text(max: number): z.ZodType<string> {
+  return z
+    .string()
+    .superRefine((value, context) => {
+      const message = textProblem(value, { subject: 'it', min: 1, max });
+      if (message) context.addIssue(message);
+    })
+    .transform((value) => tidyText(value).normalize());
+}
+
+/** Absent, null and blank all mean that there is no value. */
+export function optional<Value>(field: z.ZodType<Value>): z.ZodType<Value | null> {
+  const isBlank = (value: unknown): boolean => typeof value === 'string' && !value.trim();
+  return z.preprocess((value) => (isBlank(value) ? null : value), field.nullable().default(null));
+}
+
+export function optionalList<Item>(item: z.ZodType<Item>, max: number): z.ZodType<Item[]> {
+  return optional(z.array(item).max(max)).transform((items) => items ?? []);
+}
+
+export function choice<Choice extends string>(choices: readonly Choice[]): z.ZodType<Choice> {
+  return z.string().transform((value, context) => {
+    const found = choices.find((one) => nameKey(one) === nameKey(value));
+    if (!found) context.addIssue(`${JSON.stringify(value)} is not one of ${choices.join(', ')}`);
+    return found ?? z.NEVER;
+  });
+}
+
+/** Also takes a plain number in quotes, as forms and spreadsheets write it. */
+export function number(field: z.ZodNumber = z.number()): z.ZodType<number> {
+  const isNumeral = (value: unknown): boolean =>
+    typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value.trim());
+  return z.preprocess((value) => (isNumeral(value) ? Number(value) : value), field);
+}
+
+/** A date and time on the region's clocks, unless it names its own offset. Gives UTC. */
+export function moment({ timeZone }: Region): z.ZodType<string> {
+  return z.string().transform((value, context) => {
+    const refuse = (cause: string): never => {
+      context.addIssue(`${JSON.stringify(value)} ${cause}`);
+      return z.NEVER;
+    };
+    const iso = value.trim().toUpperCase().replace(/\s+/, 'T');
+    const parsed = DateTime.fromISO(iso, { zone: timeZone });
+    if (!/^\d{4}-\d\d-\d\dT\d\d:\d\d/.test(iso) || !parsed.isValid) {
+      return refuse('is not a date and time such as 2027-05-08 18:30');
+    }
+    const namesOffset = /(Z|[+-]\d\d(:?\d\d)?)$/.test(iso);
+    const isOnTheClockOnce =
+      parsed.getPossibleOffsets().length === 1 && parsed.toISO().startsWith(iso.slice(0, 16));
+    if (!namesOffset && !isOnTheClockOnce) {
+      return refuse('falls in the hour when the clocks change: add its offset, such as -07:00');
+    }
+    return parsed.toJSDate().toISOString();
+  });
+}
+
+export function placeProblem({ name, bounds }: Region, lat: number, lng: number): string | null {
+  const { south, west, north, east } = bounds;
+  const holds = (y: number, x: number): boolean =>
+    south <= y && y <= north && west <= x && x <= east;
+  if (holds(lat, lng)) return null;
+  if (holds(lng, lat)) return `latitude and longitude are swapped: write ${lng}, ${lat}`;
+  if (holds(lat, -lng)) return `the longitude has the wrong sign: write ${lat}, ${-lng}`;
+  return `${lat}, ${lng} lies outside ${name} (latitude ${south} to ${north}, longitude ${west} to ${east})`;
+}
+
+const TYPE_NAMES: Record<string, string> = {
+  string: 'text in quotes',
+  number: 'a number such as 90 or 4.5',
+  int: 'a whole number',
+  array: 'a list in [ ]',
+  tuple: 'a list in [ ]',
+  object: 'fields in { }',
+};
+
+/** Words for the problems that no field words by itself. */
+export const describeIssue: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code === 'unrecognized_keys') {
+    return `there is no field named ${issue.keys.map((key) => JSON.stringify(key)).join(' or ')}`;
+  }
+  if (issue.code !== 'invalid_type') return undefined;
+  if (issue.input === undefined || issue.input === null) return 'it is missing';
+  return `expected ${TYPE_NAMES[issue.expected]}, found ${JSON.stringify(issue.input).slice(0, 40)}`;
+};

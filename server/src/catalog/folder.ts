@@ -1,0 +1,97 @@
+import { readdir, readFile, stat } from 'node:fs/promises';
+import { basename, dirname, join, resolve, sep } from 'node:path';
+import type { Region } from '@nature-guide/contract';
+import JSON5 from 'json5';
+import { z } from 'zod';
+import { CatalogError } from './errors';
+import { describeIssue } from './fields';
+import { outingFormat, speciesFormat, type OutingEntry, type SpeciesEntry } from './formats';
+
+const LARGEST_FILE_BYTES = 2 * 1024 * 1024;
+
+export interface CatalogFile<Content> {
+  /** Its path within the folder. */
+  file: string;
+  content: Content;
+}
+
+export interface CatalogFolder {
+  root: string;
+  species: CatalogFile<SpeciesEntry[]> | null;
+  /** By slug, which is the file's name in lower case. */
+  outings: Map<string, CatalogFile<OutingEntry>>;
+  problems: string[];
+}
+
+async function readJson(path: string): Promise<unknown> {
+  if ((await stat(path)).size > LARGEST_FILE_BYTES) throw new Error('it is larger than 2 MB');
+  const bytes = await readFile(path);
+  try {
+    // TextDecoder drops a byte-order mark. JSON5 takes comments and trailing commas.
+    return JSON5.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (error) {
+    const message =
+      error instanceof SyntaxError
+        ? error.message.replace(/^JSON5: (.*) at (\d+):(\d+)$/, 'line $2, column $3: not JSON: $1')
+        : 'it is not UTF-8 text: save it again with the encoding UTF-8';
+    throw new Error(message, { cause: error });
+  }
+}
+
+async function readEntry<Content>(
+  { root, problems }: CatalogFolder,
+  file: string,
+  format: z.ZodType<Content>,
+): Promise<CatalogFile<Content> | null> {
+  try {
+    const parsed = format.safeParse(await readJson(join(root, file)), { error: describeIssue });
+    if (parsed.success) return { file, content: parsed.data };
+    for (const { path, message } of parsed.error.issues) {
+      problems.push([file, z.core.toDotPath(path), message].filter(Boolean).join(': '));
+    }
+  } catch (error) {
+    problems.push(`${file}: ${(error as Error).message}`);
+  }
+  return null;
+}
+
+async function listJsonFiles(path: string): Promise<{ root: string; files: string[] }> {
+  const found = await stat(path).catch(() => null);
+  if (!found) throw new CatalogError([`${path}: there is no such folder`]);
+  if (found.isFile()) return { root: dirname(resolve(path)), files: [basename(path)] };
+  // Editors and macOS leave hidden files beside the real ones.
+  const isHidden = (file: string): boolean => file.split(sep).some((part) => part.startsWith('.'));
+  const all = await readdir(path, { recursive: true });
+  const files = all.filter((file) => /\.json(\.txt)?$/i.test(file) && !isHidden(file));
+  return { root: resolve(path), files: files.sort() };
+}
+
+/** Reads and checks each file by itself, and collects all the problems. */
+export async function readCatalogFolder(path: string, region: Region): Promise<CatalogFolder> {
+  const { root, files } = await listJsonFiles(path);
+  const folder: CatalogFolder = { root, species: null, outings: new Map(), problems: [] };
+  const format = outingFormat(region);
+  for (const file of files) {
+    const name = file
+      .toLowerCase()
+      .normalize()
+      .replace(/\.json(\.txt)?$/, '');
+    if (name === 'species') {
+      folder.species = await readEntry(folder, file, speciesFormat);
+    } else if (name.startsWith(`outings${sep}`)) {
+      const slug = basename(name);
+      const namesake = folder.outings.get(slug);
+      if (namesake) folder.problems.push(`${file}: it has the same name as ${namesake.file}`);
+      const outing = await readEntry(folder, file, format);
+      if (outing) folder.outings.set(slug, outing);
+    } else if (name !== 'region') {
+      folder.problems.push(
+        `${file}: import a folder that holds species.json, outings/NAME.json or both`,
+      );
+    }
+  }
+  if (!folder.species && folder.outings.size === 0 && folder.problems.length === 0) {
+    folder.problems.push(`${path}: it holds neither species.json nor outings/NAME.json`);
+  }
+  return folder;
+}

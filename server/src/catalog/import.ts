@@ -1,0 +1,102 @@
+import type { Storage } from '../db/storage';
+import { CatalogError } from './errors';
+import { readCatalogFolder, type CatalogFile, type CatalogFolder } from './folder';
+import type { OutingEntry } from './formats';
+import { CatalogPictures, picturesFolder } from './pictures';
+import { publishOuting, type OutingDraft } from './publish-outing';
+import { publishSpecies, speciesFinder, type Change, type SpeciesDraft } from './publish-species';
+import { readSpecies } from './queries';
+
+export interface ImportSummary {
+  outings: Record<Change, number>;
+  species: Record<Change, number>;
+  /** The folder's outings, by slug. */
+  outingIds: Map<string, string>;
+  /** Every species, by common name. */
+  speciesIds: Map<string, string>;
+}
+
+function tally(changes: Change[]): Record<Change, number> {
+  const counts = { added: 0, updated: 0, unchanged: 0 };
+  for (const change of changes) counts[change] += 1;
+  return counts;
+}
+
+function draftSpecies(
+  { species }: CatalogFolder,
+  pictures: CatalogPictures,
+): Promise<SpeciesDraft[]> {
+  const { file = '', content = [] } = species ?? {};
+  return Promise.all(
+    content.map(async ({ image, ...tag }, index) => ({
+      file,
+      tag: { ...tag, imageUrl: image && (await pictures.add(file, `[${index}].image`, image)) },
+    })),
+  );
+}
+
+async function draftOuting(
+  slug: string,
+  { file, content }: CatalogFile<OutingEntry>,
+  pictures: CatalogPictures,
+): Promise<OutingDraft> {
+  const cover = await pictures.add(file, 'cover', content.cover);
+  const waypoints = await Promise.all(
+    content.waypoints.map(async (waypoint, index) => ({
+      ...waypoint,
+      photos: await Promise.all(
+        waypoint.photos.map((path) => pictures.add(file, `waypoints[${index}].photos`, path)),
+      ),
+    })),
+  );
+  return { file, slug, entry: { ...content, cover, waypoints } };
+}
+
+/**
+ * Publishes, updates or retires what a folder holds, all or nothing, and leaves alone what it does
+ * not name. Throws a CatalogError that lists what is wrong.
+ */
+export async function importCatalog(storage: Storage, directory: string): Promise<ImportSummary> {
+  const folder = await readCatalogFolder(directory, storage.settings.region);
+  const { problems } = folder;
+  const stopOnProblems = (): void => {
+    if (problems.length > 0) throw new CatalogError(problems);
+  };
+
+  const pictures = new CatalogPictures(folder, picturesFolder(storage.mediaDir));
+  const speciesDrafts = await draftSpecies(folder, pictures);
+  const outingDrafts = await Promise.all(
+    [...folder.outings].map(([slug, outing]) => draftOuting(slug, outing, pictures)),
+  );
+  stopOnProblems();
+  // Files go first, so that no row ever names a picture that is not on disk.
+  await pictures.save();
+
+  return storage.write(async (tx, announce) => {
+    const speciesChanges = await publishSpecies(tx, speciesDrafts, problems);
+    const species = await readSpecies(tx);
+    const publication = { findSpecies: speciesFinder(species), problems, importTime: Date.now() };
+    const outingIds = new Map<string, string>();
+    const outingChanges: Change[] = [];
+    for (const draft of outingDrafts) {
+      const { id, change } = await publishOuting(tx, draft, publication);
+      outingIds.set(draft.slug, id);
+      outingChanges.push(change);
+    }
+    stopOnProblems();
+
+    if ([...speciesChanges, ...outingChanges].some((change) => change !== 'unchanged')) {
+      await tx
+        .updateTable('catalogState')
+        .set((eb) => ({ version: eb('version', '+', 1) }))
+        .execute();
+      announce({ kind: 'catalog' });
+    }
+    return {
+      outings: tally(outingChanges),
+      species: tally(speciesChanges),
+      outingIds,
+      speciesIds: new Map(species.map(({ commonName, id }) => [commonName, id])),
+    };
+  });
+}

@@ -1,0 +1,82 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, realpath, rename, stat, writeFile } from 'node:fs/promises';
+import { dirname, join, resolve, sep } from 'node:path';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import type { CatalogFolder } from './folder';
+
+const EDGE_PIXELS = 1200;
+const LARGEST_FILE_BYTES = 30 * 1024 * 1024;
+const READ_AT_ONCE = 4;
+
+export const PICTURES_PREFIX = '/catalog/';
+export const picturesFolder = (mediaDir: string): string => join(mediaDir, 'catalog');
+
+/** Files come from many authors, so a path or a link in them must not reach the server's own. */
+async function readWithin(root: string, path: string): Promise<Buffer> {
+  const real = await realpath(path).catch(() => null);
+  if (!real) throw new Error('is not there (letter case counts)');
+  if (!real.startsWith((await realpath(root)) + sep)) throw new Error('lies outside the folder');
+  const found = await stat(real);
+  if (!found.isFile()) throw new Error('is not a file');
+  if (found.size > LARGEST_FILE_BYTES) throw new Error('is larger than 30 MB');
+  return readFile(real);
+}
+
+/** The pictures of one import. They are held in memory until all its files have proved good. */
+export class CatalogPictures {
+  private readonly encoded = new Map<string, Promise<Buffer>>();
+  private readonly limit = pLimit(READ_AT_ONCE);
+
+  constructor(
+    private readonly source: CatalogFolder,
+    private readonly target: string,
+  ) {}
+
+  /** Gives the URL of the picture that a field names, or adds to the folder's problems. */
+  add(file: string, field: string, path: string): Promise<string> {
+    const { root, problems } = this.source;
+    return this.limit(async () => {
+      try {
+        const location = resolve(root, dirname(file), path.replaceAll('\\', '/'));
+        return PICTURES_PREFIX + (await this.encode(await readWithin(root, location)));
+      } catch (error) {
+        problems.push(`${file}: ${field}: "${path}" ${(error as Error).message}`);
+        return '';
+      }
+    });
+  }
+
+  async save(): Promise<void> {
+    await mkdir(this.target, { recursive: true });
+    for (const [name, bytes] of this.encoded) {
+      const partial = join(this.target, `.${randomUUID()}`);
+      await writeFile(partial, await bytes, { flush: true });
+      await rename(partial, join(this.target, name));
+    }
+  }
+
+  /** A picture is named by its content, so a repeated import encodes nothing again. */
+  private async encode(original: Buffer): Promise<string> {
+    const name = `${createHash('sha256').update(original).digest('hex').slice(0, 32)}.jpg`;
+    if (existsSync(join(this.target, name))) return name;
+    if (!this.encoded.has(name)) this.encoded.set(name, toJpeg(original));
+    await this.encoded.get(name);
+    return name;
+  }
+}
+
+async function toJpeg(original: Buffer): Promise<Buffer> {
+  try {
+    return await sharp(original, { autoOrient: true })
+      .resize(EDGE_PIXELS, EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: '#fff' })
+      .jpeg({ quality: 80 })
+      .toBuffer();
+  } catch (cause) {
+    throw new Error('cannot be read as a JPEG, PNG or WebP picture (convert HEIC first)', {
+      cause,
+    });
+  }
+}
