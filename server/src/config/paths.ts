@@ -7,6 +7,7 @@ const fromPackageRoot = (path: string): string =>
 /** What ships with the server, in a checkout and in an installed package alike. */
 export const PACKAGED = {
   catalog: fromPackageRoot('catalog'),
+  critters: fromPackageRoot('art/critters'),
   region: fromPackageRoot('catalog/region.json'),
   samplePhotos: fromPackageRoot('server/sample-photos'),
   webBuild: fromPackageRoot('mobile/dist/web'),

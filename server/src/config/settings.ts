@@ -7,7 +7,7 @@ import { serverVariables, storageVariables } from './variables';
 
 export type Environment = Record<string, string | undefined>;
 
-export const DEFAULT_PORT = 3000;
+export const DEFAULT_PORT = 8080;
 
 /** All that `import`, `moderator` and `backup` need. */
 export interface StorageSettings {

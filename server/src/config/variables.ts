@@ -21,7 +21,7 @@ const commaList = z.string().transform((text) => text.split(/[\s,]+/).filter(Boo
 const path = (advice?: string): z.ZodType<string> =>
   z.string(advice).transform((text) => resolve(text));
 
-const PORT_ADVICE = 'Give a whole number up to 65535, such as 3000.';
+const PORT_ADVICE = 'Give a whole number up to 65535, such as 8080.';
 const PROXY_ADVICE =
   'Give the addresses of your proxy, such as 127.0.0.1 or 10.0.0.0/8, or the word loopback.';
 

@@ -1,29 +1,4 @@
-const PALETTE = {
-  light: {
-    page: '#EDE5D8',
-    paper: '#F8F3E9',
-    well: '#E2D9C8',
-    line: '#CFC4B0',
-    ink: '#33291D',
-    faded: '#62584A',
-    fern: '#04694C',
-    amber: '#87480A',
-    river: '#1B5E8C',
-    onFill: '#FBF8F1',
-  },
-  dark: {
-    page: '#1A1816',
-    paper: '#24211D',
-    well: '#322E29',
-    line: '#48423A',
-    ink: '#F5F0E6',
-    faded: '#B8AFA3',
-    fern: '#3FC074',
-    amber: '#F2A93B',
-    river: '#5CBDF0',
-    onFill: '#12190F',
-  },
-};
+import { PALETTES } from '../../../mobile/src/theme/palette';
 
 function font(family: string, weight: number): { url: string; file: string; rule: string } {
   const name = family.toLowerCase().replaceAll(' ', '-');
@@ -45,8 +20,8 @@ const variables = (colors: object): string =>
 
 export const STYLESHEET = `
 ${FONTS.map(({ rule }) => rule).join('\n')}
-:root { color-scheme: light dark; ${variables(PALETTE.light)} }
-@media (prefers-color-scheme: dark) { :root { ${variables(PALETTE.dark)} } }
+:root { color-scheme: light dark; ${variables(PALETTES.light)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
 
 * { box-sizing: border-box; }
 body { max-width: 40rem; margin: 0 auto; background: var(--page); color: var(--ink);
@@ -78,7 +53,6 @@ section li + li, section :is(p, ul) + :is(p, ul) { margin-top: 0.5rem; }
 
 nav { display: flex; flex-wrap: wrap; gap: 0.5rem; }
 nav a { padding: 0.75rem; border-radius: 8px; background: var(--well); font-size: 0.875rem; text-decoration: none; }
-nav a[aria-current] { color: var(--ink); font-weight: 600; }
 
 .choices { margin: 0; padding: 0; list-style: none; }
 .choice { display: flex; align-items: center; gap: 0.75rem; color: inherit; text-decoration: none; }

@@ -1,0 +1,94 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { idSchema } from '@nature-guide/contract/schemas';
+import { findProfile, setRole } from '../accounts/profiles';
+import { createBackup } from '../backup/create';
+import { restoreBackup } from '../backup/restore';
+import { importCatalog, type ImportSummary } from '../catalog/import';
+import { PACKAGED } from '../config/paths';
+import { readStorageSettings, type Environment } from '../config/settings';
+import { SetupError } from '../config/setup-error';
+import { sqliteFile } from '../db/sqlite';
+import { mediaFolder, openStorage, type Storage } from '../db/storage';
+
+async function withStorage(
+  environment: Environment,
+  work: (storage: Storage) => Promise<void>,
+): Promise<void> {
+  const storage = await openStorage(readStorageSettings(environment));
+  try {
+    await work(storage);
+  } finally {
+    await storage.close();
+  }
+}
+
+/** Opening a mistyped DATA_DIR would make a new one, and then back up nothing. */
+function requireExistingData(environment: Environment): void {
+  const { dataDir, databaseUrl } = readStorageSettings(environment);
+  if (!existsSync(databaseUrl ? mediaFolder(dataDir) : sqliteFile(dataDir))) {
+    throw new SetupError(
+      `No server's data is in ${dataDir}. Use the same DATA_DIR and DATABASE_URL as the server.`,
+    );
+  }
+}
+
+const tally = ({ added, updated, unchanged }: ImportSummary['outings']): string =>
+  `${added} added, ${updated} updated, ${unchanged} unchanged`;
+
+export function publishCatalog(environment: Environment, directory: string): Promise<void> {
+  const isSample = directory === 'catalog' && !existsSync(directory);
+  return withStorage(environment, async (storage) => {
+    const { outings, species } = await importCatalog(
+      storage,
+      isSample ? PACKAGED.catalog : directory,
+    );
+    const { dataDir, databaseUrl } = storage.settings;
+    console.log(`Imported into ${databaseUrl ? 'PostgreSQL' : sqliteFile(dataDir)}.`);
+    console.log(`Outings: ${tally(outings)}.\nSpecies: ${tally(species)}.`);
+  });
+}
+
+export function setModerator(
+  environment: Environment,
+  id: string,
+  isModerator: boolean,
+): Promise<void> {
+  requireExistingData(environment);
+  return withStorage(environment, async (storage) => {
+    const { data: profileId } = idSchema.safeParse(id.trim());
+    const profile = profileId && (await findProfile(storage.db, profileId));
+    if (!profile) {
+      throw new SetupError(
+        'No profile has that id. The person finds theirs in Settings, once signed in.',
+      );
+    }
+    const isChange = (profile.role === 'moderator') !== isModerator;
+    if (isChange) await setRole(storage, profile.id, isModerator ? 'moderator' : 'explorer');
+    const change = isModerator ? 'is now' : 'is no longer';
+    const asBefore = isModerator ? 'is already' : 'is not';
+    // Quoted, so that control characters in a name do not reach the terminal.
+    console.log(
+      `${JSON.stringify(profile.displayName)} ${isChange ? change : asBefore} a moderator.`,
+    );
+  });
+}
+
+export function backUp(environment: Environment, file: string): Promise<void> {
+  requireExistingData(environment);
+  return withStorage(environment, async (storage) => {
+    const { photoCount, missingFiles } = await createBackup(storage, resolve(file));
+    console.log(`Saved the database and ${photoCount} photos in ${resolve(file)}.`);
+    if (missingFiles.length > 0) {
+      throw new SetupError(
+        `But ${missingFiles.length} photo files were missing from DATA_DIR, such as ${missingFiles[0]}.`,
+      );
+    }
+  });
+}
+
+export async function restore(environment: Environment, file: string): Promise<void> {
+  const settings = readStorageSettings(environment);
+  const { createdAt } = await restoreBackup(settings, resolve(file));
+  console.log(`Restored the backup of ${createdAt} into ${settings.dataDir}. Start the server.`);
+}

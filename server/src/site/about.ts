@@ -1,0 +1,164 @@
+import { LIMITS, SERVER_PAGES } from '@nature-guide/contract';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../config/settings';
+import { html, type Markup } from './markup';
+import { sendPage, type Page } from './page';
+import { UNLISTED } from './unlisted';
+
+type PageName = keyof typeof SERVER_PAGES;
+
+const section = (heading: string, content: Markup | string): Markup =>
+  html`<section>
+    <h2>${heading}</h2>
+    ${typeof content === 'string' ? html`<p>${content}</p>` : content}
+  </section>`;
+
+const list = (items: string[]): Markup =>
+  html`<ul>
+    ${items.map((item) => html`<li>${item}</li>`)}
+  </ul>`;
+
+const lead = (text: string): Markup => html`<p class="lead">${text}</p>`;
+
+function writeToUs({ contactEmail }: Settings): Markup {
+  return contactEmail
+    ? html`<p>Write to <a href="mailto:${contactEmail}">${contactEmail}</a>.</p>`
+    : html`<p>This guide lists no address yet. Ask the organisation that sent you here.</p>`;
+}
+
+function rules({ region }: Settings): Markup[] {
+  return [
+    lead(`The stream is for everyone who goes outside in ${region.name}, children included.`),
+    section(
+      'Be kind',
+      'Every question is a good one. Harassment, hate, threats, sexual content and cruelty have no place here, and are removed.',
+    ),
+    section(
+      'Put wildlife first',
+      'Keep your distance, stay on the trail, and never bait or handle an animal for a photo. Do not give away the exact place of a nest, a den or a rare plant.',
+    ),
+    section(
+      'Keep people safe',
+      'Do not encourage trespassing or dangerous shortcuts. Never eat or touch anything on the strength of a name given here.',
+    ),
+    section(
+      'Post what is yours',
+      "Share your own photos and words. Ask before showing other people, above all children, and leave out anyone's address or private details. No advertising.",
+    ),
+    section(
+      'When something is wrong',
+      `Choose Report in the menu of a post or comment. ${LIMITS.reportsToHide} reports from different people hide it until a moderator has looked. Block, in the same menu, takes a person out of your stream and keeps them off your posts.`,
+    ),
+  ];
+}
+
+function privacy({ mapboxToken }: Settings): Markup[] {
+  const maps = 'Mapbox sends the base map, and so sees your network address and the area shown.';
+  return [
+    lead('This guide keeps what it needs to work, shows no advertising, and does not track you.'),
+    section(
+      'What anyone can see',
+      'Your display name, avatar and badge, and your posts, photos and comments. Guests can read them too, and a shared link shows a preview.',
+    ),
+    section(
+      'What else the server keeps',
+      list([
+        'The number by which Google knows your account. Your e-mail address is not kept.',
+        'Your likes, the outings that you marked as taken, your reports and whom you blocked.',
+        'A technical log, which can hold network addresses but never what you wrote.',
+      ]),
+    ),
+    section(
+      'Where you are',
+      'Guided Mode compares your position with the stops on your own device, and never sends it to the server. Photos lose their location and camera data before they are stored.',
+    ),
+    section(
+      'Other companies',
+      list([
+        'Google handles sign-in, and learns that you use this guide.',
+        ...(mapboxToken ? [maps] : []),
+      ]),
+    ),
+    section(
+      'Deleting your account',
+      html`<p>
+        Sign in, in the app or on this website, and choose Delete account in
+        <a href="/settings">Settings</a>. Your profile, posts, comments, likes and outings are gone
+        at once, and your photo files follow shortly. A backup that was made earlier holds them
+        until it is replaced.
+      </p>`,
+    ),
+  ];
+}
+
+function contact(settings: Settings): Markup[] {
+  return [
+    lead(`Reach the people who run the ${settings.region.name} guide.`),
+    section('Questions, corrections and appeals', writeToUs(settings)),
+    section(
+      'About a post or comment',
+      'Report, in its menu, goes straight to the moderators. If you write about your own account, include the profile id that Settings shows.',
+    ),
+    section(
+      'Someone in danger, or an injured animal',
+      'Nobody watches this guide around the clock. Call the emergency services, or a local wildlife rescue.',
+    ),
+  ];
+}
+
+function authoring(settings: Settings): Markup[] {
+  const { name, districts } = settings.region;
+  return [
+    lead(`Know a good walk, ride, paddle or hammock spot in ${name}? Share it.`),
+    section(
+      '1. Describe it',
+      list([
+        'A title, a few sentences about it, and the name to show as its author.',
+        'How long it takes, and whether it is for walking, biking, paddling or hammocking.',
+        `Its part of town: ${districts.map((district) => district.name).join(', ')}.`,
+        'The animals and plants that a visitor might see.',
+      ]),
+    ),
+    section(
+      '2. Mark the way',
+      list([
+        'The route, as a recorded track or drawn on a map.',
+        'The stops in order, each with its position, what to look for, and a tip if you have one. Food and drink, landmarks and events count too.',
+        'A cover photo of your own, and photos of the stops if you like.',
+      ]),
+    ),
+    section(
+      '3. Send it in',
+      html`${writeToUs(settings)}
+        <p>Once it is published, it appears in everyone's app.</p>`,
+    ),
+  ];
+}
+
+const PAGES: Record<PageName, { title: string; content: (settings: Settings) => Markup[] }> = {
+  rules: { title: 'Community rules', content: rules },
+  privacy: { title: 'Privacy', content: privacy },
+  contact: { title: 'Contact', content: contact },
+  authoring: { title: 'Create your own outing', content: authoring },
+};
+const PAGE_NAMES = Object.keys(PAGES) as PageName[];
+
+function aboutPage(name: PageName, settings: Settings): Page {
+  const links = PAGE_NAMES.filter((other) => other !== name).map(
+    (other) => html`<a href="${SERVER_PAGES[other]}">${PAGES[other].title}</a>`,
+  );
+  return {
+    title: PAGES[name].title,
+    body: html`${PAGES[name].content(settings)}`,
+    footer: html`<footer>
+      <nav><a href="/">Open the guide</a>${links}</nav>
+    </footer>`,
+  };
+}
+
+export function addAboutPages(app: FastifyInstance, settings: Settings): void {
+  for (const name of PAGE_NAMES) {
+    const page = aboutPage(name, settings);
+    app.get(SERVER_PAGES[name], UNLISTED, (_request, reply) => sendPage(reply, page));
+  }
+}
