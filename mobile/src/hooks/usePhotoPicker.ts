@@ -18,8 +18,17 @@ export interface PhotoPicking {
   dismissProblems: () => void;
 }
 
-/** `room` caps the photos that are recovered after Android killed the app during a pick. */
-export function usePhotoPicker(onPhoto: (photo: KeptPhoto) => void, room = 1): PhotoPicking {
+interface PickingOptions {
+  /** Caps the photos that are recovered after Android killed the app during a pick. */
+  room?: number;
+  /** The long edge to reduce to, where less than a post's will do. */
+  edgePixels?: number;
+}
+
+export function usePhotoPicker(
+  onPhoto: (photo: KeptPhoto) => void,
+  { room = 1, edgePixels }: PickingOptions = {},
+): PhotoPicking {
   const [refused, setRefused] = useState({ camera: false, library: false });
   const [busy, setBusy] = useState(false);
   const [problems, setProblems] = useState<string[]>([]);
@@ -37,7 +46,7 @@ export function usePhotoPicker(onPhoto: (photo: KeptPhoto) => void, room = 1): P
         break;
       }
       try {
-        onPhoto(await reduceAndKeep(original));
+        onPhoto(await reduceAndKeep(original, edgePixels));
         taken += 1;
       } catch (problem) {
         met.push((problem as Error).message);

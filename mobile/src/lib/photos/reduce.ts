@@ -17,7 +17,10 @@ export class PhotoProblem extends Error {
 }
 
 /** Reduces a picked file to the size that the server takes, and keeps it on the device. */
-export async function reduceAndKeep(original: Original): Promise<KeptPhoto> {
+export async function reduceAndKeep(
+  original: Original,
+  edgePixels: number = LIMITS.photoEdgePixels,
+): Promise<KeptPhoto> {
   const { megabytes, megapixels } = LARGEST_ORIGINAL;
   const refuse = (cause: string): never => {
     throw new PhotoProblem(original, cause);
@@ -39,7 +42,7 @@ export async function reduceAndKeep(original: Original): Promise<KeptPhoto> {
     if (picture.width * picture.height > megapixels * 1e6) {
       refuse(`is too large. Choose a photo under ${megapixels} megapixels.`);
     }
-    const size = fitWithinLimit(picture);
+    const size = fitWithin(picture, edgePixels);
     const encoded =
       (await encodeWithinLimit(picture, size, format === 'other')) ??
       refuse('is too large, even when reduced. Choose another photo.');
@@ -60,8 +63,8 @@ function formatOf(head: Uint8Array): 'jpeg' | 'heic' | 'other' {
   return /^ftyp(he[ivms][cxms]|m[is]f1)$/.test(signature.slice(4)) ? 'heic' : 'other';
 }
 
-function fitWithinLimit({ width, height }: Size): Size {
-  const scale = Math.min(1, LIMITS.photoEdgePixels / Math.max(width, height));
+function fitWithin({ width, height }: Size, edgePixels: number): Size {
+  const scale = Math.min(1, edgePixels / Math.max(width, height));
   const scaled = (edge: number): number => Math.max(1, Math.round(edge * scale));
   return { width: scaled(width), height: scaled(height) };
 }

@@ -1,0 +1,63 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import { Blank, Screen } from '@/components/ui';
+import { useEditDraft, useNewPostDraft } from '@/hooks/usePostDraft';
+import { useSession } from '@/store/session';
+import { withAccount } from '@/store/signInGate';
+import { goBack } from '@/utils/navigation';
+import { PostForm } from './PostForm';
+
+interface ComposeScreenProps {
+  outingId?: string;
+  /** The key of a queued post to edit. */
+  editKey?: string;
+}
+
+export function ComposeScreen({ outingId, editKey }: ComposeScreenProps): ReactElement {
+  const profileId = useSession((session) => session.profile?.id);
+  if (!profileId) {
+    return (
+      <Screen title="New post" leave="close">
+        <Blank
+          glyph={Camera}
+          title="Share what you saw"
+          message="Sign in to post photos and ask local naturalists."
+          action={{ label: 'Sign in', onPress: () => withAccount('post', () => undefined) }}
+        />
+      </Screen>
+    );
+  }
+  return editKey ? (
+    <EditPost key={profileId} profileId={profileId} editKey={editKey} />
+  ) : (
+    <NewPost key={profileId} profileId={profileId} outingId={outingId} />
+  );
+}
+
+function NewPost({ profileId, outingId }: { profileId: string; outingId?: string }): ReactElement {
+  const draft = useNewPostDraft(profileId, outingId);
+  if (draft !== 'loading') return <PostForm draft={draft} />;
+  return (
+    <Screen title="New post" leave="close">
+      {null}
+    </Screen>
+  );
+}
+
+function EditPost({ profileId, editKey }: { profileId: string; editKey: string }): ReactElement {
+  const draft = useEditDraft(profileId, editKey);
+  if (typeof draft === 'object') return <PostForm draft={draft} />;
+  return (
+    <Screen title="Edit post" leave="close">
+      {draft === 'gone' && (
+        <Blank
+          glyph={Send}
+          title="Nothing to edit"
+          message="This post is no longer waiting to be sent."
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import { LIMITS } from '@nature-guide/contract';
+import { Image } from 'expo-image';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Icon, Tap, Words } from '@/components/ui';
+import type { PhotoPicking } from '@/hooks/usePhotoPicker';
+import { usePhotoUri } from '@/hooks/usePhotoUri';
+import type { PostDrafting } from '@/hooks/usePostDraft';
+import type { AttachedPhoto } from '@/lib/outbox';
+import { usePalette } from '@/theme';
+import { DescribeDialog } from './DescribeDialog';
+
+const TILE = 'aspect-square w-[23%] rounded-chip';
+const OPEN_TILE = `${TILE} items-center justify-center border border-dashed border-faded`;
+
+export function roomFor(photos: AttachedPhoto[]): number {
+  return LIMITS.photosPerPost - photos.length;
+}
+
+interface PhotoTrayProps {
+  photos: AttachedPhoto[];
+  picker: PhotoPicking;
+  change: PostDrafting['change'];
+}
+
+export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElement | null {
+  const { fern } = usePalette();
+  const [described, setDescribed] = useState<AttachedPhoto | null>(null);
+  if (photos.length === 0 && !picker.busy) return null;
+  const room = roomFor(photos);
+  const openSource = picker.refused.library ? 'camera' : 'library';
+
+  const remove = (name: string): void =>
+    change((content) => ({ photos: content.photos.filter((photo) => photo.name !== name) }));
+  const describe = (name: string, description: string): void =>
+    change((content) => ({
+      photos: content.photos.map((photo) =>
+        photo.name === name ? { ...photo, description } : photo,
+      ),
+    }));
+
+  return (
+    <View className="flex-row flex-wrap items-end gap-2">
+      {photos.map((photo, index) => (
+        <Thumbnail
+          key={photo.name}
+          photo={photo}
+          number={index + 1}
+          onDescribe={() => setDescribed(photo)}
+          onRemove={() => remove(photo.name)}
+        />
+      ))}
+      {room > 0 && picker.busy && (
+        <View className={OPEN_TILE}>
+          <ActivityIndicator aria-label="Preparing photos" color={fern} />
+        </View>
+      )}
+      {room > 0 && !picker.busy && !picker.refused[openSource] && (
+        <Tap
+          aria-label="Add a photo"
+          onPress={() => picker.pick(openSource, room)}
+          className={OPEN_TILE}
+        >
+          <Icon glyph={Plus} />
+        </Tap>
+      )}
+      <Words kind="smallFigure" tone="faded" className="ml-auto">
+        {photos.length} of {LIMITS.photosPerPost}
+      </Words>
+      {described && (
+        <DescribeDialog
+          photo={described}
+          onSave={(description) => describe(described.name, description)}
+          onClose={() => setDescribed(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ThumbnailProps {
+  photo: AttachedPhoto;
+  number: number;
+  onDescribe: () => void;
+  onRemove: () => void;
+}
+
+function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): ReactElement {
+  const uri = usePhotoUri(photo.name);
+  const { description } = photo;
+  return (
+    <View className={TILE}>
+      <Tap
+        aria-label={
+          description
+            ? `Photo ${number}: ${description}. Edit description`
+            : `Describe photo ${number}`
+        }
+        onPress={onDescribe}
+        className="flex-1 overflow-hidden rounded-chip bg-well"
+      >
+        <Image source={uri} accessibilityLabel="" style={{ flex: 1 }} />
+        <View className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-0.5 bg-black/70 py-0.5">
+          {description ? <Icon glyph={Check} tone="white" size={12} /> : null}
+          <Words kind="caption" tone="white" numberOfLines={1} className="shrink">
+            {description ? 'Described' : 'Describe'}
+          </Words>
+        </View>
+      </Tap>
+      <Tap
+        aria-label={`Remove photo ${number}`}
+        onPress={onRemove}
+        className="absolute -right-1.5 -top-1.5 size-11 items-center justify-center"
+      >
+        <View className="size-6 items-center justify-center rounded-full bg-black/80">
+          <Icon glyph={X} tone="white" size={14} />
+        </View>
+      </Tap>
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import { matchesSearch } from '@nature-guide/contract';
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Blank, Bones, Field, Icon, LoadFailure, Row, RowBones, Sheet } from '@/components/ui';
+
+export interface Choice {
+  id: string;
+  title: string;
+  detail: string;
+}
+
+interface SearchSheetProps {
+  /** What is chosen, as in "Choose an outing", "Search outings" and "No outing". */
+  words: { title: string; plural: string; none: string };
+  query: UseQueryResult;
+  choices: Choice[] | undefined;
+  selectedId: string | undefined;
+  onPick: (choice: Choice | null) => void;
+  onClose: () => void;
+}
+
+/** A searchable list from which one thing, or nothing, is chosen. Choosing closes it. */
+export function SearchSheet({
+  words,
+  query,
+  choices,
+  selectedId,
+  onPick,
+  onClose,
+}: SearchSheetProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const matches = choices?.filter(({ title, detail }) =>
+    matchesSearch(`${title} ${detail}`, search),
+  );
+
+  function pick(choice: Choice | null): void {
+    onPick(choice);
+    onClose();
+  }
+
+  return (
+    <Sheet tall title={words.title} onClose={onClose}>
+      <View className="px-4 pb-2">
+        <Field
+          label={`Search ${words.plural}`}
+          placeholder={`Search ${words.plural}`}
+          glyph={Search}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          value={search}
+          onChangeText={setSearch}
+        />
+      </View>
+      {selectedId ? (
+        <Row
+          glyph={X}
+          title={words.none}
+          trailing={null}
+          onPress={() => pick(null)}
+          className="mx-1"
+        />
+      ) : null}
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+        <FlashList
+          data={matches}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <Row
+              title={item.title}
+              detail={item.detail}
+              aria-label={item.id === selectedId ? `${item.title}, chosen` : undefined}
+              trailing={item.id === selectedId ? <Icon glyph={Check} tone="fern" /> : null}
+              onPress={() => pick(item)}
+              className="mx-1"
+            />
+          )}
+          ListEmptyComponent={<NoChoices subject={words.plural} query={query} />}
+        />
+      </KeyboardAvoidingView>
+    </Sheet>
+  );
+}
+
+function NoChoices({ subject, query }: { subject: string; query: UseQueryResult }): ReactElement {
+  if (query.data) {
+    const message = 'Try another word, or post without one.';
+    return <Blank glyph={Search} tone="faded" title={`No ${subject} found`} message={message} />;
+  }
+  if (!query.isFetching) {
+    return <LoadFailure subject={subject} error={query.error} onRetry={query.refetch} />;
+  }
+  return (
+    <View className="p-4">
+      <Bones label={`Loading ${subject}`}>
+        <RowBones />
+        <RowBones />
+        <RowBones />
+      </Bones>
+    </View>
+  );
+}

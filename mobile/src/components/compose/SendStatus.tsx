@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tap, Words, type TextTone } from '@/components/ui';
+import { CANNOT_SAVE, type PendingComment, type PendingPost, type SendState } from '@/lib/outbox';
+import { askToConfirm } from '@/store/confirmation';
+import { notify } from '@/store/notices';
+import { outbox } from '@/store/outbox';
+import { withAccount } from '@/store/signInGate';
+
+const WAITS = {
+  offline: 'Sends when you are back online',
+  turn: 'Waiting to send',
+  retrying: 'Trying again in a moment',
+};
+
+export function isNotSent({ state }: SendState): boolean {
+  return state === 'failed' || state === 'refused';
+}
+
+function sentenceFor(status: SendState): string {
+  switch (status.state) {
+    case 'queued':
+      return WAITS[status.reason];
+    case 'sending':
+      return 'Sending…';
+    case 'limited': {
+      const time = new Date(status.until).toLocaleTimeString('en-US', {
+        hour: 'numeric',
+        minute: '2-digit',
+      });
+      return `${status.message} This one goes out by itself at ${time}.`;
+    }
+    case 'signed_out':
+      return 'Sign in to send';
+    case 'failed':
+    case 'refused':
+      return 'Not sent – tap to retry';
+  }
+}
+
+interface SendStatusProps {
+  pending: PendingPost | PendingComment;
+  onEdit: () => void;
+}
+
+/** Says where a queued post or comment stands, and offers what can be done with it. */
+export function SendStatus({ pending: { item, status }, onEdit }: SendStatusProps): ReactElement {
+  const noun = item.kind;
+  const sentence = sentenceFor(status);
+  const needsTap = isNotSent(status) || status.state === 'signed_out';
+
+  async function discard(): Promise<void> {
+    const isSure = await askToConfirm({
+      title: `Discard this ${noun}?`,
+      message: 'It will not be sent, and cannot be brought back.',
+      action: 'Discard',
+    });
+    if (isSure) await outbox.discard(item.key).catch(() => notify(CANNOT_SAVE, 'problem'));
+  }
+
+  return (
+    <View className="gap-1">
+      {status.state === 'sending' && status.progress > 0 && <Progress fraction={status.progress} />}
+      {status.state === 'refused' && (
+        <Words role="alert" kind="small" tone="berry">
+          {status.message}
+        </Words>
+      )}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <View role="status" className="shrink grow items-start">
+          {needsTap ? (
+            <Action
+              label={sentence}
+              tone={isNotSent(status) ? 'berry' : 'amber'}
+              onPress={() => withAccount(noun, () => outbox.retry(item.key))}
+            />
+          ) : (
+            <Words kind="small" tone={status.state === 'limited' ? 'amber' : 'faded'}>
+              {sentence}
+            </Words>
+          )}
+        </View>
+        <View className="flex-row gap-1">
+          <Action
+            label="Discard"
+            spoken={`Discard ${noun}`}
+            tone="faded"
+            onPress={() => void discard()}
+          />
+          <Action label="Edit" spoken={`Edit ${noun}`} tone="fern" onPress={onEdit} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface ActionProps {
+  label: string;
+  spoken?: string;
+  tone: TextTone;
+  onPress: () => void;
+}
+
+function Action({ label, spoken, tone, onPress }: ActionProps): ReactElement {
+  return (
+    <Tap
+      aria-label={spoken}
+      onPress={onPress}
+      className="min-h-11 min-w-11 max-w-full items-end justify-center"
+    >
+      <Words kind="smallLabel" tone={tone}>
+        {label}
+      </Words>
+    </Tap>
+  );
+}
+
+function Progress({ fraction }: { fraction: number }): ReactElement {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Uploading photos"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1 overflow-hidden rounded-full bg-well"
+    >
+      <View className="h-full rounded-full bg-fern" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}
