@@ -1,4 +1,3 @@
-import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { PALETTES, type Palette } from './src/theme/palette';
@@ -21,7 +20,7 @@ const steps = Array.from({ length: 193 }, (_, half) => [half / 2, `${half * 2}px
 
 export default {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
-  presets: [nativewind],
+  presets: [require('nativewind/preset')],
   theme: {
     colors: {
       ...Object.fromEntries(tones),
@@ -52,7 +51,11 @@ export default {
       24: ['1.5rem', '1.875rem'],
       30: ['1.875rem', '2.25rem'],
     },
-    extend: { maxWidth: { column: '560px' } },
+    extend: {
+      maxWidth: { column: '560px' },
+      keyframes: { arrive: { from: { opacity: '0', transform: 'translateY(-32px)' } } },
+      animation: { arrive: 'arrive 350ms ease-out' },
+    },
   },
   plugins: [
     plugin(({ addBase }) =>

@@ -1,4 +1,4 @@
-import type { Author, Comment, Post } from './schemas';
+import type { Author, Comment, LikeResult, Post } from './schemas';
 
 /**
  * What the server sends on /stream. Posts come whole, so that no phone has to refetch, and as a
@@ -18,6 +18,8 @@ export type StreamEvent =
   | { type: 'comment.removed'; postId: string; commentId: string }
   | { type: 'profile.changed'; author: Author }
   | { type: 'profile.removed'; profileId: string }
+  /** To the account's own sockets, ahead of the `post.changed` that counts the like. */
+  | { type: 'like.changed'; postId: string; result: LikeResult }
   /** To the account's own sockets. */
   | { type: 'replies.unread'; unreadCount: number }
   | { type: 'catalog.changed' }

@@ -37,3 +37,8 @@ export function watchConnectivity(): () => void {
     appState.remove();
   };
 }
+
+/** True when what is on screen may be out of date. */
+export function useIsCutOff(): boolean {
+  return useConnectivity(({ isOnline, stream }) => !isOnline || stream === 'dropped');
+}

@@ -17,3 +17,9 @@ export function timeAgo(timestamp: string, now: number): string {
   if (elapsed < 14 * DAY) return `${counted(Math.floor(elapsed / DAY), 'day')} ago`;
   return then.toLocaleDateString('en-US', { month: 'short', day: 'numeric', year: 'numeric' });
 }
+
+/** The start of a text, on one line. */
+export function excerpt(text: string, length: number): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.slice(0, length).join('') + (characters.length > length ? '…' : '');
+}

@@ -14,8 +14,14 @@ function isLong(text: string): boolean {
   return lines > FOLDED_LINES + 2;
 }
 
+interface FoldedTextProps {
+  text: string;
+  /** A shortcut for fingers. Screen readers skip the text: they get it from the link that does the same. */
+  onPress?: () => void;
+}
+
 /** What a person wrote, folded when it is long. */
-export function FoldedText({ text }: { text: string }): ReactElement {
+export function FoldedText({ text, onPress }: FoldedTextProps): ReactElement {
   const [unfolded, setUnfolded] = useRecyclingState(false, [text]);
   const folds = isLong(text);
   return (
@@ -23,6 +29,9 @@ export function FoldedText({ text }: { text: string }): ReactElement {
       <Words
         numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined}
         className="overflow-hidden"
+        onPress={onPress}
+        aria-hidden={Boolean(onPress)}
+        suppressHighlighting
       >
         {text}
       </Words>

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactElement } from 'react';
+import { Blank, Screen } from '@/components/ui';
+
+export default function NotFoundRoute(): ReactElement {
+  return (
+    <Screen title="Off the trail">
+      <Blank
+        glyph={Footprints}
+        tone="faded"
+        title="There is no page at this address"
+        action={{ label: 'Go to the stream', onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { RepliesScreen as default } from '@/components/stream/RepliesScreen';

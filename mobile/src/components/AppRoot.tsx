@@ -1,0 +1,66 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useAppReady } from '@/hooks/useAppReady';
+import { useLive } from '@/hooks/useLive';
+import { usePhotoViewer } from '@/store/photoViewer';
+import { queryClient } from '@/store/queries';
+import { TOUCH_WATCHERS } from '@/store/touch';
+import { usePalette } from '@/theme';
+import { SignInPrompt } from './account/SignInPrompt';
+import { ConfirmationDialog } from './shared/ConfirmationDialog';
+import { NoticeToast } from './shared/NoticeToast';
+import { PhotoViewer } from './shared/PhotoViewer';
+import { ItemMenu } from './stream/ItemMenu';
+
+// On the web, sign-in returns to the app in a pop-up, which hands the answer over and is closed.
+const isSignInWindow = maybeCompleteAuthSession().type === 'success';
+
+function Viewer(): ReactElement | null {
+  const viewing = usePhotoViewer((state) => state.viewing);
+  return viewing && <PhotoViewer {...viewing} />;
+}
+
+function App(): ReactElement {
+  useLive();
+  const { page } = usePalette();
+  return (
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+    >
+      <StatusBar style="auto" />
+      <View className="flex-1 items-center bg-page" {...TOUCH_WATCHERS}>
+        <View role="main" className="w-full max-w-column flex-1">
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="compose" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+          <NoticeToast />
+        </View>
+      </View>
+      <ItemMenu />
+      <Viewer />
+      <ConfirmationDialog />
+      <SignInPrompt />
+    </ThemeProvider>
+  );
+}
+
+export function AppRoot(): ReactElement | null {
+  const isReady = useAppReady();
+  if (!isReady || isSignInWindow) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <App />
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,25 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import { useEffect, type ReactElement } from 'react';
+import { Button, Words } from '@/components/ui';
+import { signIn, useSignInProgress, type SignInOrigin } from '@/store/signIn';
+
+/** Starts sign-in, and says why when the last try failed. */
+export function GoogleButton({ origin }: { origin: SignInOrigin }): ReactElement {
+  const { isBusy, problem } = useSignInProgress();
+  useEffect(() => () => useSignInProgress.setState({ problem: null }), []);
+  return (
+    <>
+      {problem && (
+        <Words role="alert" kind="small" tone="berry" className="text-center">
+          {problem}
+        </Words>
+      )}
+      <Button
+        glyph={LogIn}
+        label="Continue with Google"
+        busy={isBusy}
+        onPress={() => void signIn(origin)}
+      />
+    </>
+  );
+}

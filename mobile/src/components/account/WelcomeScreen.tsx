@@ -1,0 +1,67 @@
+import welcome from '@assets/welcome.webp';
+import { APP_NAME, SERVER_PAGES } from '@nature-guide/contract';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Tap, Words } from '@/components/ui';
+import { useAppConfig } from '@/hooks/useAppConfig';
+import { useSession } from '@/store/session';
+import { openPage } from '@/utils/openPage';
+import { GoogleButton } from './GoogleButton';
+
+const LINKS = [
+  { label: 'Community rules', page: SERVER_PAGES.rules },
+  { label: 'Privacy', page: SERVER_PAGES.privacy },
+  { label: 'Contact', page: SERVER_PAGES.contact },
+];
+
+function browseAsGuest(): void {
+  useSession.setState({ hasSeenWelcome: true });
+  router.replace('/explore');
+}
+
+export function WelcomeScreen(): ReactElement {
+  const config = useAppConfig();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView className="flex-1 bg-page" contentContainerClassName="grow" bounces={false}>
+      <View className="min-h-52 flex-1">
+        <Image source={welcome} accessibilityLabel="" style={{ flex: 1 }} />
+      </View>
+      <View
+        className="-mt-5 gap-3 rounded-t-sheet bg-page px-6 pt-6"
+        style={{ paddingBottom: bottom + 8 }}
+      >
+        <View className="mb-3 gap-2">
+          <Words kind="smallFigure" tone="fern">
+            {config ? `${config.region.name}${config.isDemo ? ' · demo' : ''}` : ' '}
+          </Words>
+          <Words role="heading" kind="display">
+            {APP_NAME}
+          </Words>
+          <Words kind="lead" tone="faded">
+            Find an outing that fits your day, share what you saw, and ask a local naturalist.
+          </Words>
+        </View>
+        <GoogleButton origin="welcome" />
+        <Button weight="outline" label="Browse as guest" onPress={browseAsGuest} />
+        <View className="flex-row flex-wrap justify-center">
+          {LINKS.map(({ label, page }) => (
+            <Tap
+              key={page}
+              role="link"
+              onPress={() => openPage(page)}
+              className="min-h-11 justify-center px-2"
+            >
+              <Words kind="small" tone="faded" className="underline">
+                {label}
+              </Words>
+            </Tap>
+          ))}
+        </View>
+      </View>
+    </ScrollView>
+  );
+}

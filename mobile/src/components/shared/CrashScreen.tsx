@@ -1,0 +1,19 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Blank } from '@/components/ui';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <View className="flex-1 justify-center bg-page">
+      <Blank
+        glyph={CircleAlert}
+        tone="berry"
+        title="Something went wrong"
+        message="Your drafts and unsent posts are safe on this device."
+        action={{ label: 'Try again', onPress: () => void retry() }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Bones, Button, RowBones, Words } from '@/components/ui';
+import { messageOf } from '@/lib/api/client';
+
+interface ListEndProps {
+  /** Null while there are pages still to come. */
+  endNote: string | null;
+  error: Error | null;
+  onRetry: () => unknown;
+}
+
+/** The foot of an endless list: loading, failed, or at its end. */
+export function ListEnd({ endNote, error, onRetry }: ListEndProps): ReactElement {
+  if (endNote === null && !error) {
+    return (
+      <View className="p-4">
+        <Bones label="Loading more">
+          <RowBones />
+        </Bones>
+      </View>
+    );
+  }
+  return (
+    <View className="items-center gap-2 px-4 py-6">
+      <Words kind="small" tone="faded" className="text-center">
+        {endNote ?? messageOf(error)}
+      </Words>
+      {endNote === null && (
+        <Button weight="outline" label="Try again" onPress={() => void onRetry()} />
+      )}
+    </View>
+  );
+}

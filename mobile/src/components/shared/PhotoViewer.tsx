@@ -1,0 +1,120 @@
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  fitContainer,
+  Gallery,
+  type GalleryRefType,
+  type VerticalPullOptions,
+} from 'react-native-zoom-toolkit';
+import { IconButton, Overlay, Words } from '@/components/ui';
+import { serverUrl } from '@/lib/api/serverUrl';
+import {
+  closePhotoViewer,
+  photoLabel,
+  type ViewablePhoto,
+  type Viewing,
+} from '@/store/photoViewer';
+
+const PULL_TO_CLOSE = 100;
+const CONTROL = 'bg-black/60';
+
+function closeWhenPulledDown({ translateY, released }: VerticalPullOptions): void {
+  'worklet';
+  if (released && translateY > PULL_TO_CLOSE) scheduleOnRN(closePhotoViewer);
+}
+
+/** Shows photos whole, with swipe, pinch and double-tap zoom, and a pull down to close. */
+export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
+  const gallery = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(startIndex);
+  const screen = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const description = photos[index]?.description;
+  const step = (by: number): void =>
+    gallery.current?.setIndex((index + by + photos.length) % photos.length);
+
+  const renderPhoto = (photo: ViewablePhoto, position: number): ReactElement => (
+    <Image
+      source={serverUrl(photo.url)}
+      // The card's copy is already on the device, so there is something to see at once.
+      placeholder={photo.cardUrl && { uri: serverUrl(photo.cardUrl) }}
+      placeholderContentFit="contain"
+      contentFit="contain"
+      allowDownscaling={false}
+      draggable={false}
+      accessible
+      accessibilityLabel={photoLabel(photos, position)}
+      style={fitContainer(photo.width / photo.height, screen)}
+    />
+  );
+
+  return (
+    <Overlay label="Photo viewer" onClose={closePhotoViewer}>
+      <StatusBar style="light" />
+      <View className="flex-1 bg-[#0C0B0A]">
+        <Gallery
+          ref={gallery}
+          data={photos}
+          initialIndex={startIndex}
+          keyExtractor={(photo) => photo.url}
+          renderItem={renderPhoto}
+          tapOnEdgeToItem={false}
+          onIndexChange={setIndex}
+          onVerticalPull={closeWhenPulledDown}
+        />
+        <View className="absolute right-3" style={{ top: insets.top + 8 }}>
+          <IconButton
+            glyph={X}
+            label="Close"
+            tone="white"
+            className={CONTROL}
+            onPress={closePhotoViewer}
+          />
+        </View>
+        <View
+          className={`absolute self-center rounded-full px-3 py-1 ${CONTROL}`}
+          style={{ top: insets.top + 16 }}
+        >
+          <Words kind="figure" tone="white" aria-live="polite">
+            {index + 1} / {photos.length}
+          </Words>
+        </View>
+        {(description || photos.length > 1) && (
+          <View
+            className={`absolute inset-x-0 bottom-0 flex-row items-center gap-2 px-3 pt-2 ${CONTROL}`}
+            style={{ paddingBottom: insets.bottom + 12 }}
+          >
+            {photos.length > 1 && (
+              <IconButton
+                glyph={ChevronLeft}
+                label="Previous photo"
+                tone="white"
+                onPress={() => step(-1)}
+              />
+            )}
+            <ScrollView className="max-h-32 flex-1">
+              <Words tone="white" className="text-center">
+                {description}
+              </Words>
+            </ScrollView>
+            {photos.length > 1 && (
+              <IconButton
+                glyph={ChevronRight}
+                label="Next photo"
+                tone="white"
+                onPress={() => step(1)}
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </Overlay>
+  );
+}

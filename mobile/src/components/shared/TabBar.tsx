@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Compass from 'lucide-react-native/icons/compass';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import User from 'lucide-react-native/icons/user';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { Icon, Tap, Words, type Glyph } from '@/components/ui';
+import { useUnreadReplies } from '@/store/unreadReplies';
+import { SPRING } from '@/theme';
+import { UnreadDot } from './UnreadDot';
+
+const TABS = [
+  { name: 'explore', label: 'Explore', glyph: Compass },
+  { name: 'index', label: 'Stream', glyph: MessagesSquare },
+  { name: 'profile', label: 'Profile', glyph: User },
+];
+
+function BouncingIcon({ glyph, isChosen }: { glyph: Glyph; isChosen: boolean }): ReactElement {
+  const scale = useSharedValue(1);
+  useEffect(() => {
+    if (isChosen) scale.set(withSequence(withTiming(1.2, { duration: 90 }), withSpring(1, SPRING)));
+  }, [isChosen, scale]);
+  const bounce = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <Animated.View style={bounce}>
+      <Icon glyph={glyph} tone={isChosen ? 'fern' : 'faded'} size={24} />
+    </Animated.View>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const unreadReplies = useUnreadReplies(({ count }) => count);
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-line bg-paper"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {TABS.map(({ name, label, glyph }) => {
+        const route = state.routes.find((each) => each.name === name);
+        const isChosen = route === state.routes[state.index];
+        const unread = name === 'index' ? unreadReplies : 0;
+        const choose = (): void => {
+          // A list scrolls to its top on this event when its tab is already the chosen one.
+          navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+          if (!isChosen) navigation.navigate(name);
+        };
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-selected={isChosen}
+            aria-label={unread > 0 ? `${label}, ${unread} unread` : label}
+            onPress={choose}
+            className="min-h-15 flex-1 items-center justify-center gap-0.5 py-2"
+          >
+            <View>
+              <BouncingIcon glyph={glyph} isChosen={isChosen} />
+              <UnreadDot count={unread} className="-top-1.5 left-4" />
+            </View>
+            <Words
+              kind="captionLabel"
+              tone={isChosen ? 'fern' : 'faded'}
+              maxFontSizeMultiplier={1.5}
+            >
+              {label}
+            </Words>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

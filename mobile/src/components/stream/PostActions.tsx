@@ -1,0 +1,71 @@
+import { postPath, withThousands, type Post } from '@nature-guide/contract';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, IconButton, Tap, Words } from '@/components/ui';
+import { useLikeWish } from '@/hooks/useOutbox';
+import { outbox } from '@/store/outbox';
+import { shareLink } from '@/store/sharing';
+import { withAccount } from '@/store/signInGate';
+import { counted, excerpt } from '@/utils/wording';
+
+const TARGET = 'min-h-11 min-w-14 flex-row items-center gap-2 px-2';
+
+function LikeButton({ post }: { post: Post }): ReactElement {
+  const liked = useLikeWish(post.id) ?? post.liked;
+  // The server's count, with this reader's tap laid over it until the server has heard of it.
+  const count = post.likeCount + Number(liked) - Number(post.liked);
+  const tone = liked ? 'berry' : 'faded';
+  return (
+    <Tap
+      aria-label={`Like, ${counted(count, 'like')}`}
+      aria-pressed={liked}
+      accessibilityState={{ selected: liked }}
+      onPress={() => withAccount('like', () => outbox.wishLike(post.id, !liked))}
+      className={TARGET}
+    >
+      <Icon glyph={Heart} tone={tone} filled={liked} size={22} />
+      <Words kind="figure" tone={tone}>
+        {withThousands(count)}
+      </Words>
+    </Tap>
+  );
+}
+
+interface PostActionsProps {
+  post: Post;
+  onComment: () => void;
+  /** Given when the reader is a naturalist and the question is open. */
+  onAnswer?: () => void;
+}
+
+export function PostActions({ post, onComment, onAnswer }: PostActionsProps): ReactElement {
+  const share = (): void =>
+    void shareLink(`${post.author.displayName}: “${excerpt(post.text, 140)}”`, postPath(post.id));
+  return (
+    <View className="-mx-2 -mb-2.5 -mt-1.5 flex-row flex-wrap items-center gap-x-1">
+      <LikeButton post={post} />
+      <Tap
+        aria-label={`Comment, ${counted(post.commentCount, 'comment')}`}
+        onPress={onComment}
+        className={TARGET}
+      >
+        <Icon glyph={MessageCircle} size={22} />
+        <Words kind="figure" tone="faded">
+          {withThousands(post.commentCount)}
+        </Words>
+      </Tap>
+      <View className="flex-1" />
+      {onAnswer && (
+        <Tap onPress={onAnswer} className={TARGET}>
+          <Words kind="label" tone="fern">
+            Answer
+          </Words>
+        </Tap>
+      )}
+      <IconButton glyph={Share2} label="Share" onPress={share} />
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { postPath, type Post } from '@nature-guide/contract';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Byline } from '@/components/shared/Byline';
+import { FoldedText } from '@/components/shared/FoldedText';
+import { PhotoGrid } from '@/components/shared/PhotoGrid';
+import { Badge, Card, IconButton, Tap, Words } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { openItemMenu } from '@/store/itemMenu';
+import { useSession, type Session } from '@/store/session';
+import { HiddenNotice } from './HiddenNotice';
+import { PostActions } from './PostActions';
+import { postSummary } from './postSummary';
+import { PostTags } from './PostTags';
+
+export function mayAnswer({ profile }: Session, post: Post): boolean {
+  return post.isQuestion && profile?.role === 'naturalist' && profile.id !== post.profileId;
+}
+
+function QuestionBadge({ post }: { post: Post }): ReactElement | null {
+  if (!post.isQuestion) return null;
+  if (post.answer) return <Badge glyph={Check} label="Answered" tone="fern" />;
+  return <Badge glyph={CircleQuestionMark} label="Open question" tone="amber" />;
+}
+
+interface PostCardProps {
+  post: Post;
+  /** Given on the post's own screen, where the card leads nowhere and Comment goes to the box. */
+  onComment?: () => void;
+}
+
+export const PostCard = memo(function PostCard({ post, onComment }: PostCardProps): ReactElement {
+  const now = useNow();
+  const awaitsMyAnswer = useSession((session) => !post.answer && mayAnswer(session, post));
+  const isInFeed = !onComment;
+  const open = (): void => router.navigate(postPath(post.id));
+  const openToWrite = (): void => router.navigate(`${postPath(post.id)}?write=1`);
+  const byline = (
+    <Byline
+      author={post.author}
+      time={post.createdAt}
+      writtenAt={post.writtenAt}
+      badges={<QuestionBadge post={post} />}
+    />
+  );
+
+  return (
+    <Card
+      role="article"
+      edge={post.author.role === 'naturalist' ? 'highlighted' : 'plain'}
+      className="gap-2.5 p-3"
+    >
+      <View className="-mb-1 flex-row items-center">
+        {isInFeed ? (
+          <Tap
+            role="link"
+            aria-label={postSummary(post, now)}
+            onPress={open}
+            className="min-h-11 flex-1 flex-row"
+          >
+            {byline}
+          </Tap>
+        ) : (
+          byline
+        )}
+        <IconButton
+          glyph={Ellipsis}
+          label="Post menu"
+          className="-mr-2"
+          onPress={() => openItemMenu(post)}
+        />
+      </View>
+      <HiddenNotice hidden={post.hidden} />
+      <FoldedText text={post.text} onPress={isInFeed ? open : undefined} />
+      {!post.hidden && <PhotoGrid photos={post.photos} />}
+      <PostTags outing={post.outing} species={post.species} />
+      {isInFeed && post.answer && (
+        <Tap
+          aria-hidden
+          tabIndex={-1}
+          onPress={open}
+          className="gap-1.5 rounded-chip bg-page p-2.5"
+        >
+          <View className="flex-row">
+            <Byline author={post.answer.author} compact />
+          </View>
+          <Words kind="small" numberOfLines={4}>
+            {post.answer.text}
+          </Words>
+        </Tap>
+      )}
+      {!post.hidden && (
+        <PostActions
+          post={post}
+          onComment={onComment ?? (post.commentCount > 0 ? open : openToWrite)}
+          onAnswer={isInFeed && awaitsMyAnswer ? openToWrite : undefined}
+        />
+      )}
+    </Card>
+  );
+});

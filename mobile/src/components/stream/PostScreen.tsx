@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Blank, LoadFailure, Screen } from '@/components/ui';
+import { usePost } from '@/hooks/usePost';
+import { PostBones } from './PostBones';
+import { PostThread } from './PostThread';
+
+interface PostScreenProps {
+  postId: string;
+  startsWriting: boolean;
+}
+
+export function PostScreen({ postId, startsWriting }: PostScreenProps): ReactElement {
+  const { data: post, error, refetch } = usePost(postId);
+  if (post) return <PostThread post={post} startsWriting={startsWriting} />;
+  return (
+    <Screen title="Post">
+      <ScrollView contentContainerClassName="gap-2 px-4 pb-4">
+        {post === null ? (
+          <Blank
+            glyph={Footprints}
+            tone="faded"
+            title="This post is no longer here"
+            message="It was removed, or the link is not right."
+            action={{ label: 'Go to the stream', onPress: () => router.dismissTo('/') }}
+          />
+        ) : error ? (
+          <LoadFailure subject="this post" error={error} onRetry={refetch} />
+        ) : (
+          <PostBones count={1} />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

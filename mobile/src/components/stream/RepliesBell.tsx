@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { UnreadDot } from '@/components/shared/UnreadDot';
+import { IconButton } from '@/components/ui';
+import { withAccount } from '@/store/signInGate';
+import { useUnreadReplies } from '@/store/unreadReplies';
+
+export function RepliesBell(): ReactElement {
+  const unread = useUnreadReplies(({ count }) => count);
+  return (
+    <View>
+      <IconButton
+        raised
+        glyph={Bell}
+        label={unread > 0 ? `Replies, ${unread} unread` : 'Replies'}
+        onPress={() => withAccount('replies', () => router.navigate('/inbox'))}
+      />
+      <UnreadDot count={unread} className="-right-1 -top-1" />
+    </View>
+  );
+}

@@ -1,0 +1,124 @@
+import { postPath, type Reply } from '@nature-guide/contract';
+import { FlashList } from '@shopify/flash-list';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Byline } from '@/components/shared/Byline';
+import { ListEnd } from '@/components/shared/ListEnd';
+import { PullToRefresh } from '@/components/shared/PullToRefresh';
+import {
+  Badge,
+  Blank,
+  Bones,
+  Card,
+  LoadFailure,
+  RowBones,
+  Screen,
+  Tap,
+  Words,
+} from '@/components/ui';
+import { useReplies } from '@/hooks/useReplies';
+import { serverUrl } from '@/lib/api/serverUrl';
+import { useSession } from '@/store/session';
+import { withAccount } from '@/store/signInGate';
+import { excerpt } from '@/utils/wording';
+import { AnswerBadge } from './CommentRow';
+
+function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): ReactElement {
+  return (
+    <Tap
+      role="link"
+      onPress={() => router.navigate(postPath(post.id))}
+      className="mx-4 mb-3 rounded-card"
+    >
+      <Card edge={unread ? 'highlighted' : 'plain'} className="gap-2 p-3">
+        <View className="flex-row items-start gap-2">
+          <Byline
+            author={comment.author}
+            time={comment.createdAt}
+            badges={comment.isAnswer && <AnswerBadge />}
+          />
+          {unread && <Badge label="New" tone="berry" />}
+        </View>
+        <Words numberOfLines={4}>{comment.text}</Words>
+        <View className="flex-row items-center gap-2 rounded-chip bg-page p-2">
+          {post.thumbUrl && (
+            <Image
+              source={serverUrl(post.thumbUrl)}
+              recyclingKey={post.thumbUrl}
+              accessibilityLabel=""
+              style={{ width: 40, height: 40, borderRadius: 6 }}
+            />
+          )}
+          <Words kind="small" tone="faded" numberOfLines={2} className="flex-1">
+            {post.isMine ? 'On your post' : 'On a post you commented on'}: {excerpt(post.text, 120)}
+          </Words>
+        </View>
+      </Card>
+    </Tap>
+  );
+}
+
+function ReplyList(): ReactElement {
+  const { data: replies, error, refetch, hasNextPage, fetchNextPage } = useReplies();
+  if (!replies && error) return <LoadFailure subject="replies" error={error} onRetry={refetch} />;
+  if (!replies) {
+    return (
+      <View className="p-4">
+        <Bones label="Loading replies">
+          <RowBones />
+          <RowBones />
+          <RowBones />
+        </Bones>
+      </View>
+    );
+  }
+  if (replies.length === 0) {
+    return (
+      <Blank
+        glyph={Bell}
+        title="No replies yet"
+        message="Answers and comments on your posts will gather here."
+        action={{ label: 'Ask a question', onPress: () => router.navigate('/compose') }}
+      />
+    );
+  }
+  const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
+  return (
+    <FlashList
+      data={replies}
+      renderItem={({ item }) => <ReplyCard reply={item} />}
+      keyExtractor={(reply) => reply.comment.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadMore}
+      refreshControl={<PullToRefresh onPull={refetch} />}
+      ListFooterComponent={
+        <ListEnd
+          endNote={hasNextPage ? null : 'No earlier replies.'}
+          error={error}
+          onRetry={loadMore}
+        />
+      }
+    />
+  );
+}
+
+export function RepliesScreen(): ReactElement {
+  const isSignedIn = useSession(({ token }) => token !== null);
+  return (
+    <Screen title="Replies">
+      {isSignedIn ? (
+        <ReplyList />
+      ) : (
+        <Blank
+          glyph={Bell}
+          title="Your replies gather here"
+          message="Sign in to see answers and comments on your posts."
+          action={{ label: 'Sign in', onPress: () => withAccount('replies', () => undefined) }}
+        />
+      )}
+    </Screen>
+  );
+}

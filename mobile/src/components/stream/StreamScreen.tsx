@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Binoculars from 'lucide-react-native/icons/binoculars';
+import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip, Segments, TabScreen, type BlankProps } from '@/components/ui';
+import { usePendingPosts } from '@/hooks/useOutbox';
+import { withAccount } from '@/store/signInGate';
+import { LiveStatus } from './LiveStatus';
+import { PostButton } from './PostButton';
+import { PostFeed } from './PostFeed';
+import { RepliesBell } from './RepliesBell';
+
+const SEGMENTS = [
+  { value: 'all', label: 'All' },
+  { value: 'questions', label: 'Questions' },
+  { value: 'naturalists', label: 'Naturalists' },
+] as const;
+
+type StreamFilter = (typeof SEGMENTS)[number]['value'] | 'unanswered';
+
+const compose = (): void => withAccount('post', () => router.navigate('/compose'));
+
+const EMPTY_STATES: Record<StreamFilter, BlankProps> = {
+  all: {
+    glyph: Binoculars,
+    title: 'Nothing spotted yet',
+    message: 'Be the first to share what you saw outside.',
+    action: { label: 'Share a sighting', onPress: compose },
+  },
+  questions: {
+    glyph: CircleQuestionMark,
+    tone: 'amber',
+    title: 'No questions yet',
+    message: 'Not sure what you saw? Local naturalists will help.',
+    action: { label: 'Ask a question', onPress: compose },
+  },
+  unanswered: {
+    glyph: Check,
+    title: 'Every question has an answer',
+    message: 'New ones appear here as they are asked.',
+  },
+  naturalists: {
+    glyph: BadgeCheck,
+    title: 'No word from naturalists yet',
+    message: 'Their posts, and posts that they reply to, gather here.',
+    action: { label: 'Ask a question', onPress: compose },
+  },
+};
+
+export function StreamScreen(): ReactElement {
+  const [filter, setFilter] = useState<StreamFilter>('all');
+  const [visited, setVisited] = useState<StreamFilter[]>(['all']);
+  const show = (next: StreamFilter): void => {
+    setFilter(next);
+    if (!visited.includes(next)) setVisited([...visited, next]);
+  };
+
+  // A post just written is shown to its author, whichever filter they wrote it from.
+  const newestWrittenAt = usePendingPosts()[0]?.item.createdAt ?? 0;
+  const [seenWrittenAt, setSeenWrittenAt] = useState(newestWrittenAt);
+  if (newestWrittenAt > seenWrittenAt) {
+    setSeenWrittenAt(newestWrittenAt);
+    setFilter('all');
+  }
+
+  const needsAnswer = filter === 'unanswered';
+  const segment = needsAnswer ? 'questions' : filter;
+  return (
+    <TabScreen title="Stream" subtitle={<LiveStatus />} actions={<RepliesBell />}>
+      <View className="px-4 pb-3">
+        <Segments options={SEGMENTS} value={segment} onChange={show} />
+      </View>
+      <PostButton onPress={compose} />
+      <View className="flex-1">
+        {visited.map((each) => {
+          const isShown = each === filter;
+          // A feed out of sight stays mounted and laid out, which is what keeps its place.
+          return (
+            <View
+              key={each}
+              aria-hidden={!isShown}
+              className={`absolute inset-0 ${isShown ? '' : 'pointer-events-none opacity-0 web:invisible'}`}
+            >
+              {(each === 'questions' || each === 'unanswered') && (
+                <View className="-mt-2 flex-row px-4 pb-1">
+                  <Chip
+                    glyph={each === 'unanswered' ? Check : CircleQuestionMark}
+                    tone="amber"
+                    label="Needs an answer"
+                    selected={each === 'unanswered'}
+                    onPress={() => show(needsAnswer ? 'questions' : 'unanswered')}
+                  />
+                </View>
+              )}
+              <PostFeed scope={{ filter: each }} empty={EMPTY_STATES[each]} isShown={isShown} />
+            </View>
+          );
+        })}
+      </View>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { FeedScope, Post } from '@nature-guide/contract';
+import type { PendingPost } from '@/lib/outbox';
+
+export type FeedRow =
+  | { type: 'offline'; key: string }
+  | { type: 'pending'; key: string; pending: PendingPost }
+  | { type: 'post'; key: string; post: Post };
+
+function willAppearIn({ item: { content } }: PendingPost, scope: FeedScope): boolean {
+  if (scope.outingId && content.outing?.id !== scope.outingId) return false;
+  if (scope.speciesTagId && content.species?.id !== scope.speciesTagId) return false;
+  return (
+    scope.filter === 'all' ||
+    scope.filter === 'mine' ||
+    (scope.filter === 'questions' && content.isQuestion)
+  );
+}
+
+interface RowSources {
+  scope: FeedScope;
+  posts: Post[];
+  pendingPosts: PendingPost[];
+  /** Posts that the author has discarded or rewritten, of which the server has not heard yet. */
+  discardedKeys: string[];
+  isCutOff: boolean;
+}
+
+export function feedRows({
+  scope,
+  posts,
+  pendingPosts,
+  discardedKeys,
+  isCutOff,
+}: RowSources): FeedRow[] {
+  const rows: FeedRow[] = [
+    ...pendingPosts
+      .filter((pending) => willAppearIn(pending, scope))
+      .map((pending): FeedRow => ({ type: 'pending', key: pending.item.key, pending })),
+    ...posts
+      .filter(({ submissionKey }) => !submissionKey || !discardedKeys.includes(submissionKey))
+      .map((post): FeedRow => ({ type: 'post', key: post.id, post })),
+  ];
+  return isCutOff && rows.length > 0 ? [{ type: 'offline', key: 'offline' }, ...rows] : rows;
+}

@@ -1,0 +1,55 @@
+import {
+  APP_SCHEME,
+  SIGNED_IN_ROUTE,
+  type AppConfig,
+  type SignInChallenge,
+  type SignInPlatform,
+  type SignInResult,
+} from '@nature-guide/contract';
+import { AuthRequest, Prompt, ResponseType } from 'expo-auth-session';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import { createClient } from '@/lib/api/client';
+import { API_ORIGIN } from '@/lib/api/origin';
+
+/** A sign-in that ended before the server was asked. Its message is fit to show. */
+export class SignInStopped extends Error {}
+
+const PLATFORM: SignInPlatform = Platform.OS === 'web' ? 'web' : 'app';
+const RETURN_URL =
+  PLATFORM === 'web' ? `${API_ORIGIN}/${SIGNED_IN_ROUTE}` : `${APP_SCHEME}://${SIGNED_IN_ROUTE}`;
+
+/**
+ * Google returns to a page of our server, which hands the ID token on to the app. The token is no
+ * use to another app that catches it: only this one holds the secret that belongs to its nonce.
+ */
+export async function signInWithGoogle(): Promise<SignInResult> {
+  const client = createClient({ baseUrl: API_ORIGIN, token: null });
+  const [{ data: config }, { data: challenge }] = await Promise.all([
+    client.get<AppConfig>('/config'),
+    client.post<SignInChallenge>('/auth/start'),
+  ]);
+  const request = new AuthRequest({
+    clientId: config.signIn.clientId,
+    redirectUri: config.signIn.redirectUri,
+    responseType: ResponseType.IdToken,
+    usePKCE: false,
+    scopes: ['openid'],
+    prompt: Prompt.SelectAccount,
+    extraParams: { nonce: challenge.nonce },
+  });
+  request.state = `${PLATFORM}.${request.state}`;
+
+  const visit = await openAuthSessionAsync(
+    await request.makeAuthUrlAsync(config.signIn),
+    RETURN_URL,
+  ).catch(() => {
+    throw new SignInStopped('The sign-in window could not open. Allow pop-ups and try again.');
+  });
+  if (visit.type !== 'success') throw new SignInStopped('Sign-in was cancelled.');
+  const answer = request.parseReturnUrl(visit.url);
+  if (answer.type !== 'success') throw new SignInStopped('Google did not sign you in. Try again.');
+
+  const proof = { idToken: answer.params.id_token, secret: challenge.secret };
+  return (await client.post<SignInResult>('/auth/google', proof)).data;
+}

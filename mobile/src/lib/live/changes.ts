@@ -1,0 +1,77 @@
+import type { Comment, Post, StreamEvent } from '@nature-guide/contract';
+
+/** Anything that alters posts and comments already on the device. */
+export type Change =
+  | StreamEvent
+  /** The server's answer to this account's own request, so its `liked` can be trusted. */
+  | { type: 'post.read'; post: Post }
+  | { type: 'submission.withdrawn'; key: string };
+
+/** `liked` comes by another road than the rest, so it keeps a revision of its own. */
+export type LivePost = Post & { likedRevision?: number };
+
+/** What posts and comments have in common. Null means that the item is gone. */
+function applyToContribution<Item extends Post | Comment>(item: Item, change: Change): Item | null {
+  if (change.type === 'submission.withdrawn')
+    return item.submissionKey === change.key ? null : item;
+  if (change.type === 'profile.removed') return item.profileId === change.profileId ? null : item;
+  if (change.type === 'profile.changed' && item.profileId === change.author.id) {
+    return { ...item, author: change.author };
+  }
+  return item;
+}
+
+function withLiked(post: LivePost, liked: boolean, revision: number): LivePost {
+  if (revision < (post.likedRevision ?? post.revision)) return post;
+  return { ...post, liked, likedRevision: revision };
+}
+
+function withNewerCopy(post: LivePost, copy: Post): LivePost {
+  if (copy.revision < post.revision) return post;
+  return { ...copy, liked: post.liked, likedRevision: post.likedRevision ?? post.revision };
+}
+
+/** Gives the same object back when the change is about something else, and null when it is gone. */
+export function applyToPost(post: LivePost, change: Change): LivePost | null {
+  if ('post' in change) {
+    if (change.post.id !== post.id) return post;
+    if (change.post.status === 'deleted') return null;
+    const updated = withNewerCopy(post, change.post);
+    return change.type === 'post.read'
+      ? withLiked(updated, change.post.liked, change.post.revision)
+      : updated;
+  }
+  if (change.type === 'post.removed') return change.postId === post.id ? null : post;
+  if (change.type === 'like.changed' && change.postId === post.id) {
+    const { liked, likeCount, revision } = change.result;
+    return withNewerCopy(withLiked(post, liked, revision), { ...post, likeCount, revision });
+  }
+  return applyToContribution(applyToAnswer(post, change), change);
+}
+
+function applyToAnswer(post: LivePost, change: Change): LivePost {
+  const { answer } = post;
+  if (change.type === 'profile.changed' && answer?.author.id === change.author.id) {
+    return { ...post, answer: { ...answer, author: change.author } };
+  }
+  const isGone =
+    (change.type === 'profile.removed' && answer?.author.id === change.profileId) ||
+    (change.type === 'comment.removed' && answer?.commentId === change.commentId);
+  return isGone ? { ...post, answer: null } : post;
+}
+
+export function applyToComment(comment: Comment, change: Change): Comment | null {
+  if (change.type === 'comment.removed') return change.commentId === comment.id ? null : comment;
+  if (change.type === 'comment.changed' && change.comment.id === comment.id) {
+    if (change.comment.status === 'deleted') return null;
+    return change.comment.edition < comment.edition ? comment : change.comment;
+  }
+  return applyToContribution(comment, change);
+}
+
+/** Keeps the list's identity when no item changed, so that nothing renders again. */
+export function updateEach<Item>(items: Item[], update: (item: Item) => Item | null): Item[] {
+  const updated = items.map(update);
+  if (updated.every((item, index) => item === items[index])) return items;
+  return updated.filter((item) => item !== null);
+}
