@@ -1,0 +1,211 @@
+import type { Profile } from '@nature-guide/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { useCommentDraft } from '@/hooks/useCommentDraft';
+import { useLikeWish } from '@/hooks/useOutbox';
+import type { PostItem } from '@/lib/outbox';
+import { photoFiles } from '@/lib/photos/files';
+import { offer, pickerModule, resetSystem, system } from '@/lib/photos/testing/system';
+import { useConnectivity } from '@/store/connectivity';
+import { useDrafts } from '@/store/drafts';
+import { outbox, usePending } from '@/store/outbox';
+import { useSession } from '@/store/session';
+import { goBack } from '@/utils/navigation';
+import { ComposeScreen } from './ComposeScreen';
+
+jest.mock(
+  'expo-file-system',
+  () => jest.requireActual('@/lib/photos/testing/system').fileSystemModule,
+);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('@/lib/photos/testing/system').manipulatorModule,
+);
+jest.mock(
+  'expo-image-picker',
+  () => jest.requireActual('@/lib/photos/testing/system').pickerModule,
+);
+jest.mock('@/utils/navigation');
+
+const signInAs = (id: string | null) =>
+  act(async () => void useSession.setState({ profile: id ? ({ id } as Profile) : null }));
+const press = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const type = (text: string) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText('Post text'), text));
+const queued = () => usePending.getState().pending.map(({ item }) => item as PostItem);
+
+async function openComposer(editKey?: string) {
+  const queries = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
+  render(
+    <QueryClientProvider client={queries}>
+      <ComposeScreen editKey={editKey} />
+    </QueryClientProvider>,
+  );
+  await screen.findByLabelText('Post text');
+  await act(async () => undefined);
+}
+
+function killApp() {
+  screen.unmount();
+  useDrafts.setState({}, true);
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  resetSystem();
+  await AsyncStorage.clear();
+  await signInAs('rin');
+});
+afterEach(() => signInAs(null));
+
+describe('the composer', () => {
+  it('queues the post with its photo, closes, and starts the next one blank', async () => {
+    await openComposer();
+    offer('shot.jpg');
+    await press('Take photo');
+    await type('Is this a heron?');
+    await act(async () => fireEvent.press(screen.getByRole('switch')));
+    await press('Post');
+
+    expect(goBack).toHaveBeenCalledTimes(1);
+    expect(queued()).toMatchObject([
+      { content: { text: 'Is this a heron?', isQuestion: true, photos: [{ width: 2048 }] } },
+    ]);
+    expect(await photoFiles.names()).toEqual([queued()[0].content.photos[0].name]);
+    killApp();
+    await openComposer();
+    expect(screen.getByLabelText('Post text')).toHaveDisplayValue('');
+  });
+
+  it('keeps the draft when Android kills the app in the picker, and takes the picked photo', async () => {
+    await openComposer();
+    await type('Half written');
+    killApp();
+    offer('shot.jpg');
+    system.pickedWhileDead = system.picked.splice(0);
+    await openComposer();
+    expect(screen.getByLabelText('Post text')).toHaveDisplayValue('Half written');
+    expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+  });
+
+  it('asks the library for as many photos as fit, and never for "no limit"', async () => {
+    await openComposer();
+    offer('1.jpg');
+    await press('Library');
+    ['2.jpg', '3.jpg', '4.jpg'].forEach((name) => offer(name));
+    await press('Library');
+    await press('Library');
+    expect(pickerModule.launchImageLibraryAsync.mock.calls).toMatchObject([
+      [{ selectionLimit: 4 }],
+      [{ selectionLimit: 3 }],
+    ]);
+    expect(screen.getByText(/at most 4 photos/)).toBeOnTheScreen();
+
+    await press('Remove photo 2');
+    expect(await photoFiles.names()).toHaveLength(3);
+  });
+
+  it.each([
+    ['camera', 'Take photo', 'Library'],
+    ['library', 'Library', 'Take photo'],
+  ] as const)(
+    'disables a refused %s until it is allowed in Settings',
+    async (source, label, other) => {
+      const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+      await openComposer();
+      system.allows = false;
+      await press(label);
+      expect(screen.getByRole('button', { name: label })).toBeDisabled();
+      expect(screen.getByRole('button', { name: other })).toBeEnabled();
+
+      await press('Open Settings');
+      expect(openSettings).toHaveBeenCalled();
+      await act(async () => useConnectivity.setState({ isForeground: false }));
+      system.permissions[source] = { granted: true, canAskAgain: true };
+      await act(async () => useConnectivity.setState({ isForeground: true }));
+      expect(screen.getByRole('button', { name: label })).toBeEnabled();
+    },
+  );
+
+  it('edits a queued post and leaves the draft of a new one alone', async () => {
+    await openComposer();
+    await type('Herron');
+    await press('Post');
+    screen.unmount();
+    await openComposer();
+    await type('Another');
+    screen.unmount();
+
+    await openComposer(queued()[0].key);
+    await type('Heron');
+    killApp();
+    await openComposer(queued()[0].key);
+    await press('Save and send');
+    expect(queued()).toMatchObject([{ edition: 1, content: { text: 'Heron' } }]);
+    screen.unmount();
+    await openComposer();
+    expect(screen.getByLabelText('Post text')).toHaveDisplayValue('Another');
+  });
+
+  it('shows a draft only to its own account', async () => {
+    await openComposer();
+    await type('Mine');
+    await signInAs('sam');
+    expect(await screen.findByLabelText('Post text')).toHaveDisplayValue('');
+    await signInAs('rin');
+    expect(await screen.findByLabelText('Post text')).toHaveDisplayValue('Mine');
+  });
+});
+
+describe('a comment draft', () => {
+  const open = async (postId: string) => {
+    const hook = renderHook(() => useCommentDraft(postId));
+    await act(async () => undefined);
+    return hook;
+  };
+
+  it('survives leaving the screen and the app, for its own post', async () => {
+    const { result, unmount } = await open('first');
+    await act(async () => result.current[1]('A raccoon'));
+    unmount();
+    useDrafts.setState({}, true);
+    expect((await open('second')).result.current[0]).toBe('');
+    expect((await open('first')).result.current[0]).toBe('A raccoon');
+  });
+
+  it('follows a guest into the account, and no further', async () => {
+    await signInAs(null);
+    const { result } = await open('first');
+    await act(async () => result.current[1]('A raccoon'));
+    await signInAs('rin');
+    await waitFor(() => expect(result.current[0]).toBe('A raccoon'));
+    await signInAs('sam');
+    expect(result.current[0]).toBe('');
+  });
+
+  it('is cleared by a send that waited for sign-in', async () => {
+    await signInAs(null);
+    const { result } = await open('first');
+    const [, setAsGuest] = result.current;
+    await act(async () => setAsGuest('A raccoon'));
+    await act(async () => {
+      useSession.setState({ profile: { id: 'rin' } as Profile });
+      setAsGuest('');
+    });
+    expect(result.current[0]).toBe('');
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('draft'))).toEqual([]);
+  });
+});
+
+it('shows a like at once, and renders only its own post', async () => {
+  const renderOther = jest.fn(() => useLikeWish('second'));
+  renderHook(renderOther);
+  const { result } = renderHook(() => useLikeWish('first'));
+  act(() => outbox.wishLike('first', true));
+  expect(result.current).toBe(true);
+  await act(async () => undefined);
+  expect(renderOther).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,154 @@
+// Stand-ins for the three Expo modules that need a phone, after their type declarations.
+
+export interface FakeFile {
+  head: string;
+  size: number;
+  /** Left out for a file that the system cannot decode. */
+  picture?: { width: number; height: number };
+  /** The size of its encoding at a quality. */
+  encodedSize?: (quality: number) => number;
+  savedAs?: { format: string; compress: number };
+}
+
+type Permission = { granted: boolean; canAskAgain: boolean };
+const UNASKED: Permission = { granted: false, canAskAgain: true };
+
+const fresh = () => ({
+  files: new Map<string, FakeFile>(),
+  folders: new Set<string>(),
+  documents: 'file:///container-1/Documents',
+  isFull: false,
+  permissions: { camera: UNASKED, library: UNASKED },
+  allows: true,
+  picked: [] as string[],
+  pickedWhileDead: null as string[] | null,
+  unreleased: 0,
+});
+
+export const system = fresh();
+export const resetSystem = () => Object.assign(system, fresh());
+
+/** Puts a file in the cache folder, as the picker does, and has the next pick return it. */
+export function offer(name: string, file: Partial<FakeFile> = {}) {
+  const picture = { width: 4032, height: 3024 };
+  system.files.set(`file:///cache/${name}`, {
+    head: '\xff\xd8\xff\xe1',
+    size: 3e6,
+    picture,
+    ...file,
+  });
+  system.picked.push(name);
+}
+
+class Entry {
+  uri: string;
+  constructor(...parts: (string | Entry)[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+}
+
+class File extends Entry {
+  get exists() {
+    return system.files.has(this.uri);
+  }
+  get size() {
+    return system.files.get(this.uri)?.size ?? 0;
+  }
+  open() {
+    const { head } = system.files.get(this.uri)!;
+    const bytes = Uint8Array.from(head, (character) => character.charCodeAt(0));
+    return { readBytes: (length: number) => bytes.slice(0, length), close() {} };
+  }
+  delete() {
+    if (!system.files.delete(this.uri)) throw new Error('No such file');
+  }
+  async move({ uri }: File) {
+    if (system.isFull) throw new Error('No space left');
+    if (!system.folders.has(uri.replace(/\/[^/]+$/, ''))) throw new Error('No such folder');
+    system.files.set(uri, system.files.get(this.uri)!);
+    this.delete();
+    this.uri = uri;
+  }
+}
+
+class Directory extends Entry {
+  get exists() {
+    return system.folders.has(this.uri);
+  }
+  create({ idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error('Folder exists');
+    system.folders.add(this.uri);
+  }
+  list() {
+    return [...system.files.keys()]
+      .filter((uri) => uri.startsWith(this.uri))
+      .map((uri) => new File(uri));
+  }
+}
+
+export const fileSystemModule = {
+  File,
+  Directory,
+  FileMode: { ReadOnly: 'r' },
+  Paths: {
+    get document() {
+      return new Directory(system.documents);
+    },
+  },
+};
+
+function held<Parts>(parts: Parts) {
+  system.unreleased += 1;
+  return { ...parts, release: () => void (system.unreleased -= 1) };
+}
+
+export const manipulatorModule = {
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
+  ImageManipulator: {
+    manipulate(source: string | { file: FakeFile }) {
+      const file = typeof source === 'string' ? system.files.get(source)! : source.file;
+      let { picture } = file;
+      return held({
+        resize: (size: FakeFile['picture']) => (picture = size),
+        async renderAsync() {
+          if (!picture) throw new Error('Could not load the image');
+          async function saveAsync(savedAs: { format: string; compress: number }) {
+            const uri = `file:///cache/ImageManipulator/${system.files.size}-${savedAs.compress}`;
+            const size = file.encodedSize?.(savedAs.compress) ?? 6e5;
+            system.files.set(uri, { head: '', size, picture, savedAs });
+            return { uri, ...picture };
+          }
+          return held({ ...picture, file, saveAsync });
+        },
+      });
+    },
+  },
+};
+
+const resultOf = (names: string[]) =>
+  names.length === 0
+    ? { canceled: true, assets: null }
+    : {
+        canceled: false,
+        assets: names.map((fileName) => ({ fileName, uri: `file:///cache/${fileName}` })),
+      };
+
+const ask = (source: 'camera' | 'library') => async () =>
+  (system.permissions[source] = { granted: system.allows, canAskAgain: system.allows });
+
+export const pickerModule = {
+  getCameraPermissionsAsync: async () => system.permissions.camera,
+  getMediaLibraryPermissionsAsync: async () => system.permissions.library,
+  requestCameraPermissionsAsync: ask('camera'),
+  requestMediaLibraryPermissionsAsync: ask('library'),
+  launchCameraAsync: jest.fn(async () => resultOf(system.picked.splice(0))),
+  launchImageLibraryAsync: jest.fn(async () => resultOf(system.picked.splice(0))),
+  async getPendingResultAsync() {
+    const names = system.pickedWhileDead;
+    system.pickedWhileDead = null;
+    return names && resultOf(names);
+  },
+};
