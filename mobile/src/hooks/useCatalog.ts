@@ -1,9 +1,15 @@
 import type { Outing, OutingList, SpeciesList, SpeciesTag } from '@nature-guide/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { createSaver, EVERYONE } from '@/lib/api/savedQueries';
+import { outingsThatFit } from '@/lib/guide/savedOutings';
 import { publicSaver, read } from '@/store/queries';
 
-const outingSaver = createSaver({ owner: () => EVERYONE, maxLength: 600_000 });
+const outingSaver = createSaver({
+  owner: () => EVERYONE,
+  maxLength: Infinity,
+  trim: outingsThatFit,
+});
 
 export function useOutings(): UseQueryResult<Outing[]> {
   return useQuery({
@@ -21,4 +27,26 @@ export function useSpecies(): UseQueryResult<SpeciesTag[]> {
     persister: publicSaver.persisterFn,
     gcTime: Infinity,
   });
+}
+
+interface OutingResult {
+  outing: Outing | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** Reads the cached catalog, and asks the server only for an outing that is not in it. */
+export function useOuting(id: string): OutingResult {
+  const catalog = useOutings();
+  const listed = catalog.data?.find((outing) => outing.id === id);
+  const { data, error, refetch } = useQuery({
+    queryKey: [EVERYONE, 'catalog', 'outing', id],
+    queryFn: () => read<Outing>(`/outings/${encodeURIComponent(id)}`),
+    enabled: !listed && !catalog.isPending,
+  });
+  // An outing that is retired under a walker stays on screen until its new copy arrives.
+  const found = listed ?? data;
+  const [last, setLast] = useState(found);
+  if (found && found !== last) setLast(found);
+  return { outing: found ?? (last?.id === id ? last : undefined), error, refetch };
 }

@@ -1,0 +1,21 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Contours } from '@/components/ui';
+import { serverUrl } from '@/lib/api/serverUrl';
+
+/** Contour lines hold the place of a cover that is loading, or that cannot be had offline. */
+export function Cover({ url, className }: { url: string; className: string }): ReactElement {
+  return (
+    <View className={`overflow-hidden bg-well ${className}`}>
+      <Contours />
+      <Image
+        source={serverUrl(url)}
+        recyclingKey={url}
+        accessibilityLabel=""
+        transition={200}
+        style={{ flex: 1 }}
+      />
+    </View>
+  );
+}

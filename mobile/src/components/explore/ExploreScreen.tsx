@@ -1,0 +1,156 @@
+import {
+  filterOutings,
+  SERVER_PAGES,
+  type Outing,
+  type OutingFilter,
+} from '@nature-guide/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { prepareMap } from '@/components/map/MapCanvas';
+import { PullToRefresh } from '@/components/shared/PullToRefresh';
+import { Blank, Button, IconButton, LoadFailure, TabScreen, Words } from '@/components/ui';
+import { useAppConfig } from '@/hooks/useAppConfig';
+import { useOutings } from '@/hooks/useCatalog';
+import { openPage } from '@/utils/openPage';
+import { counted } from '@/utils/wording';
+import { ExploreMap } from './ExploreMap';
+import { FilterBar } from './FilterBar';
+import { FilterSheet } from './FilterSheet';
+import { OutingBones, OutingCard } from './OutingCard';
+
+/** The search and a row of chips, which float over the map. */
+const BAR_HEIGHT = 96;
+
+interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface OutingListProps {
+  outings: Outing[];
+  filter: OutingFilter;
+  authoring: Action;
+  onPull: () => Promise<unknown>;
+}
+
+function OutingList({ outings, filter, authoring, onPull }: OutingListProps): ReactElement {
+  const list = useRef<FlashListRef<Outing>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  return (
+    <FlashList
+      ref={list}
+      data={outings}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View className="px-4 pb-3">
+          <OutingCard outing={item} />
+        </View>
+      )}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onPull={onPull} />}
+      ListFooterComponent={
+        <Button role="link" weight="text" className="mx-4 mb-4" {...authoring} />
+      }
+    />
+  );
+}
+
+export function ExploreScreen(): ReactElement {
+  const config = useAppConfig();
+  const { data: catalog, error, refetch } = useOutings();
+  const [filter, setFilter] = useState<OutingFilter>({});
+  const [wantsMap, setWantsMap] = useState(false);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const outings = useMemo(() => filterOutings(catalog ?? [], filter), [catalog, filter]);
+  useEffect(prepareMap, []);
+
+  const change = (changes: OutingFilter): void =>
+    setFilter((before) => ({ ...before, ...changes }));
+  const clear = (): void => setFilter({});
+  const authoring = {
+    label: 'Create your own',
+    onPress: () => openPage(config?.authorSiteUrl ?? SERVER_PAGES.authoring),
+  };
+  const hasOutings = Boolean(catalog?.length);
+
+  function nothingToList(): ReactElement {
+    if (!catalog && error) return <LoadFailure subject="outings" error={error} onRetry={refetch} />;
+    if (!catalog) return <OutingBones label="Loading outings" />;
+    if (!hasOutings) {
+      return (
+        <Blank
+          glyph={Compass}
+          title="No outings published yet"
+          message="Know a good place? Write the first one."
+          action={authoring}
+        />
+      );
+    }
+    return (
+      <Blank
+        glyph={SearchX}
+        tone="faded"
+        title="No matches"
+        message="Try fewer filters, or another word."
+        action={{ label: 'Clear filters', onPress: clear }}
+      />
+    );
+  }
+
+  function results(): ReactElement {
+    if (outings.length === 0)
+      return <ScrollView keyboardShouldPersistTaps="handled">{nothingToList()}</ScrollView>;
+    if (wantsMap) return <ExploreMap outings={outings} coveredTop={BAR_HEIGHT} />;
+    return <OutingList outings={outings} filter={filter} authoring={authoring} onPull={refetch} />;
+  }
+
+  return (
+    <TabScreen
+      title="Explore"
+      subtitle={
+        <Words kind="smallFigure" tone="faded" aria-live="polite">
+          {[hasOutings && counted(outings.length, 'outing'), config?.region.name]
+            .filter(Boolean)
+            .join(' · ')}
+        </Words>
+      }
+      actions={
+        hasOutings && (
+          <IconButton
+            raised
+            glyph={wantsMap ? List : MapIcon}
+            label={wantsMap ? 'Show list' : 'Show map'}
+            onPress={() => setWantsMap(!wantsMap)}
+          />
+        )
+      }
+    >
+      <View className="flex-1">
+        {hasOutings && (
+          <View pointerEvents="box-none" className={`z-10 ${wantsMap ? 'pt-3' : 'pt-0'}`}>
+            <FilterBar filter={filter} onChange={change} onOpenSheet={() => setIsFiltering(true)} />
+          </View>
+        )}
+        {results()}
+      </View>
+      {isFiltering && (
+        <FilterSheet
+          filter={filter}
+          onChange={change}
+          matchCount={outings.length}
+          onClear={clear}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
+    </TabScreen>
+  );
+}

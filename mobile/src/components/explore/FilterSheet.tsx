@@ -1,0 +1,149 @@
+import {
+  ACTIVITIES,
+  DURATION_BUCKETS,
+  type Activity,
+  type OutingFilter,
+} from '@nature-guide/contract';
+import Leaf from 'lucide-react-native/icons/leaf';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SearchSheet, type Choice } from '@/components/compose/SearchSheet';
+import { Button, Card, Chip, Row, Sheet } from '@/components/ui';
+import { useAppConfig } from '@/hooks/useAppConfig';
+import { useOutings, useSpecies } from '@/hooks/useCatalog';
+import { counted } from '@/utils/wording';
+import { ACTIVITY_LOOKS, DURATION_LABELS } from './labels';
+import { ChipSection, Section } from './Section';
+
+const SPECIES_WORDS = { title: 'Choose a species', plural: 'species', none: 'Any species' };
+
+export interface FilterProps {
+  filter: OutingFilter;
+  /** Gets only the parts that change. */
+  onChange: (changes: OutingFilter) => void;
+}
+
+export function toggledActivity({ activity = [] }: OutingFilter, one: Activity): OutingFilter {
+  return {
+    activity: activity.includes(one)
+      ? activity.filter((other) => other !== one)
+      : [...activity, one],
+  };
+}
+
+export function useFilteredSpeciesName({ speciesTagId }: OutingFilter): string | undefined {
+  return useSpecies().data?.find(({ id }) => id === speciesTagId)?.commonName;
+}
+
+/** Offers only the species that some outing has, since any other would match nothing. */
+function SpeciesChoice({
+  filter,
+  onChange,
+  onClose,
+}: FilterProps & { onClose: () => void }): ReactElement {
+  const species = useSpecies();
+  const counts = new Map<string, number>();
+  for (const { id } of useOutings().data?.flatMap((outing) => outing.species) ?? []) {
+    counts.set(id, (counts.get(id) ?? 0) + 1);
+  }
+  const choices = species.data?.flatMap(({ id, commonName, scientificName }): Choice[] => {
+    const count = counts.get(id);
+    return count
+      ? [{ id, title: commonName, detail: `${scientificName} · ${counted(count, 'outing')}` }]
+      : [];
+  });
+  return (
+    <SearchSheet
+      words={SPECIES_WORDS}
+      query={species}
+      choices={choices}
+      selectedId={filter.speciesTagId}
+      onPick={(choice) => onChange({ speciesTagId: choice?.id })}
+      onClose={onClose}
+    />
+  );
+}
+
+interface FilterSheetProps extends FilterProps {
+  matchCount: number;
+  onClear: () => void;
+  onClose: () => void;
+}
+
+/** Each choice takes effect at once. */
+export function FilterSheet({
+  filter,
+  onChange,
+  matchCount,
+  onClear,
+  onClose,
+}: FilterSheetProps): ReactElement {
+  const districts = useAppConfig()?.region.districts ?? [];
+  const speciesName = useFilteredSpeciesName(filter);
+  const [isChoosingSpecies, setIsChoosingSpecies] = useState(false);
+  if (isChoosingSpecies) {
+    return (
+      <SpeciesChoice
+        filter={filter}
+        onChange={onChange}
+        onClose={() => setIsChoosingSpecies(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title="Filter outings" onClose={onClose}>
+      <View className="gap-3 px-4">
+        <ChipSection title="Time available">
+          {DURATION_BUCKETS.map((bucket) => (
+            <Chip
+              key={bucket}
+              label={DURATION_LABELS[bucket]}
+              selected={filter.duration === bucket}
+              onPress={() =>
+                onChange({ duration: filter.duration === bucket ? undefined : bucket })
+              }
+            />
+          ))}
+        </ChipSection>
+        <ChipSection title="Part of town">
+          {districts.map(({ name }) => (
+            <Chip
+              key={name}
+              label={name}
+              selected={filter.area === name}
+              onPress={() => onChange({ area: filter.area === name ? undefined : name })}
+            />
+          ))}
+        </ChipSection>
+        <ChipSection title="Activity">
+          {ACTIVITIES.map((activity) => (
+            <Chip
+              key={activity}
+              {...ACTIVITY_LOOKS[activity]}
+              selected={filter.activity?.includes(activity) ?? false}
+              onPress={() => onChange(toggledActivity(filter, activity))}
+            />
+          ))}
+        </ChipSection>
+        <Section title="Species">
+          <Card className="mt-1">
+            <Row
+              glyph={Leaf}
+              tone="fern"
+              title={speciesName ?? 'Any species'}
+              onPress={() => setIsChoosingSpecies(true)}
+            />
+          </Card>
+        </Section>
+        <View className="mt-2 flex-row gap-2">
+          <Button weight="outline" tone="faded" label="Reset" onPress={onClear} />
+          <Button
+            className="flex-1"
+            label={matchCount > 0 ? `Show ${counted(matchCount, 'outing')}` : 'Done'}
+            onPress={onClose}
+          />
+        </View>
+      </View>
+    </Sheet>
+  );
+}

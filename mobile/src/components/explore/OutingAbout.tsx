@@ -1,0 +1,150 @@
+import {
+  WAYPOINT_KINDS,
+  type Outing,
+  type TakenOuting,
+  type Waypoint,
+} from '@nature-guide/contract';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { NumberDisc, waypointMarks } from '@/components/map/marks';
+import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
+import { outingPlaces } from '@/components/map/scene';
+import { Badge, Card, Chip, Icon, Tap, Words, type Glyph } from '@/components/ui';
+import { useAppConfig } from '@/hooks/useAppConfig';
+import { useNow } from '@/hooks/useNow';
+import { durationText, eventTimeText, isPastEvent, lengthText } from '@/lib/guide/wording';
+import { counted } from '@/utils/wording';
+import { openWaypoint } from './actions';
+import { Cover } from './Cover';
+import { ACTIVITY_LOOKS, KIND_LOOKS } from './labels';
+import { RetiredBanner } from './RetiredBanner';
+import { ChipSection, Section } from './Section';
+
+function Fact({ glyph, label }: { glyph: Glyph; label: string }): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <Icon glyph={glyph} tone="river" size={16} />
+      <Words kind="figure" className="shrink">
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+function WaypointRow({ waypoint, isPast }: { waypoint: Waypoint; isPast: boolean }): ReactElement {
+  const timeZone = useAppConfig()?.region.timeZone;
+  return (
+    <Tap
+      role="link"
+      onPress={() => openWaypoint(waypoint)}
+      className="min-h-14 flex-row items-center gap-3 px-3 py-2"
+    >
+      <NumberDisc number={waypoint.order} greyed={isPast} />
+      <View className="flex-1 items-start gap-1">
+        <Words tone={isPast ? 'faded' : 'ink'} className="max-w-full">
+          {waypoint.name}
+        </Words>
+        {isPast && <Badge label="Past event" tone="faded" />}
+        {!isPast && waypoint.eventStart && timeZone && (
+          <Words kind="smallFigure" tone="faded">
+            {eventTimeText(waypoint.eventStart, timeZone)}
+          </Words>
+        )}
+      </View>
+      <Icon glyph={ChevronRight} />
+    </Tap>
+  );
+}
+
+export function OutingAbout({
+  outing,
+  record,
+}: {
+  outing: Outing;
+  record: TakenOuting | undefined;
+}): ReactElement {
+  const { waypoints, species, distanceKm } = outing;
+  const now = useNow();
+  const frame = useMemo(() => outingPlaces(outing), [outing]);
+  return (
+    <ScrollView contentContainerClassName="gap-6 px-4 pb-6">
+      <View className="gap-3">
+        {outing.status === 'retired' && <RetiredBanner />}
+        <Cover url={outing.coverUrl} className="aspect-[16/9] rounded-card" />
+        <View className="gap-1">
+          <Words role="heading" aria-level={2} kind="title">
+            {outing.title}
+          </Words>
+          <View className="flex-row flex-wrap items-center gap-2">
+            <Words kind="small" tone="faded" className="shrink">
+              By {outing.authorName}
+            </Words>
+            {record && (
+              <Badge glyph={Check} tone="river" label={`Taken ${counted(record.count, 'time')}`} />
+            )}
+          </View>
+        </View>
+        <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+          <Fact glyph={Clock} label={durationText(outing.durationMinutes)} />
+          {distanceKm !== null && <Fact glyph={Route} label={lengthText(distanceKm)} />}
+          <Fact glyph={MapPin} label={outing.area} />
+          {outing.activities.map((activity) => (
+            <Fact key={activity} {...ACTIVITY_LOOKS[activity]} />
+          ))}
+        </View>
+        <Words>{outing.summary}</Words>
+      </View>
+
+      <Section title="Route">
+        <Card className="my-1 h-72 overflow-hidden">
+          <OutingMap
+            label="Map of the route"
+            route={outing.routeLine}
+            marks={waypointMarks(waypoints, { now, onPress: openWaypoint })}
+            frame={frame}
+            interactive={false}
+          />
+        </Card>
+        <RouteCredit credit={outing.credit} />
+      </Section>
+
+      {WAYPOINT_KINDS.map((kind) => {
+        const ofKind = waypoints.filter((waypoint) => waypoint.kind === kind);
+        return (
+          ofKind.length > 0 && (
+            <Section key={kind} title={KIND_LOOKS[kind].heading}>
+              <Card className="mt-1">
+                {ofKind.map((waypoint) => (
+                  <WaypointRow
+                    key={waypoint.id}
+                    waypoint={waypoint}
+                    isPast={isPastEvent(waypoint, now)}
+                  />
+                ))}
+              </Card>
+            </Section>
+          )
+        );
+      })}
+
+      {species.length > 0 && (
+        <ChipSection title="What you might see">
+          {species.map(({ id, commonName }) => (
+            <Chip
+              key={id}
+              tone="fern"
+              label={commonName}
+              onPress={() => router.push(`/sightings/${id}`)}
+            />
+          ))}
+        </ChipSection>
+      )}
+    </ScrollView>
+  );
+}

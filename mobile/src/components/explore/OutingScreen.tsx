@@ -1,0 +1,76 @@
+import { outingPath, type Outing } from '@nature-guide/contract';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { PostButton } from '@/components/stream/PostButton';
+import { PostFeed } from '@/components/stream/PostFeed';
+import { Button, IconButton, Screen, Segments } from '@/components/ui';
+import { useTakenMark } from '@/hooks/useTaken';
+import { postAbout, shareOuting } from './actions';
+import { OutingAbout } from './OutingAbout';
+
+const TABS = [
+  { value: 'about', label: 'About' },
+  { value: 'stream', label: 'Stream' },
+] as const;
+
+export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('about');
+  const { record, mark } = useTakenMark(outing.id);
+  const isOffered = outing.status === 'published';
+  const footer = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        className="grow"
+        weight="outline"
+        tone="river"
+        glyph={Check}
+        label="Mark as taken"
+        onPress={mark}
+      />
+      <Button
+        className="grow-[3]"
+        glyph={Navigation}
+        label="Start"
+        onPress={() => router.push(`${outingPath(outing.id)}/guide`)}
+      />
+    </View>
+  );
+  return (
+    <Screen
+      title={tab === 'about' ? 'Outing' : outing.title}
+      actions={
+        <IconButton
+          glyph={Share2}
+          label="Share"
+          tone="ink"
+          onPress={() => shareOuting(outing, 'An outing to try')}
+        />
+      }
+      footer={isOffered && tab === 'about' && footer}
+    >
+      <View className="px-4 pb-3">
+        <Segments options={TABS} value={tab} onChange={setTab} />
+      </View>
+      {tab === 'about' ? (
+        <OutingAbout outing={outing} record={record} />
+      ) : (
+        <>
+          <PostFeed
+            scope={{ filter: 'all', outingId: outing.id }}
+            empty={{
+              glyph: Camera,
+              title: 'No posts from here yet',
+              message: 'Share what you see on this outing.',
+            }}
+          />
+          {isOffered && <PostButton onPress={() => postAbout(outing)} />}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Words } from '@/components/ui';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View role="group" aria-label={title} className="gap-1">
+      <Words role="heading" aria-level={3} kind="label">
+        {title}
+      </Words>
+      {children}
+    </View>
+  );
+}
+
+export function ChipSection({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Section title={title}>
+      <View className="flex-row flex-wrap gap-x-2">{children}</View>
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Activity, DurationBucket, WaypointKind } from '@nature-guide/contract';
+import Bike from 'lucide-react-native/icons/bike';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Kayak from 'lucide-react-native/icons/kayak';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Trees from 'lucide-react-native/icons/trees';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { Glyph } from '@/components/ui';
+
+interface Look {
+  label: string;
+  glyph: Glyph;
+}
+
+export const ACTIVITY_LOOKS: Record<Activity, Look> = {
+  walking: { label: 'Walking', glyph: Footprints },
+  biking: { label: 'Biking', glyph: Bike },
+  paddling: { label: 'Paddling', glyph: Kayak },
+  hammocking: { label: 'Hammocking', glyph: Trees },
+};
+
+export const KIND_LOOKS: Record<WaypointKind, Look & { heading: string }> = {
+  nature: { label: 'Nature', heading: 'Nature', glyph: Leaf },
+  food_drink: { label: 'Food and drink', heading: 'Food and drink', glyph: Utensils },
+  landmark: { label: 'Landmark', heading: 'Landmarks', glyph: Landmark },
+  event: { label: 'Event', heading: 'Events', glyph: CalendarDays },
+};
+
+export const DURATION_LABELS: Record<DurationBucket, string> = {
+  lt1h: 'Under 1 h',
+  '1to3h': '1–3 h',
+  half: 'Half day',
+  full: 'Full day',
+};

@@ -1,0 +1,146 @@
+import { outingPath, type Outing } from '@nature-guide/contract';
+import { router } from 'expo-router';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Route from 'lucide-react-native/icons/route';
+import Share2 from 'lucide-react-native/icons/share-2';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shareOuting } from '@/components/explore/actions';
+import { RetiredBanner } from '@/components/explore/RetiredBanner';
+import { waypointMarks } from '@/components/map/marks';
+import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
+import { legPlaces, outingPlaces } from '@/components/map/scene';
+import { Button, IconButton, Words } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { useWalk } from '@/hooks/useWalk';
+import type { Place } from '@/lib/guide/places';
+import { SHADOWS } from '@/theme';
+import { FinishCard } from './FinishCard';
+import { PositionBanner } from './PositionBanner';
+import { WaypointCard } from './WaypointCard';
+
+/** The card's rounded corners lie over the map by this much. */
+const OVERLAP = 20;
+
+export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
+  const { waypoints } = outing;
+  const insets = useSafeAreaInsets();
+  const now = useNow();
+  const { shown, hasArrived, show, fix, problem } = useWalk(waypoints);
+  const waypoint = waypoints[shown];
+  const [headHeight, setHeadHeight] = useState(insets.top + 56);
+  // What a map control asked to see. It holds until another card is shown.
+  const [asked, setAsked] = useState<{ places: Place[]; shown: number } | null>(null);
+  if (asked && asked.shown !== shown) setAsked(null);
+  const wholeRoute = useMemo(() => outingPlaces(outing), [outing]);
+  const leg = useMemo(() => legPlaces(outing, shown), [outing, shown]);
+  const leave = (): void => router.dismissTo(outingPath(outing.id));
+
+  return (
+    <View className="flex-1 bg-paper">
+      <View className="flex-1" style={{ marginBottom: -OVERLAP }}>
+        <OutingMap
+          label="Map of the route"
+          route={outing.routeLine}
+          marks={waypointMarks(waypoints, {
+            now,
+            chosenId: waypoint?.id,
+            onPress: ({ order }) => show(order - 1),
+          })}
+          position={fix}
+          frame={asked?.places ?? (shown === 0 || !waypoint ? wholeRoute : leg)}
+          coveredTop={headHeight}
+          coveredBottom={OVERLAP}
+        />
+        <View
+          pointerEvents="box-none"
+          className="gap-2 px-4"
+          style={{ paddingTop: insets.top + 12 }}
+          onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}
+        >
+          <View className="flex-row items-center gap-2">
+            <IconButton raised glyph={X} label="Leave Guided Mode" onPress={leave} />
+            <View className="min-h-11 flex-1 justify-center rounded-full border border-line bg-paper px-4">
+              <Words role="heading" kind="label" numberOfLines={1} className="text-center">
+                {outing.title}
+              </Words>
+            </View>
+            <IconButton
+              raised
+              glyph={Share2}
+              label="Share"
+              onPress={() => shareOuting(outing, 'I am out on this outing')}
+            />
+          </View>
+          {outing.status === 'retired' && <RetiredBanner />}
+          {problem && <PositionBanner problem={problem} />}
+        </View>
+        <View pointerEvents="box-none" className="items-end gap-2 px-4 pt-2">
+          <IconButton
+            raised
+            glyph={Route}
+            label="Show the whole route"
+            onPress={() => setAsked({ places: [...wholeRoute], shown })}
+          />
+          {fix && (
+            <IconButton
+              raised
+              glyph={LocateFixed}
+              label="Show where I am"
+              onPress={() => setAsked({ places: [fix], shown })}
+            />
+          )}
+        </View>
+      </View>
+
+      <View
+        role="group"
+        aria-label="Current waypoint"
+        className="max-h-[60%] rounded-t-sheet border-t border-line bg-paper"
+        style={[SHADOWS.floating, { paddingBottom: insets.bottom + 8 }]}
+      >
+        {waypoint ? (
+          <WaypointCard
+            key={`${waypoint.id} ${hasArrived}`}
+            waypoint={waypoint}
+            count={waypoints.length}
+            position={fix}
+            hasArrived={hasArrived}
+          />
+        ) : (
+          <FinishCard outing={outing} />
+        )}
+        <View className="gap-2 px-4">
+          <View className="flex-row gap-2">
+            <Button
+              className="flex-1"
+              weight="outline"
+              tone="faded"
+              label="Previous"
+              disabled={shown === 0}
+              onPress={() => show(shown - 1)}
+            />
+            {waypoint ? (
+              <Button
+                className="flex-1"
+                label={shown === waypoints.length - 1 ? 'Finish' : 'Next'}
+                onPress={() => show(shown + 1)}
+              />
+            ) : (
+              <Button
+                className="flex-1"
+                weight="outline"
+                tone="faded"
+                label="Done"
+                onPress={leave}
+              />
+            )}
+          </View>
+          <RouteCredit credit={outing.credit} />
+        </View>
+      </View>
+    </View>
+  );
+}

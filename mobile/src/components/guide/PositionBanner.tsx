@@ -1,0 +1,23 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+import { Banner } from '@/components/ui';
+import type { PositionProblem } from '@/hooks/usePosition';
+
+const CAUSES: Record<PositionProblem, string> = {
+  refused: 'Location is not allowed, so the map cannot show where you are.',
+  unavailable: 'Location is switched off, so the map cannot show where you are.',
+  approximate: 'Precise location is off, so waypoints cannot open as you reach them.',
+};
+
+const SETTINGS = { label: 'Settings', onPress: () => void Linking.openSettings() };
+
+export function PositionBanner({ problem }: { problem: PositionProblem }): ReactElement {
+  return (
+    <Banner
+      glyph={MapPinOff}
+      message={`${CAUSES[problem]} Use Next and Previous.`}
+      action={Platform.OS === 'web' ? undefined : SETTINGS}
+    />
+  );
+}

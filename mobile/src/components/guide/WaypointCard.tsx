@@ -1,0 +1,57 @@
+import type { Waypoint } from '@nature-guide/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { openWaypoint } from '@/components/explore/actions';
+import { WaypointHeading, WaypointNotes } from '@/components/explore/WaypointNotes';
+import { Badge, Tap, Words } from '@/components/ui';
+import { metersBetween, type Place } from '@/lib/guide/places';
+import { awayText } from '@/lib/guide/wording';
+
+interface WaypointCardProps {
+  waypoint: Waypoint;
+  count: number;
+  position: Place | null;
+  /** On arrival the card opens to its full text. */
+  hasArrived: boolean;
+}
+
+export function WaypointCard({
+  waypoint,
+  count,
+  position,
+  hasArrived,
+}: WaypointCardProps): ReactElement {
+  const status = hasArrived ? (
+    <Badge glyph={MapPin} label="You are here" tone="fern" />
+  ) : (
+    position && (
+      <Words kind="smallFigure" tone="faded">
+        {awayText(metersBetween(position, waypoint))}
+      </Words>
+    )
+  );
+  return (
+    <ScrollView className="grow-0" contentContainerClassName="gap-2 px-4 pt-4">
+      <WaypointHeading waypoint={waypoint} count={count} kind="heading" status={status} />
+      <View>
+        {hasArrived ? (
+          <WaypointNotes waypoint={waypoint} />
+        ) : (
+          <Words kind="small" tone="faded" numberOfLines={2}>
+            {waypoint.description}
+          </Words>
+        )}
+        <Tap
+          role="link"
+          onPress={() => openWaypoint(waypoint)}
+          className="min-h-11 justify-center self-start"
+        >
+          <Words kind="smallLabel" tone="fern">
+            Details and directions
+          </Words>
+        </Tap>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,168 @@
+import type { LayerSpecification, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { usePalette } from '@/theme';
+import { baseStyle, MAPBOX_CREDITS, ZOOM_RANGE } from './baseStyle';
+import { loadMapLibre, type MapLibre } from './maplibre.web';
+import { MapSketch } from './MapSketch';
+import {
+  filterFor,
+  layersOf,
+  PIN_LAYER,
+  toPosition,
+  type CanvasProps,
+  type Layer,
+  type Mark,
+} from './scene';
+
+const TAP_REACH = 22;
+
+interface OpenMap {
+  maplibre: MapLibre;
+  map: LibreMap;
+}
+
+/** Loads the map's code ahead of need, while there is a signal. */
+export function prepareMap(): void {
+  loadMapLibre().catch(() => undefined);
+}
+
+function toSpecification({ id, type, role, paint }: Layer): LayerSpecification {
+  const hyphenated = Object.entries(paint).map(([name, value]) => [
+    name.replace(/[A-Z]/g, '-$&').toLowerCase(),
+    value,
+  ]);
+  const common = {
+    id,
+    source: 'shapes',
+    filter: filterFor(role),
+    paint: Object.fromEntries(hyphenated),
+  };
+  return type === 'line'
+    ? { ...common, type, layout: { 'line-cap': 'round', 'line-join': 'round' } }
+    : { ...common, type };
+}
+
+export function MapCanvas(props: CanvasProps): ReactElement {
+  const { shapes, marks, box, padding, coveredBottom, region, mapboxToken, interactive, onPick } =
+    props;
+  const palette = usePalette();
+  const container = useRef<HTMLDivElement>(null);
+  const [open, setOpen] = useState<OpenMap | null>(null);
+  const [failed, setFailed] = useState(false);
+
+  const base = useMemo(
+    () => baseStyle(palette, region, mapboxToken),
+    [palette, region, mapboxToken],
+  );
+  const style = useMemo(
+    (): StyleSpecification => ({
+      ...base,
+      sources: { ...base.sources, shapes: { type: 'geojson', data: shapes } },
+      layers: [...base.layers, ...layersOf(palette).map(toSpecification)],
+    }),
+    [base, shapes, palette],
+  );
+  const bounds = useMemo(
+    (): [number, number, number, number] => [box.west, box.south, box.east, box.north],
+    [box],
+  );
+
+  const pick = useEffectEvent(onPick);
+  const create = useEffectEvent((maplibre: MapLibre, element: HTMLElement): LibreMap => {
+    const map = new maplibre.Map({
+      container: element,
+      style,
+      bounds,
+      fitBoundsOptions: { padding },
+      minZoom: ZOOM_RANGE.min,
+      maxZoom: ZOOM_RANGE.max,
+      maxPitch: 0,
+      dragRotate: false,
+      attributionControl: false,
+      interactive,
+    });
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    // These two rules are all that is needed of MapLibre's stylesheet.
+    map.getCanvas().style.position = 'absolute';
+    if (interactive) map.getCanvasContainer().style.touchAction = 'none';
+    // A tile that cannot be had leaves the paper showing, which needs no message.
+    map.on('error', (event) => 'tile' in event || console.error(event.error));
+    map.on('click', ({ point: { x, y }, originalEvent }) => {
+      if (originalEvent.target !== map.getCanvas()) return;
+      const [pin] = map.queryRenderedFeatures(
+        [
+          [x - TAP_REACH, y - TAP_REACH],
+          [x + TAP_REACH, y + TAP_REACH],
+        ],
+        { layers: [PIN_LAYER] },
+      );
+      pick(pin?.properties.id ?? null);
+    });
+    map.once('style.load', () => setOpen({ maplibre, map }));
+    return map;
+  });
+
+  useEffect(() => {
+    const creating = loadMapLibre().then(
+      (maplibre) => container.current && create(maplibre, container.current),
+    );
+    creating.catch(() => setFailed(true));
+    return () =>
+      void creating.then(
+        (map) => map?.remove(),
+        () => undefined,
+      );
+  }, []);
+  useEffect(() => void open?.map.setStyle(style), [open, style]);
+  useEffect(
+    () => void open?.map.fitBounds(bounds, { padding, linear: true, duration: 500 }),
+    [open, bounds, padding],
+  );
+
+  if (failed) return <MapSketch {...props} />;
+  return (
+    <>
+      <div ref={container} className="absolute inset-0 overflow-hidden" />
+      {open && marks.map((mark) => <MarkerPortal key={mark.id} mark={mark} {...open} />)}
+      {mapboxToken && (
+        <div
+          className="absolute right-2 flex gap-2 rounded-chip bg-paper px-2 py-1"
+          style={{ bottom: coveredBottom + 4 }}
+        >
+          {MAPBOX_CREDITS.map(({ label, url }) => (
+            <a
+              key={url}
+              href={url}
+              target="_blank"
+              rel="noreferrer"
+              className="font-text text-12 text-faded"
+            >
+              {label}
+            </a>
+          ))}
+        </div>
+      )}
+    </>
+  );
+}
+
+function MarkerPortal({ maplibre, map, mark }: OpenMap & { mark: Mark }): ReactElement {
+  const { lat, lng, inert, raised, view } = mark;
+  const [element] = useState(() => document.createElement('div'));
+  useEffect(() => {
+    Object.assign(element.style, {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      zIndex: raised ? 1 : 0,
+      pointerEvents: inert ? 'none' : 'auto',
+    });
+  }, [element, inert, raised]);
+  useEffect(() => {
+    const marker = new maplibre.Marker({ element }).setLngLat(toPosition({ lat, lng })).addTo(map);
+    return () => void marker.remove();
+  }, [maplibre, map, element, lat, lng]);
+  return createPortal(view, element);
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+import { Words } from '@/components/ui';
+import { longitudeScale } from '@/lib/guide/places';
+import { usePalette } from '@/theme';
+import { toPosition, type CanvasProps } from './scene';
+
+/** The room in which a mark is centred. */
+const MARK_ROOM = 160;
+
+/** A still drawing of the same scene, for wherever a map library cannot run. */
+export function MapSketch({
+  shapes,
+  marks,
+  box,
+  padding,
+  coveredBottom,
+  onPick,
+}: CanvasProps): ReactElement {
+  const { river } = usePalette();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const squeeze = longitudeScale(box.south);
+  const roomX = width - padding.left - padding.right;
+  const roomY = height - padding.top - padding.bottom;
+  const scale = Math.max(
+    0,
+    Math.min(roomX / ((box.east - box.west) * squeeze), roomY / (box.north - box.south)),
+  );
+  const project = ([lng = 0, lat = 0]: number[]): [number, number] => [
+    padding.left + roomX / 2 + (lng - (box.west + box.east) / 2) * squeeze * scale,
+    padding.top + roomY / 2 - (lat - (box.south + box.north) / 2) * scale,
+  ];
+
+  return (
+    <View
+      testID="map-sketch"
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <Svg width={width} height={height}>
+        {shapes.features.map(({ geometry, properties }) => {
+          if (geometry.type === 'LineString') {
+            const points = geometry.coordinates.map(project).join(' ');
+            return (
+              <Polyline
+                key="route"
+                points={points}
+                fill="none"
+                stroke={river}
+                strokeWidth={3}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            );
+          }
+          if (geometry.type !== 'Point') return null;
+          const [cx, cy] = project(geometry.coordinates);
+          return (
+            <Circle
+              key={properties?.id}
+              cx={cx}
+              cy={cy}
+              r={7}
+              fill={river}
+              onPress={() => onPick(properties?.id)}
+            />
+          );
+        })}
+      </Svg>
+      {marks.map((mark) => {
+        const [x, y] = project(toPosition(mark));
+        if (x < 0 || y < 0 || x > width || y > height) return null;
+        return (
+          <View
+            key={mark.id}
+            pointerEvents={mark.inert ? 'none' : 'box-none'}
+            className="absolute items-center justify-center"
+            style={{
+              left: x - MARK_ROOM / 2,
+              top: y - MARK_ROOM / 2,
+              width: MARK_ROOM,
+              height: MARK_ROOM,
+              zIndex: mark.raised ? 1 : 0,
+            }}
+          >
+            {mark.view}
+          </View>
+        );
+      })}
+      <Words
+        kind="caption"
+        tone="faded"
+        className="absolute left-4 right-4"
+        style={{ bottom: coveredBottom + 4 }}
+      >
+        The full map cannot be drawn here, so this is a sketch.
+      </Words>
+    </View>
+  );
+}

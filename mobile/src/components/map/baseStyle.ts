@@ -1,0 +1,75 @@
+import type { Region } from '@nature-guide/contract';
+import type { MultiLineString, Position } from 'geojson';
+import type { StyleSpecification } from 'maplibre-gl';
+import { longitudeScale } from '@/lib/guide/places';
+import { PALETTES, type Palette } from '@/theme';
+
+export const ZOOM_RANGE = { min: 8, max: 18 };
+
+export const MAPBOX_CREDITS = [
+  { label: '© Mapbox', url: 'https://www.mapbox.com/about/maps' },
+  { label: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { label: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
+];
+
+/** Squares of about 2 km and 200 m, which give bare paper a sense of scale and of movement. */
+const GRIDS = [
+  { id: 'wide-grid', degrees: 0.018, minzoom: ZOOM_RANGE.min },
+  { id: 'fine-grid', degrees: 0.0018, minzoom: 12.5 },
+];
+
+function grid({ south, west, north, east }: Region['bounds'], degrees: number): MultiLineString {
+  const coordinates: Position[][] = [];
+  for (let lat = south; lat <= north; lat += degrees)
+    coordinates.push([
+      [west, lat],
+      [east, lat],
+    ]);
+  const across = degrees / longitudeScale((south + north) / 2);
+  for (let lng = west; lng <= east; lng += across)
+    coordinates.push([
+      [lng, south],
+      [lng, north],
+    ]);
+  return { type: 'MultiLineString', coordinates };
+}
+
+/**
+ * Squared paper, and over it Mapbox's tiles when there is a token. The style itself needs no
+ * network, so wherever a tile cannot be had, the paper shows and the route is drawn all the same.
+ */
+export function baseStyle(
+  palette: Palette,
+  region: Region,
+  mapboxToken: string | null,
+): StyleSpecification {
+  const style: StyleSpecification = {
+    version: 8,
+    sources: {},
+    layers: [{ id: 'paper', type: 'background', paint: { 'background-color': palette.paper } }],
+  };
+  for (const { id, degrees, minzoom } of GRIDS) {
+    style.sources[id] = { type: 'geojson', data: grid(region.bounds, degrees) };
+    style.layers.push({
+      id,
+      source: id,
+      type: 'line',
+      minzoom,
+      paint: { 'line-color': palette.line, 'line-opacity': 0.45 },
+    });
+  }
+  if (mapboxToken) {
+    const look = palette === PALETTES.dark ? 'dark-v11' : 'outdoors-v12';
+    const tiles = `https://api.mapbox.com/styles/v1/mapbox/${look}/tiles/512/{z}/{x}/{y}@2x`;
+    style.sources.mapbox = {
+      type: 'raster',
+      tileSize: 512,
+      tiles: [`${tiles}?access_token=${encodeURIComponent(mapboxToken)}`],
+      attribution: MAPBOX_CREDITS.map(({ label, url }) => `<a href="${url}">${label}</a>`).join(
+        ' ',
+      ),
+    };
+    style.layers.push({ id: 'mapbox', source: 'mapbox', type: 'raster' });
+  }
+  return style;
+}

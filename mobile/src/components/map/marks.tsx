@@ -1,0 +1,104 @@
+import type { Waypoint } from '@nature-guide/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tap, Words } from '@/components/ui';
+import { isPastEvent } from '@/lib/guide/wording';
+import type { Mark } from './scene';
+
+interface DiscProps {
+  chosen?: boolean;
+  greyed?: boolean;
+  children: ReactNode;
+}
+
+export function Disc({ chosen, greyed, children }: DiscProps): ReactElement {
+  const restingFill = greyed ? 'bg-faded' : 'bg-river';
+  return (
+    <View
+      className={`items-center justify-center rounded-full border-2 border-paper ${chosen ? 'size-10 bg-fern' : `size-8 ${restingFill}`}`}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** A waypoint's number, the same on the map as in the lists. */
+export function NumberDisc({
+  number,
+  ...disc
+}: Omit<DiscProps, 'children'> & { number: number }): ReactElement {
+  return (
+    <Disc {...disc}>
+      <Words kind="smallLabel" tone="onFill" maxFontSizeMultiplier={1.2}>
+        {number}
+      </Words>
+    </Disc>
+  );
+}
+
+export function MarkButton(props: {
+  label: string;
+  onPress: () => void;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Tap
+      aria-label={props.label}
+      onPress={props.onPress}
+      className="size-11 items-center justify-center rounded-full"
+    >
+      {props.children}
+    </Tap>
+  );
+}
+
+export function waypointMarks(
+  waypoints: readonly Waypoint[],
+  {
+    now,
+    chosenId,
+    onPress,
+  }: { now: number; chosenId?: string; onPress: (waypoint: Waypoint) => void },
+): Mark[] {
+  return waypoints.map((waypoint) => {
+    const { id, lat, lng, order, name } = waypoint;
+    return {
+      id,
+      lat,
+      lng,
+      raised: id === chosenId,
+      view: (
+        <MarkButton label={`Waypoint ${order}: ${name}`} onPress={() => onPress(waypoint)}>
+          <NumberDisc number={order} chosen={id === chosenId} greyed={isPastEvent(waypoint, now)} />
+        </MarkButton>
+      ),
+    };
+  });
+}
+
+export function DistrictName({ name }: { name: string }): ReactElement {
+  return (
+    <Words
+      aria-hidden
+      kind="smallFigure"
+      tone="faded"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+    >
+      {name}
+    </Words>
+  );
+}
+
+export function PositionDot(): ReactElement {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Your location"
+      className="size-10 items-center justify-center rounded-full bg-river/25"
+    >
+      <View className="size-5 rounded-full border-[3px] border-white bg-river" />
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { ALREADY_TAKEN_MESSAGE, type TakenList, type TakenOuting } from '@nature-guide/contract';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { isTakenOn, withWaitingMarks } from '@/lib/guide/taken';
+import { CANNOT_SAVE } from '@/lib/outbox';
+import { useConnectivity } from '@/store/connectivity';
+import { notify } from '@/store/notices';
+import { outbox } from '@/store/outbox';
+import { accountSaver, queryClient, read } from '@/store/queries';
+import { useSession } from '@/store/session';
+import { withAccount } from '@/store/signInGate';
+import { useAppConfig } from './useAppConfig';
+import { useOutings } from './useCatalog';
+import { usePendingTakenMarks } from './useOutbox';
+
+const takenQuery = queryOptions({
+  queryKey: ['taken'],
+  queryFn: async () => (await read<TakenList>('/taken')).taken,
+  persister: accountSaver.persisterFn,
+});
+
+outbox.onDelivered((delivery) => {
+  if (delivery.kind === 'taken') {
+    const { taken } = delivery;
+    queryClient.setQueryData(takenQuery.queryKey, (rows = []) => [
+      taken,
+      ...rows.filter(({ outing }) => outing.id !== taken.outing.id),
+    ]);
+  } else if (delivery.kind === 'refusal' && delivery.item.kind === 'taken') {
+    notify(delivery.message, delivery.code === 'already_taken' ? 'info' : 'problem');
+  } else {
+    return;
+  }
+  void queryClient.invalidateQueries({ queryKey: takenQuery.queryKey });
+});
+
+interface TakenResult {
+  /** Undefined while nothing is known yet, and for a guest. */
+  taken: TakenOuting[] | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+/** The account's taken outings, the most recent first, with the marks that wait to be sent. */
+export function useTaken(): TakenResult {
+  const isSignedIn = useSession(({ token }) => token !== null);
+  const { data, error, refetch } = useQuery({ ...takenQuery, enabled: isSignedIn });
+  const marks = usePendingTakenMarks();
+  const outings = useOutings().data ?? [];
+  const timeZone = useAppConfig()?.region.timeZone;
+  const hasMarks = timeZone && marks.length > 0;
+  return {
+    taken: hasMarks ? withWaitingMarks(data ?? [], marks, outings, timeZone) : data,
+    error,
+    refetch,
+  };
+}
+
+/** "Mark as taken" for one outing. The server has the last word on whether today is used. */
+export function useTakenMark(outingId: string): {
+  record: TakenOuting | undefined;
+  mark: () => void;
+} {
+  const record = useTaken().taken?.find(({ outing }) => outing.id === outingId);
+  const timeZone = useAppConfig()?.region.timeZone;
+
+  const mark = (): void =>
+    withAccount('taken', async () => {
+      if (timeZone && isTakenOn(record, Date.now(), timeZone))
+        return notify(ALREADY_TAKEN_MESSAGE, 'info');
+      const { isOnline } = useConnectivity.getState();
+      await outbox.addTakenMark(outingId).then(
+        () =>
+          notify(
+            isOnline ? 'Marked as taken' : 'Marked as taken. It is sent when you are back online.',
+          ),
+        () => notify(CANNOT_SAVE, 'problem'),
+      );
+    });
+  return { record, mark };
+}
