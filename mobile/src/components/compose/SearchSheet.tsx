@@ -92,8 +92,14 @@ export function SearchSheet({
 
 function NoChoices({ subject, query }: { subject: string; query: UseQueryResult }): ReactElement {
   if (query.data) {
-    const message = 'Try another word, or post without one.';
-    return <Blank glyph={Search} tone="faded" title={`No ${subject} found`} message={message} />;
+    return (
+      <Blank
+        glyph={Search}
+        tone="faded"
+        title={`No ${subject} found`}
+        message="Try another word."
+      />
+    );
   }
   if (!query.isFetching) {
     return <LoadFailure subject={subject} error={query.error} onRetry={query.refetch} />;

@@ -54,14 +54,21 @@ export class Courier {
     this.dispatch();
   }
 
-  /** Gives a new round to all that waits, and to a request that hangs on a connection now gone. */
+  /** Gives a new round to all that is neither under way nor waiting for a limit to lift. */
   wake(): void {
-    const now = this.host.device.clock.now();
-    for (const [key, { flight, headwayAt, limit }] of this.rounds) {
-      const isStuck = flight ? now - (headwayAt ?? now) >= PATIENCE_MS : limit === null;
-      if (isStuck) this.endRound(key);
+    for (const [key, { flight, limit }] of this.rounds) {
+      if (!flight && !limit) this.endRound(key);
     }
     this.sweep();
+  }
+
+  /** Also ends the requests that hang, since the connection that they used is gone. */
+  reconnect(): void {
+    const now = this.host.device.clock.now();
+    for (const [key, { flight, headwayAt }] of this.rounds) {
+      if (flight && now - (headwayAt ?? now) >= PATIENCE_MS) this.endRound(key);
+    }
+    this.wake();
   }
 
   retry(key: string): void {
@@ -137,7 +144,8 @@ export class Courier {
     const { signal } = flight;
     Object.assign(round, { flight, limit: null, headwayAt: round.headwayAt ?? clock.now() });
     const onProgress = (progress: number): void => {
-      if (progress > round.progress) Object.assign(round, { progress, headwayAt: clock.now() });
+      if (progress > round.progress) round.headwayAt = clock.now();
+      round.progress = progress;
       this.host.onChange();
     };
     try {

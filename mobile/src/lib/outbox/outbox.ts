@@ -58,7 +58,7 @@ export class Outbox {
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    if (isOnline) this.wake();
+    if (isOnline) this.courier?.reconnect();
     this.host.onChange();
   }
 
