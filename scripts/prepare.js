@@ -3,8 +3,16 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { npm_config_local_prefix: project = '.', npm_config_global: isGlobal } = process.env;
+const { env } = process;
+const isGlobal = env.npm_config_global === 'true';
+const isGitClone = '_PACOTE_NO_PREPARE_' in env;
 
-if (isGlobal === 'true' || realpathSync(project) !== realpathSync('.')) {
+if (isGlobal && isGitClone && env.npm_config_install_links !== 'true') {
+  // npm would report success, and leave only a link to a clone that it has deleted.
+  console.error(
+    'npm cannot install this package globally from git. Leave out --global, or run "npm pack" in a clone and install that file.',
+  );
+  process.exitCode = 1;
+} else if (isGlobal || realpathSync(env.npm_config_local_prefix ?? '.') !== realpathSync('.')) {
   execSync('npm run build --global=false', { stdio: 'inherit' });
 }
