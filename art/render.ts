@@ -17,8 +17,7 @@ const artFolder = import.meta.dirname;
 const OVERSAMPLING = 2;
 const SVG_DENSITY = 72;
 
-const jpeg = (image: Sharp): Sharp =>
-  image.jpeg({ quality: 80, mozjpeg: true, chromaSubsampling: '4:4:4' });
+const jpeg = (image: Sharp): Sharp => image.jpeg({ quality: 76, mozjpeg: true });
 const webp = (image: Sharp): Sharp => image.webp({ quality: 76, effort: 6, smartSubsample: true });
 const png = (image: Sharp): Sharp => image.png({ compressionLevel: 9 });
 // The App Store refuses an icon that has an alpha channel.
