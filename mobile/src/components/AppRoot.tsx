@@ -15,7 +15,9 @@ import { usePalette } from '@/theme';
 import { SignInPrompt } from './account/SignInPrompt';
 import { ConfirmationDialog } from './shared/ConfirmationDialog';
 import { NoticeToast } from './shared/NoticeToast';
+import { OfflinePack } from './shared/OfflinePack';
 import { PhotoViewer } from './shared/PhotoViewer';
+import { CommentEditor } from './stream/CommentEditor';
 import { ItemMenu } from './stream/ItemMenu';
 
 // On the web, sign-in returns to the app in a pop-up, which hands the answer over and is closed.
@@ -43,7 +45,9 @@ function App(): ReactElement {
           <NoticeToast />
         </View>
       </View>
+      <OfflinePack />
       <ItemMenu />
+      <CommentEditor />
       <Viewer />
       <ConfirmationDialog />
       <SignInPrompt />

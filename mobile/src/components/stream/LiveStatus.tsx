@@ -1,4 +1,4 @@
-import { useIsFetching, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Words } from '@/components/ui';
@@ -7,11 +7,8 @@ import { useConnectivity } from '@/store/connectivity';
 
 export function LiveStatus(): ReactElement {
   const isLive = useConnectivity(({ stream }) => stream === 'live');
-  // On a weak signal the first posts get the connection to themselves.
-  const awaitsFirstPosts =
-    useIsFetching({ queryKey: ['feed'], predicate: ({ state }) => !state.data }) > 0;
-  const hasTried = useConnectivity(({ isOnline, stream }) => !isOnline || stream !== 'connecting');
-  const { data: config } = useQuery({ ...appConfigQuery, enabled: hasTried && !awaitsFirstPosts });
+  // OfflinePack fetches it, once the first posts are in.
+  const { data: config } = useQuery({ ...appConfigQuery, enabled: false });
   return (
     <View className="flex-row items-center gap-1.5">
       {isLive && <View className="size-2 rounded-full bg-fern" />}

@@ -15,11 +15,13 @@ import { PullToRefresh } from '@/components/shared/PullToRefresh';
 import { Blank, LoadFailure, type BlankProps } from '@/components/ui';
 import { useFeed } from '@/hooks/useFeed';
 import { useDiscardedKeys, usePendingPosts } from '@/hooks/useOutbox';
+import { useStuckComments } from '@/hooks/useStuckComments';
 import { useIsCutOff } from '@/store/connectivity';
 import { afterTouch, DRAG_WATCHERS } from '@/store/touch';
 import { feedRows, type FeedRow } from './feedRows';
 import { NewPostsPill } from './NewPostsPill';
 import { OfflineBanner } from './OfflineBanner';
+import { PendingCommentRow } from './PendingCommentRow';
 import { PostBones } from './PostBones';
 import { PostCard } from './PostCard';
 
@@ -35,6 +37,7 @@ function renderRow({ item: row }: ListRenderItemInfo<FeedRow>): ReactElement {
     <View className={`px-4 pb-3 ${hasJustArrived ? 'web:motion-safe:animate-arrive' : ''}`}>
       {row.type === 'offline' && <OfflineBanner />}
       {row.type === 'pending' && <PendingPostCard key={row.key} pending={row.pending} />}
+      {row.type === 'comment' && <PendingCommentRow key={row.key} pending={row.pending} />}
       {row.type === 'post' && <PostCard post={row.post} />}
     </View>
   );
@@ -62,6 +65,7 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     () => offset.current > TOP_TOLERANCE,
   );
   const pendingPosts = usePendingPosts();
+  const stuckComments = useStuckComments();
   const discardedKeys = useDiscardedKeys();
   const isCutOff = useIsCutOff();
   const reducesMotion = useReducedMotion();
@@ -69,6 +73,7 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     scope,
     posts: feed?.posts ?? [],
     pendingPosts,
+    stuckComments,
     discardedKeys,
     isCutOff: isCutOff || Boolean(error),
   });

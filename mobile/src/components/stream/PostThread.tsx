@@ -1,6 +1,6 @@
 import type { Comment, Post } from '@nature-guide/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Bones, Button, LoadFailure, RowBones, Screen, Words } from '@/components/ui';
 import { useDiscardedKeys, usePendingComments } from '@/hooks/useOutbox';
@@ -10,7 +10,7 @@ import { messageOf } from '@/lib/api/client';
 import type { PendingComment } from '@/lib/outbox';
 import { CommentBox } from './CommentBox';
 import { CommentRow } from './CommentRow';
-import { CommentEditor, PendingCommentRow } from './PendingCommentRow';
+import { PendingCommentRow } from './PendingCommentRow';
 import { PostCard } from './PostCard';
 
 type ThreadRow =
@@ -29,7 +29,6 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
   const { thread, error, refresh, nextPage } = useThread(post.id);
   const pendingComments = usePendingComments(post.id);
   const discardedKeys = useDiscardedKeys();
-  const [edited, setEdited] = useState<PendingComment['item'] | null>(null);
   useMarkRepliesRead(post.id, thread !== undefined && !error);
 
   const rowsOf = (comments: Comment[] = []): ThreadRow[] =>
@@ -48,9 +47,7 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
   const renderRow = ({ item: row }: { item: ThreadRow }): ReactElement => (
     <View className="px-4 pb-2">
       {row.type === 'comment' && <CommentRow comment={row.comment} />}
-      {row.type === 'pending' && (
-        <PendingCommentRow key={row.key} pending={row.pending} onEdit={setEdited} />
-      )}
+      {row.type === 'pending' && <PendingCommentRow key={row.key} pending={row.pending} />}
       {row.type === 'gap' && (
         <>
           <Button
@@ -123,7 +120,6 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
         }
         ListFooterComponent={<View className="px-4 pb-6 pt-2">{footer()}</View>}
       />
-      {edited && <CommentEditor item={edited} onClose={() => setEdited(null)} />}
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import type { FeedScope, Post } from '@nature-guide/contract';
-import type { PendingPost } from '@/lib/outbox';
+import type { PendingComment, PendingPost } from '@/lib/outbox';
 
 export type FeedRow =
   | { type: 'offline'; key: string }
   | { type: 'pending'; key: string; pending: PendingPost }
+  | { type: 'comment'; key: string; pending: PendingComment }
   | { type: 'post'; key: string; post: Post };
 
 function willAppearIn({ item: { content } }: PendingPost, scope: FeedScope): boolean {
@@ -20,6 +21,8 @@ interface RowSources {
   scope: FeedScope;
   posts: Post[];
   pendingPosts: PendingPost[];
+  /** Shown on the main stream too, since their post may be gone or never opened again. */
+  stuckComments: PendingComment[];
   /** Posts that the author has discarded or rewritten, of which the server has not heard yet. */
   discardedKeys: string[];
   isCutOff: boolean;
@@ -29,13 +32,20 @@ export function feedRows({
   scope,
   posts,
   pendingPosts,
+  stuckComments,
   discardedKeys,
   isCutOff,
 }: RowSources): FeedRow[] {
+  const isMainStream = scope.filter === 'all' && !scope.outingId && !scope.speciesTagId;
   const rows: FeedRow[] = [
     ...pendingPosts
       .filter((pending) => willAppearIn(pending, scope))
       .map((pending): FeedRow => ({ type: 'pending', key: pending.item.key, pending })),
+    ...(isMainStream ? stuckComments : []).map((pending): FeedRow => ({
+      type: 'comment',
+      key: pending.item.key,
+      pending,
+    })),
     ...posts
       .filter(({ submissionKey }) => !submissionKey || !discardedKeys.includes(submissionKey))
       .map((post): FeedRow => ({ type: 'post', key: post.id, post })),

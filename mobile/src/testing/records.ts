@@ -1,0 +1,55 @@
+import type { Author, Comment, Post } from '@nature-guide/contract';
+
+export const AUTHOR: Author = {
+  id: 'author',
+  displayName: 'Sample author',
+  avatarKind: 'preset',
+  avatarPresetId: 'heron',
+  avatarUrl: null,
+  role: 'explorer',
+};
+
+function contribution(id: string, sequence: number): Omit<Comment, 'postId' | 'isAnswer'> {
+  return {
+    id,
+    sequence,
+    profileId: AUTHOR.id,
+    author: AUTHOR,
+    text: `Text ${sequence}`,
+    speciesTagId: null,
+    species: null,
+    status: 'visible',
+    hidden: null,
+    submissionKey: null,
+    edition: 0,
+    createdAt: new Date().toISOString(),
+  };
+}
+
+export function samplePost(sequence: number, changes: Partial<Post> = {}): Post {
+  return {
+    ...contribution(`post-${sequence}`, sequence),
+    revision: 1,
+    outingId: null,
+    outing: null,
+    photoUrls: [],
+    photos: [],
+    isQuestion: false,
+    answer: null,
+    hasNaturalist: false,
+    likeCount: 0,
+    commentCount: 0,
+    liked: false,
+    writtenAt: null,
+    ...changes,
+  };
+}
+
+export function sampleComment(sequence: number, changes: Partial<Comment> = {}): Comment {
+  return {
+    ...contribution(`comment-${sequence}`, sequence),
+    postId: 'post-1',
+    isAnswer: false,
+    ...changes,
+  };
+}
