@@ -1,5 +1,6 @@
 // The kinds of value in catalog files. People type these files, so each kind takes the spellings
 // that can mean only one thing, and says what to write in place of any other.
+import { inspect } from 'node:util';
 import { foldForSearch, textProblem, tidyText, type Region } from '@nature-guide/contract';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
@@ -92,5 +93,5 @@ export const describeIssue: z.core.$ZodErrorMap = (issue) => {
   }
   if (issue.code !== 'invalid_type') return undefined;
   if (issue.input === undefined || issue.input === null) return 'it is missing';
-  return `expected ${TYPE_NAMES[issue.expected]}, found ${JSON.stringify(issue.input).slice(0, 40)}`;
+  return `expected ${TYPE_NAMES[issue.expected]}, found ${inspect(issue.input).slice(0, 40)}`;
 };
