@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Role } from '@nature-guide/contract';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { setRole } from '../../server/src/accounts/profiles';
+import { importCatalog } from '../../server/src/catalog/import';
+import { PACKAGED } from '../../server/src/config/paths';
+import { startDemo, type Demo } from '../../server/src/demo/start';
+import { createClient, type Client } from '../../server/src/testing/client';
+import { signInAt, type Person } from '../../server/src/testing/server';
+
+export { expect };
+export type { Person };
+
+/** The real server, on a database of its own. */
+export interface Product extends Demo {
+  guest: Client;
+  /** Signs in through the API. `sub` is what the sign-in page's links stand for. */
+  signIn(name: string, who?: { role?: Role; sub?: string }): Promise<Person>;
+  /** Publishes a folder of outings and species: the sample catalog, unless another is given. */
+  loadCatalog(folder?: string): Promise<void>;
+}
+
+interface PhoneOptions extends BrowserContextOptions {
+  /** Where the app opens. The stream, unless given. */
+  path?: string;
+  /** Runs before the app loads, to set up routes or scripts. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+/** Opens the app in a browser context of its own: signed in, as a guest, or as on first launch. */
+export type OpenPhone = (
+  who: Person | 'guest' | 'newcomer',
+  options?: PhoneOptions,
+) => Promise<Page>;
+
+function storedSession(who: Person | 'guest'): string {
+  const account =
+    who === 'guest' ? { profile: null, token: null } : { profile: who.profile, token: who.token };
+  return JSON.stringify({ version: 1, state: { ...account, hasSeenWelcome: true } });
+}
+
+export const test = base.extend<{ samples: boolean; product: Product; openPhone: OpenPhone }>({
+  samples: [false, { option: true }],
+
+  product: async ({ samples }, provide) => {
+    const dataDir = await mkdtemp(join(tmpdir(), 'nature-guide-e2e-'));
+    const demo = await startDemo({ dataDir, port: 0, samples });
+    await provide({
+      ...demo,
+      guest: createClient(demo.url),
+      async signIn(name, { role, sub = randomUUID() } = {}) {
+        const person = await signInAt(demo.url, demo.issuer, sub);
+        person.profile = (await person.patch('/me', { displayName: name })).body;
+        if (role) person.profile = await setRole(demo.context, person.id, role);
+        return person;
+      },
+      loadCatalog: async (folder = PACKAGED.catalog) =>
+        void (await importCatalog(demo.context, folder)),
+    });
+    await demo.close();
+    await rm(dataDir, { recursive: true, force: true });
+  },
+
+  openPhone: async ({ browser, product }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const crashes: Error[] = [];
+    await provide(async (who, { path = '/', prepare, ...options } = {}) => {
+      const localStorage =
+        who === 'newcomer' ? [] : [{ name: 'session', value: storedSession(who) }];
+      const context = await browser.newContext({
+        baseURL: product.url,
+        storageState: { cookies: [], origins: [{ origin: product.url, localStorage }] },
+        ...options,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error));
+      await prepare?.(page);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});

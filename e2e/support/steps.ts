@@ -1,0 +1,62 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { NewPost, Post } from '@nature-guide/contract';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { makePhoto } from '../../server/src/testing/pictures';
+import type { Person } from './fixtures';
+
+export const button = (within: Page | Locator, name: string | RegExp): Locator =>
+  within.getByRole('button', { name, exact: true });
+
+export const tab = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('tab', { name, exact: true });
+
+/** The post or comment with this text, on the screen that is showing. */
+export const card = (page: Page, text: string | RegExp): Locator =>
+  page.getByRole('article').filter({ hasText: text });
+
+export async function waitUntilLive(page: Page): Promise<void> {
+  await expect(page.getByText(/^Live · /)).toBeVisible();
+}
+
+/** Presses "Continue with Google", and then a link on the local sign-in page. */
+export async function continueWithGoogle(page: Page, link: string): Promise<void> {
+  const opening = page.waitForEvent('popup');
+  await button(page, 'Continue with Google').click();
+  const signInWindow = await opening;
+  await signInWindow.getByRole('link', { name: link }).click({ noWaitAfter: true });
+}
+
+/** Adds photos from the library, in the composer or the Avatar Picker. */
+export async function choosePhotos(page: Page, photos: Buffer[]): Promise<void> {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Library').click();
+  const files = photos.map((buffer, index) => ({
+    name: `${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer,
+  }));
+  await (await choosing).setFiles(files);
+}
+
+/** Posts through the API, with `photoCount` made-up photos. */
+export async function publish(author: Person, fields: NewPost, photoCount = 0): Promise<Post> {
+  const photos = await Promise.all(
+    Array.from({ length: photoCount }, () => makePhoto({ width: 900, height: 600 })),
+  );
+  const photoUrls = photoCount > 0 ? (await author.upload(...photos)).body.urls : [];
+  const { status, body } = await author.post('/posts', { photoUrls, ...fields });
+  expect(status).toBe(201);
+  return body;
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  // A colour that is still fading in would be read as poor contrast.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ playState }) => playState !== 'running'),
+  );
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(
+    grave.map(({ id, nodes }) => [id, nodes.map((node) => `${node.html} ${node.failureSummary}`)]),
+  ).toEqual([]);
+}
