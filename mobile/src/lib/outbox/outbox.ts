@@ -82,10 +82,12 @@ export class Outbox {
   /** The edit replaces the first text on the server too, should that have arrived meanwhile. */
   async editPost(original: PostItem, content: PostContent): Promise<void> {
     await this.owner().ledger.save(original.key, (present, edition) => {
+      if (edition > WITHDRAWN_EDITION) return null;
       const { uploads } = present?.kind === 'post' ? present : original;
-      return edition > WITHDRAWN_EDITION
-        ? null
-        : { ...revised(original, edition), content, uploads };
+      const stillUsed = Object.entries(uploads).filter(([name]) =>
+        content.photos.some((photo) => photo.name === name),
+      );
+      return { ...revised(original, edition), content, uploads: Object.fromEntries(stillUsed) };
     });
   }
 
