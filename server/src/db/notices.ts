@@ -1,10 +1,13 @@
+import type { LikeResult } from '@nature-guide/contract';
+
 /**
  * What a transaction tells every server about itself, once it has committed. A notice names what
- * changed and carries no content, so that it fits PostgreSQL's NOTIFY and is never stale.
+ * changed and carries no text, so that it fits PostgreSQL's NOTIFY.
  */
 export type Notice =
   | { kind: 'post.new'; postId: string }
   | { kind: 'post'; postId: string }
+  | { kind: 'like'; postId: string; profileId: string; result: LikeResult }
   | { kind: 'comment'; postId: string; commentId: string }
   /** The unread counts of those who take part in this post's thread may have changed. */
   | { kind: 'thread'; postId: string }

@@ -9,8 +9,8 @@ import type { Tables } from './tables';
 
 const CHANNEL = 'nature_guide';
 const WRITER_LOCK = 7_261_004;
-// NOTIFY carries under 8,000 bytes, and a notice takes at most 130.
-const NOTICES_PER_MESSAGE = 50;
+// NOTIFY carries under 8,000 bytes, and a notice takes at most 190.
+const NOTICES_PER_MESSAGE = 40;
 
 function connectionOptions(connectionString: string): pg.ClientConfig {
   const types = new pg.TypeOverrides();

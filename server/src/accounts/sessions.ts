@@ -1,0 +1,58 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { prepared } from '../db/prepared';
+import type { Storage } from '../db/storage';
+import type { Db } from '../db/tables';
+import type { Account } from '../http/access';
+import type { Context } from '../http/context';
+import { DAY_MS } from '../http/limits';
+
+export const newSecret = (): string => randomBytes(32).toString('base64url');
+
+export const digest = (secret: string): string =>
+  createHash('sha256').update(secret).digest('base64url');
+
+/** Gives the token. Only its hash is stored. */
+export async function startSession(tx: Db, profileId: string): Promise<string> {
+  const token = newSecret();
+  await tx
+    .insertInto('sessions')
+    .values({ tokenHash: digest(token), profileId, lastUsedAt: Date.now() })
+    .execute();
+  return token;
+}
+
+const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('profiles', 'profiles.id', 'sessions.profileId')
+    .select(['profiles.id', 'role', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash),
+);
+
+/** Finds a token's account, and counts that as a use of the token. */
+export async function resumeSession(
+  { db, write, limits }: Context,
+  tokenHash: string,
+): Promise<Account | undefined> {
+  const [session] = await selectSession(db, { tokenHash });
+  const now = Date.now();
+  if (!session || now - session.lastUsedAt > limits.idleSessionMs) return undefined;
+  if (now - session.lastUsedAt > DAY_MS) {
+    // Reading must go on when the disk is full. The next request tries this again.
+    await write((tx) =>
+      tx
+        .updateTable('sessions')
+        .set({ lastUsedAt: now })
+        .where('tokenHash', '=', tokenHash)
+        .execute(),
+    ).catch(() => undefined);
+  }
+  return { id: session.id, role: session.role, tokenHash };
+}
+
+export function endSession({ write }: Storage, tokenHash: string): Promise<void> {
+  return write(async (tx, announce) => {
+    await tx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    announce({ kind: 'session', tokenHash });
+  });
+}

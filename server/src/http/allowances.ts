@@ -1,0 +1,49 @@
+import type { Db } from '../db/tables';
+import { tooOften } from './errors';
+import { HOUR_MS, MINUTE_MS, type Limits } from './limits';
+
+const RATES = {
+  signInCallsPerMinute: { windowMs: MINUTE_MS, what: 'sign-ins from this network' },
+  uploadsPerHour: { windowMs: HOUR_MS, what: 'photo uploads' },
+  commentsPerHour: { windowMs: HOUR_MS, what: 'comments' },
+  reportsPerHour: { windowMs: HOUR_MS, what: 'reports' },
+  profileChangesPerHour: { windowMs: HOUR_MS, what: 'profile changes' },
+} satisfies Partial<Record<keyof Limits, unknown>>;
+
+interface Spending {
+  action: keyof typeof RATES;
+  /** A profile's id, or a hash of an address. */
+  holder: string;
+  limits: Limits;
+  now?: number;
+}
+
+/**
+ * Counts one use of a rate limit, or refuses with a 429. The count lives in the database, so that
+ * it holds across servers, and is undone with a write that fails.
+ */
+export async function spendAllowance(
+  tx: Db,
+  { action, holder, limits, now = Date.now() }: Spending,
+): Promise<void> {
+  const { windowMs, what } = RATES[action];
+  const current = await tx
+    .selectFrom('allowances')
+    .select(['used', 'resetsAt'])
+    .where('holder', '=', holder)
+    .where('action', '=', action)
+    .where('resetsAt', '>', now)
+    .executeTakeFirst();
+  if (current && current.used >= limits[action]) {
+    const minutes = Math.ceil((current.resetsAt - now) / MINUTE_MS);
+    const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+    const message = `There have been too many ${what}. Try again in ${wait}.`;
+    throw tooOften('rate_limit', message, current.resetsAt);
+  }
+  const next = { used: (current?.used ?? 0) + 1, resetsAt: current?.resetsAt ?? now + windowMs };
+  await tx
+    .insertInto('allowances')
+    .values({ holder, action, ...next })
+    .onConflict((conflict) => conflict.columns(['holder', 'action']).doUpdateSet(next))
+    .execute();
+}

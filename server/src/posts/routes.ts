@@ -1,0 +1,189 @@
+import {
+  commentPageSchema,
+  commentSchema,
+  feedPageSchema,
+  feedQuerySchema,
+  idParamsSchema,
+  idSchema,
+  likeResultSchema,
+  likeWishSchema,
+  newCommentSchema,
+  newPostSchema,
+  pageQuerySchema,
+  postSchema,
+  replyPageSchema,
+  submissionKeySchema,
+  unreadRepliesSchema,
+} from '@nature-guide/contract/schemas';
+import { z } from 'zod';
+import { accountOf, viewerIdOf } from '../http/access';
+import type { Routes } from '../http/context';
+import { notFound } from '../http/errors';
+import { NO_CONTENT } from '../http/openapi';
+import { readThread } from './comment-query';
+import { deleteComment, deletePost, withdraw } from './deletion';
+import { readFeed } from './feed';
+import { setLike } from './likes';
+import { findPost } from './post-query';
+import { markRepliesRead, readReplies } from './replies';
+import { submitComment } from './submit-comment';
+import { submitPost } from './submit-post';
+
+const tags = ['stream'];
+const config = { access: 'account' } as const;
+const params = idParamsSchema;
+const headers = z.object({ 'idempotency-key': submissionKeySchema.optional() });
+
+export const postRoutes: Routes = async (app, { context }) => {
+  const { db } = context;
+
+  app.get(
+    '/posts',
+    {
+      schema: {
+        summary: 'A page of a feed',
+        tags,
+        querystring: feedQuerySchema,
+        response: { 200: feedPageSchema },
+      },
+    },
+    (request) => readFeed(db, viewerIdOf(request), request.query),
+  );
+
+  app.post(
+    '/posts',
+    {
+      config,
+      schema: {
+        summary: 'Post, or repeat or edit a post by its key',
+        tags,
+        headers,
+        body: newPostSchema,
+        response: { 200: postSchema, 201: postSchema },
+      },
+    },
+    async (request, reply) => {
+      const key = request.headers['idempotency-key'];
+      const sent = await submitPost(context, accountOf(request).id, request.body, { key });
+      return reply.code(sent.isNew ? 201 : 200).send(sent.item);
+    },
+  );
+
+  app.get(
+    '/posts/:id',
+    { schema: { summary: 'A post', tags, params, response: { 200: postSchema } } },
+    async (request) => {
+      const post = await findPost(db, request.params.id, viewerIdOf(request));
+      if (!post) throw notFound('post');
+      return post;
+    },
+  );
+
+  app.delete(
+    '/posts/:id',
+    { config, schema: { summary: 'Delete my post', tags, params, response: { 200: postSchema } } },
+    (request) => deletePost(context, accountOf(request).id, request.params.id),
+  );
+
+  app.post(
+    '/posts/:id/like',
+    {
+      config,
+      schema: {
+        summary: 'Set my like, or toggle it when `liked` is left out',
+        tags,
+        params,
+        body: likeWishSchema.partial().nullish(),
+        response: { 200: likeResultSchema },
+      },
+    },
+    (request) => setLike(context, accountOf(request).id, request.params.id, request.body ?? {}),
+  );
+
+  app.get(
+    '/posts/:id/comments',
+    {
+      schema: {
+        summary: "A page of a post's comments",
+        tags,
+        params,
+        querystring: pageQuerySchema,
+        response: { 200: commentPageSchema },
+      },
+    },
+    (request) => readThread(db, request.params.id, viewerIdOf(request), request.query),
+  );
+
+  app.post(
+    '/comments',
+    {
+      config,
+      schema: {
+        summary: 'Comment, or repeat or edit a comment by its key',
+        tags,
+        headers,
+        body: newCommentSchema,
+        response: { 200: commentSchema, 201: commentSchema },
+      },
+    },
+    async (request, reply) => {
+      const key = request.headers['idempotency-key'];
+      const sent = await submitComment(context, accountOf(request).id, request.body, { key });
+      return reply.code(sent.isNew ? 201 : 200).send(sent.item);
+    },
+  );
+
+  app.delete(
+    '/comments/:id',
+    { config, schema: { summary: 'Delete my comment', tags, params, response: NO_CONTENT } },
+    async (request, reply) => {
+      await deleteComment(context, accountOf(request).id, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/submissions/:key',
+    {
+      config,
+      schema: {
+        summary: 'Withdraw what I sent with a key, whether or not it has arrived',
+        tags,
+        params: z.object({ key: submissionKeySchema }),
+        response: NO_CONTENT,
+      },
+    },
+    async (request, reply) => {
+      await withdraw(context, accountOf(request).id, request.params.key);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/replies',
+    {
+      config,
+      schema: {
+        summary: 'A page of the replies to me',
+        tags,
+        querystring: pageQuerySchema,
+        response: { 200: replyPageSchema },
+      },
+    },
+    (request) => readReplies(db, accountOf(request).id, request.query),
+  );
+
+  app.post(
+    '/replies/read',
+    {
+      config,
+      schema: {
+        summary: "Mark a post's replies as read",
+        tags,
+        body: z.object({ postId: idSchema }),
+        response: { 200: unreadRepliesSchema },
+      },
+    },
+    (request) => markRepliesRead(context, accountOf(request).id, request.body.postId),
+  );
+};

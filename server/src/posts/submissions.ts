@@ -1,0 +1,62 @@
+import type { ContentStatus } from '@nature-guide/contract';
+import { prepared, preparedByShape } from '../db/prepared';
+import type { Db } from '../db/tables';
+import { ApiError } from '../http/errors';
+
+export interface SubmitOptions {
+  /** The Idempotency-Key. */
+  key?: string | undefined;
+  now?: number;
+}
+
+export interface Submitted<Item> {
+  item: Item;
+  isNew: boolean;
+}
+
+export interface Earlier {
+  id: string;
+  status: ContentStatus;
+  edition: number;
+  createdAt: number;
+}
+
+interface Keyed {
+  profileId: string;
+  key: string;
+}
+
+export const selectByKey = preparedByShape(
+  (db, { profileId, key }: Keyed, table: 'posts' | 'comments') =>
+    db
+      .selectFrom(table)
+      .select(['id', 'status', 'edition', 'createdAt'])
+      .where('profileId', '=', profileId)
+      .where('submissionKey', '=', key),
+);
+
+const selectWithdrawn = prepared((db, { profileId, key }: Keyed) =>
+  db
+    .selectFrom('withdrawnKeys')
+    .select('profileId')
+    .where('profileId', '=', profileId)
+    .where('submissionKey', '=', key),
+);
+
+/** What this author has already sent with this key. A key that was withdrawn unused is refused. */
+export async function findEarlier(
+  tx: Db,
+  table: 'posts' | 'comments',
+  profileId: string,
+  key: string | undefined,
+): Promise<Earlier | undefined> {
+  if (key === undefined) return undefined;
+  const [earlier] = await selectByKey(tx, { profileId, key }, table);
+  if (earlier) return earlier;
+  const [withdrawn] = await selectWithdrawn(tx, { profileId, key });
+  if (withdrawn) throw new ApiError(410, 'withdrawn', 'This was discarded before it was sent.');
+  return undefined;
+}
+
+export const isEditOf = (earlier: Earlier, edition: number): boolean =>
+  edition > earlier.edition && earlier.status !== 'deleted';
