@@ -1,0 +1,77 @@
+import { LIMITS, type Author } from '@nature-guide/contract';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { QueryList } from '@/components/profile/QueryList';
+import { Avatar } from '@/components/shared/Avatar';
+import { ListEnd } from '@/components/shared/ListEnd';
+import { Card, Field, SwitchRow, type BlankProps } from '@/components/ui';
+import { useAccountAction } from '@/hooks/useAccountAction';
+import { setBadge, usePeopleSearch } from '@/hooks/useModeration';
+
+const NOBODY: BlankProps = {
+  glyph: SearchX,
+  tone: 'faded',
+  title: 'Nobody found',
+  message: 'Try part of a name, or the profile ID from their Settings.',
+};
+
+const ROLE_WORDS = { explorer: 'Explorer', naturalist: 'Naturalist', moderator: 'Moderator' };
+/** Names are not unique. This much of an id tells two people apart. */
+const SHORT_ID_LENGTH = 8;
+
+function PersonCard({ person }: { person: Author }): ReactElement {
+  const { id, displayName, role } = person;
+  const { run, running } = useAccountAction(setBadge);
+  const shortId = id.slice(0, SHORT_ID_LENGTH);
+  const isModerator = role === 'moderator';
+  return (
+    <Card className="flex-row items-center py-1 pl-3">
+      <Avatar person={person} />
+      <SwitchRow
+        title={displayName}
+        detail={`${ROLE_WORDS[role]} · ${shortId}`}
+        aria-label={`Naturalist badge for ${displayName}, ${role}, ID ${shortId}`}
+        value={running?.naturalist ?? role === 'naturalist'}
+        onChange={(naturalist) => run({ id, naturalist })}
+        disabled={isModerator || running !== undefined}
+        className="flex-1"
+        {...(isModerator && { trailing: null })}
+      />
+    </Card>
+  );
+}
+
+export function PeopleSearch(): ReactElement {
+  const [search, setSearch] = useState('');
+  const query = usePeopleSearch(search);
+  const endNote =
+    query.data?.length === LIMITS.maxPageSize
+      ? `These are the first ${LIMITS.maxPageSize}. Type more to narrow them down.`
+      : 'The switch grants or removes the naturalist badge.';
+  return (
+    <>
+      <View className="px-4 pb-3">
+        <Field
+          label="Search people"
+          placeholder="Name or profile ID"
+          glyph={Search}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          value={search}
+          onChangeText={setSearch}
+        />
+      </View>
+      <QueryList
+        subject="people"
+        query={query}
+        keyOf={({ id }) => id}
+        renderItem={(person) => <PersonCard person={person} />}
+        empty={NOBODY}
+        footer={<ListEnd endNote={endNote} error={null} onRetry={query.refetch} />}
+      />
+    </>
+  );
+}

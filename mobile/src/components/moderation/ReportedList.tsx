@@ -1,0 +1,49 @@
+import type { Decision } from '@nature-guide/contract';
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { QueryList } from '@/components/profile/QueryList';
+import { ListEnd } from '@/components/shared/ListEnd';
+import type { BlankProps } from '@/components/ui';
+import { useReportedItems, type ReportState } from '@/hooks/useModeration';
+import { ReportedCard } from './ReportedCard';
+
+const LISTS: Record<ReportState, { decisions: Decision[]; endNote: string; empty: BlankProps }> = {
+  open: {
+    decisions: ['dismiss', 'hide'],
+    endNote: 'That is the whole queue.',
+    empty: {
+      glyph: Check,
+      title: 'Nothing to review',
+      message: 'Reported posts and comments wait here.',
+    },
+  },
+  actioned: {
+    decisions: ['restore'],
+    endNote: 'Nothing else is hidden.',
+    empty: {
+      glyph: EyeOff,
+      tone: 'faded',
+      title: 'Nothing is hidden',
+      message: 'What moderators hide is kept here, and can be restored.',
+    },
+  },
+};
+
+export function ReportedList({ state }: { state: ReportState }): ReactElement {
+  const query = useReportedItems(state);
+  const { hasNextPage, fetchNextPage, error } = query;
+  const { decisions, endNote, empty } = LISTS[state];
+  const loadMore = (): void => void (hasNextPage && fetchNextPage());
+  return (
+    <QueryList
+      subject="reports"
+      query={query}
+      keyOf={({ targetId }) => targetId}
+      renderItem={(item) => <ReportedCard item={item} decisions={decisions} />}
+      empty={empty}
+      onEndReached={loadMore}
+      footer={<ListEnd endNote={hasNextPage ? null : endNote} error={error} onRetry={loadMore} />}
+    />
+  );
+}

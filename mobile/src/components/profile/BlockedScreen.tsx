@@ -1,0 +1,54 @@
+import type { Author } from '@nature-guide/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { Byline } from '@/components/shared/Byline';
+import { Button, Card, Screen, type BlankProps } from '@/components/ui';
+import { useAccountAction } from '@/hooks/useAccountAction';
+import { unblock, useBlockedPeople } from '@/hooks/useBlocks';
+import { useSession } from '@/store/session';
+import { QueryList } from './QueryList';
+import { SignInNeeded } from './SignInNeeded';
+
+const NOBODY: BlankProps = {
+  glyph: Ban,
+  tone: 'faded',
+  title: 'Nobody is blocked',
+  message: 'To block someone, open the menu on their post or comment.',
+};
+
+function BlockedCard({ person }: { person: Author }): ReactElement {
+  const { run, running } = useAccountAction(unblock);
+  return (
+    <Card className="flex-row items-center gap-3 p-3">
+      <Byline author={person} />
+      <Button
+        weight="outline"
+        label="Unblock"
+        aria-label={`Unblock ${person.displayName}`}
+        busy={running !== undefined}
+        onPress={() => run(person)}
+      />
+    </Card>
+  );
+}
+
+function BlockedList(): ReactElement {
+  return (
+    <QueryList
+      subject="blocked people"
+      query={useBlockedPeople()}
+      keyOf={({ id }) => id}
+      renderItem={(person) => <BlockedCard person={person} />}
+      empty={NOBODY}
+    />
+  );
+}
+
+export function BlockedScreen(): ReactElement {
+  const isSignedIn = useSession(({ token }) => token !== null);
+  return (
+    <Screen title="Blocked people">
+      {isSignedIn ? <BlockedList /> : <SignInNeeded subject="the people you have blocked" />}
+    </Screen>
+  );
+}

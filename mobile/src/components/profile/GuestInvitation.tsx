@@ -1,0 +1,50 @@
+import type { Critter } from '@nature-guide/contract';
+import Camera from 'lucide-react-native/icons/camera';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GoogleButton } from '@/components/account/GoogleButton';
+import { Avatar } from '@/components/shared/Avatar';
+import { Card, Icon, Words } from '@/components/ui';
+
+const GREETERS: Critter[] = ['heron', 'otter', 'owl'];
+
+const REASONS_TO_JOIN = [
+  { glyph: Footprints, tone: 'river', text: 'Keep a list of the outings you have taken' },
+  { glyph: Camera, tone: 'fern', text: 'Post photos, and ask local naturalists what you saw' },
+  { glyph: Heart, tone: 'berry', text: 'Come back to the posts you liked' },
+] as const;
+
+export function GuestInvitation(): ReactElement {
+  return (
+    <ScrollView contentContainerClassName="px-4 pb-6 pt-1">
+      <Card className="gap-4 p-6">
+        <View className="flex-row items-center justify-center gap-2">
+          {GREETERS.map((critter, index) => (
+            <Avatar
+              key={critter}
+              person={{ avatarKind: 'preset', avatarPresetId: critter, avatarUrl: null }}
+              size={index === 1 ? 96 : 64}
+            />
+          ))}
+        </View>
+        <Words role="heading" aria-level={2} kind="title" className="text-center">
+          Start your field journal
+        </Words>
+        <View className="mb-2 gap-3">
+          {REASONS_TO_JOIN.map(({ glyph, tone, text }) => (
+            <View key={text} className="flex-row items-center gap-3">
+              <Icon glyph={glyph} tone={tone} size={22} />
+              <Words className="flex-1">{text}</Words>
+            </View>
+          ))}
+        </View>
+        <GoogleButton origin="prompt" />
+        <Words kind="small" tone="faded" className="text-center">
+          You choose your own name and critter. Your e-mail address is not kept.
+        </Words>
+      </Card>
+    </ScrollView>
+  );
+}

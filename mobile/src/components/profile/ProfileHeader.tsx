@@ -1,0 +1,46 @@
+import type { Profile } from '@nature-guide/contract';
+import { router } from 'expo-router';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/shared/Avatar';
+import { NaturalistBadge } from '@/components/shared/Byline';
+import { CRITTER_PORTRAITS } from '@/components/shared/critters';
+import { Badge, Button, Words } from '@/components/ui';
+
+export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
+  const { avatarKind, avatarPresetId, displayName, role, createdAt } = profile;
+  const pictured =
+    avatarKind === 'preset' && avatarPresetId ? CRITTER_PORTRAITS[avatarPresetId].name : 'photo';
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar person={profile} size={72} label={`Your avatar: ${pictured}`} />
+      <View className="flex-1 items-start gap-1">
+        <Words
+          role="heading"
+          aria-level={2}
+          kind="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="max-w-full"
+        >
+          {displayName}
+        </Words>
+        {role === 'naturalist' && <NaturalistBadge />}
+        {role === 'moderator' && <Badge glyph={Shield} label="Moderator" tone="river" />}
+        {role === 'explorer' && (
+          <Words kind="smallFigure" tone="faded" maxFontSizeMultiplier={1.4}>
+            Joined{' '}
+            {new Date(createdAt).toLocaleDateString('en-US', { month: 'short', year: 'numeric' })}
+          </Words>
+        )}
+      </View>
+      <Button
+        weight="outline"
+        label="Edit"
+        aria-label="Edit profile"
+        onPress={() => router.navigate('/avatar')}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,124 @@
+import { SERVER_PAGES } from '@nature-guide/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Ban from 'lucide-react-native/icons/ban';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Route from 'lucide-react-native/icons/route';
+import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GoogleButton } from '@/components/account/GoogleButton';
+import { Button, Card, Icon, Row, Screen, Words, type Glyph } from '@/components/ui';
+import { useAppConfig } from '@/hooks/useAppConfig';
+import { useUnsentCount } from '@/hooks/useOutbox';
+import { deleteAccount, signOut, useAccountDeletion } from '@/store/account';
+import { notify } from '@/store/notices';
+import { useSession } from '@/store/session';
+import { openPage } from '@/utils/openPage';
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-2">
+      <Words role="heading" aria-level={2} kind="smallLabel" tone="faded" className="px-1">
+        {title}
+      </Words>
+      <Card className="py-1">{children}</Card>
+    </View>
+  );
+}
+
+function LinkRow({ page, ...row }: { page: string; glyph: Glyph; title: string }): ReactElement {
+  return (
+    <Row
+      {...row}
+      role="link"
+      trailing={<Icon glyph={ArrowUpRight} />}
+      onPress={() => openPage(page)}
+    />
+  );
+}
+
+function ProfileId({ id }: { id: string }): ReactElement {
+  const copy = async (): Promise<void> => {
+    if (await setStringAsync(id)) notify('Profile ID copied');
+    else notify('Could not copy. Select the ID instead.', 'problem');
+  };
+  return (
+    <View className="flex-row items-center gap-3 py-2 pl-3">
+      <Icon glyph={User} size={22} />
+      <View className="flex-1">
+        <Words kind="label">Profile ID</Words>
+        <Words selectable kind="smallFigure" tone="faded">
+          {id}
+        </Words>
+      </View>
+      <Button weight="text" label="Copy" aria-label="Copy profile ID" onPress={() => void copy()} />
+    </View>
+  );
+}
+
+function LeavingRows(): ReactElement {
+  const unsentCount = useUnsentCount();
+  const isDeleting = useAccountDeletion((deletion) => deletion.isUnderWay);
+  return (
+    <Card className="py-1">
+      <Row
+        glyph={LogOut}
+        title="Sign out"
+        trailing={null}
+        disabled={isDeleting}
+        onPress={() => void signOut(unsentCount)}
+      />
+      <Row
+        glyph={Trash}
+        tone="berry"
+        title={isDeleting ? 'Deleting your account…' : 'Delete account'}
+        trailing={null}
+        disabled={isDeleting}
+        onPress={deleteAccount}
+      />
+    </Card>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const profile = useSession((session) => session.profile);
+  const authorSite = useAppConfig()?.authorSiteUrl ?? SERVER_PAGES.authoring;
+  return (
+    <Screen title="Settings">
+      <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-2">
+        <Group title="Account">
+          {profile ? (
+            <>
+              <ProfileId id={profile.id} />
+              <Row
+                glyph={Ban}
+                title="Blocked people"
+                onPress={() => router.navigate('/settings/blocked')}
+              />
+            </>
+          ) : (
+            <View className="gap-3 px-3 py-2">
+              <Words tone="faded">
+                You are browsing as a guest. Sign in to manage or delete your account.
+              </Words>
+              <GoogleButton origin="prompt" />
+            </View>
+          )}
+        </Group>
+        <Group title="Community">
+          <LinkRow glyph={Route} title="Create your own outing" page={authorSite} />
+          <LinkRow glyph={Leaf} title="Community rules" page={SERVER_PAGES.rules} />
+          <LinkRow glyph={Lock} title="Privacy" page={SERVER_PAGES.privacy} />
+          <LinkRow glyph={MessageCircle} title="Contact" page={SERVER_PAGES.contact} />
+        </Group>
+        {profile && <LeavingRows />}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { GoogleButton } from '@/components/account/GoogleButton';
+import { Blank } from '@/components/ui';
+import { useSession } from '@/store/session';
+
+/** Stands in for what needs an account. `subject` completes "Sign in to see …". */
+export function SignInNeeded({ subject }: { subject: string }): ReactElement {
+  const wasSignedOut = useSession(({ profile }) => profile !== null);
+  return (
+    <ScrollView contentContainerClassName="gap-2 px-4 pb-6">
+      <Blank
+        glyph={LogIn}
+        title={wasSignedOut ? 'You were signed out' : 'You are browsing as a guest'}
+        message={`Sign in to see ${subject}.`}
+      />
+      <GoogleButton origin="prompt" />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,63 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { create } from 'zustand';
+import { counted } from '@/utils/wording';
+import { askToConfirm } from './confirmation';
+import { endToken } from './endedTokens';
+import { notify } from './notices';
+import { outbox } from './outbox';
+import { api, useSession } from './session';
+import { closeSignInGate, useSignInGate, withAccount } from './signInGate';
+
+export const useAccountDeletion = create(() => ({ isUnderWay: false }));
+
+/** Clears the device's copy of an account: its token, caches, queue, drafts and photos. */
+async function forgetAccount(profileId: string, notice: string): Promise<void> {
+  if (useSession.getState().profile?.id === profileId) {
+    // Both at once: a token lost by itself would ask the person to sign in again.
+    useSession.setState({ profile: null, token: null });
+    closeSignInGate();
+    router.dismissTo('/profile');
+  }
+  await outbox.forgetAccount(profileId).then(
+    () => notify(notice),
+    () => notify(`${notice}, but some drafts could not be removed from this device.`, 'problem'),
+  );
+}
+
+export async function signOut(unsentCount: number): Promise<void> {
+  const question = {
+    title: `${counted(unsentCount, 'item has', 'items have')} not been sent`,
+    message: 'Signing out discards the posts, comments, likes and marks that wait on this device.',
+    action: 'Discard and sign out',
+  };
+  if (unsentCount > 0 && !(await askToConfirm(question))) return;
+  const { profile, token } = useSession.getState();
+  if (token) endToken(token);
+  if (profile) await forgetAccount(profile.id, 'You are signed out');
+}
+
+export function deleteAccount(): void {
+  withAccount('expired', async () => {
+    const { profile } = useSession.getState();
+    const client = api();
+    const confirmed = await askToConfirm({
+      title: 'Delete your account?',
+      message:
+        'Your profile, posts, photos, comments, likes and taken outings are removed for good. This cannot be undone.',
+      action: 'Delete my account',
+    });
+    if (!confirmed || !profile) return;
+    useAccountDeletion.setState({ isUnderWay: true });
+    // The server closes the socket before it answers, which is no cause to sign in again.
+    const allowPrompts = useSignInGate.subscribe(({ prompt }) => prompt && closeSignInGate());
+    try {
+      await client.delete('/me');
+    } finally {
+      allowPrompts();
+      useAccountDeletion.setState({ isUnderWay: false });
+    }
+    await forgetAccount(profile.id, 'Your account is deleted');
+    void Image.clearDiskCache();
+  });
+}
