@@ -18,7 +18,7 @@ import { changeProfile, requireProfile } from './profiles';
 import { digest, endSession } from './sessions';
 import { newChallenge, signIn } from './sign-in';
 
-const tags = ['accounts'];
+const tags = ['Accounts'];
 
 export const accountRoutes: Routes = async (app, { context }) => {
   const { db, write, settings, limits } = context;

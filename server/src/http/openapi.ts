@@ -31,7 +31,7 @@ export async function describeRoutes(app: FastifyInstance, settings: Settings): 
   });
   app.get(
     '/openapi.json',
-    { schema: { summary: 'This description', tags: ['server'] } },
+    { schema: { summary: 'This description', tags: ['Server'] } },
     async () => app.swagger(),
   );
 }

@@ -38,7 +38,8 @@ export function attend(
     blockedIds: NO_ONE,
     unreadCount: null,
   };
-  let heardSinceBeat = 1;
+  let heardSinceBeat = 0;
+  let wasPinged = false;
 
   /** False once it has sent more than its share. */
   const count = (): boolean => {
@@ -47,7 +48,8 @@ export function attend(
     return false;
   };
   const heartbeat = setInterval(() => {
-    if (heardSinceBeat === 0) return socket.terminate();
+    if (wasPinged && heardSinceBeat === 0) return socket.terminate();
+    wasPinged = true;
     heardSinceBeat = 0;
     socket.ping();
   }, limits.heartbeatMs);

@@ -9,7 +9,7 @@ import { Hub } from './hub';
 
 const CLOSE_GOING_AWAY = 1001;
 const CLOSE_TIMEOUT_MS = 2000;
-const tags = ['server'];
+const tags = ['Server'];
 
 /** For the root, before any route: an upgrade to any address must be answered and closed. */
 export async function acceptSockets(app: FastifyInstance, { limits }: Context): Promise<void> {

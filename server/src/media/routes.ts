@@ -14,7 +14,7 @@ import { loadPhotoLinks } from './links';
 import { receivePhotos } from './receive';
 import { storePhotos } from './store';
 
-const tags = ['photos'];
+const tags = ['Photos'];
 // Private, so that no shared cache goes on serving a photo after its post is hidden.
 const KEEP_ON_DEVICE = 'private, max-age=604800, immutable';
 

@@ -18,7 +18,7 @@ import { searchProfiles, setBadge } from './people';
 import { readQueue } from './queue';
 import { decide, fileReport } from './reports';
 
-const tags = ['moderation'];
+const tags = ['Moderation'];
 const params = idParamsSchema;
 const searchSchema = z.object({
   q: z

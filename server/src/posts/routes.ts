@@ -29,7 +29,7 @@ import { markRepliesRead, readReplies } from './replies';
 import { submitComment } from './submit-comment';
 import { submitPost } from './submit-post';
 
-const tags = ['stream'];
+const tags = ['Stream'];
 const config = { access: 'account' } as const;
 const params = idParamsSchema;
 const headers = z.object({ 'idempotency-key': submissionKeySchema.optional() });

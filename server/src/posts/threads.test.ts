@@ -1,0 +1,157 @@
+import { setRole } from '../accounts/profiles';
+import {
+  ask,
+  comment,
+  feedIds,
+  judge,
+  keyed,
+  post,
+  publishCatalog,
+  reread,
+  uploadPhoto,
+} from '../testing/actions';
+import { describe, expect, it } from 'vitest';
+import { ENGINES } from '../testing/databases';
+import { useServer } from '../testing/use-server';
+
+describe.each(ENGINES)('questions on %s', (engine) => {
+  const server = useServer(engine);
+  const naturalist = () => server.signIn({ role: 'naturalist' });
+
+  it("is answered only by another naturalist's comment that is given as the answer", async () => {
+    const [asker, explorer, expert] = [
+      await naturalist(),
+      await server.signIn(),
+      await naturalist(),
+    ];
+    const question = await ask(asker);
+    const notAnswers = [
+      await comment(asker, question),
+      await comment(explorer, question),
+      await comment(await server.signIn({ role: 'moderator' }), question),
+      await comment(expert, question, { isAnswer: false }),
+      await comment(expert, await post(asker)),
+    ];
+    expect(notAnswers.map(({ isAnswer }) => isAnswer)).not.toContain(true);
+    expect(await feedIds(asker, 'filter=unanswered')).toContain(question.id);
+
+    const answer = await comment(expert, question, { text: 'A green heron' });
+    await comment(expert, question, { text: 'You are welcome' });
+    await setRole(server.context, expert.id, 'explorer');
+    expect((await reread(asker, question)).answer).toMatchObject({
+      commentId: answer.id,
+      text: 'A green heron',
+      author: { id: expert.id },
+    });
+    expect(await feedIds(asker, 'filter=unanswered')).not.toContain(question.id);
+  });
+
+  it('opens again when its last answer is hidden or deleted', async () => {
+    const [rin, expert, moderator] = [
+      await server.signIn(),
+      await naturalist(),
+      await server.signIn({ role: 'moderator' }),
+    ];
+    const question = await ask(rin);
+    const [first, second] = [await comment(expert, question), await comment(expert, question)];
+    await judge(moderator, first, 'hide');
+    expect(await reread(rin, question)).toMatchObject({
+      answer: { commentId: second.id },
+      commentCount: 1,
+    });
+    expect((await expert.delete(`/comments/${second.id}`)).status).toBe(204);
+    expect(await reread(rin, question)).toMatchObject({ answer: null, commentCount: 0 });
+    expect(await feedIds(rin, 'filter=unanswered')).toContain(question.id);
+    await judge(moderator, first, 'restore');
+    expect(await reread(rin, question)).toMatchObject({
+      answer: { commentId: first.id },
+      commentCount: 1,
+    });
+  });
+
+  it('takes its tag from an answer only while it has none of its own', async () => {
+    const { heronId, egretId } = await publishCatalog(server);
+    const [rin, expert] = [await server.signIn(), await naturalist()];
+    const send = async (edition: number) =>
+      (await rin.post('/posts', { text: 'What?', isQuestion: true, edition }, keyed('k'))).body;
+    const [untagged, tagged] = [
+      await send(0),
+      await post(rin, { isQuestion: true, speciesTagId: egretId }),
+    ];
+    await comment(await server.signIn(), untagged, { speciesTagId: egretId });
+    const answer = await comment(expert, untagged, { speciesTagId: heronId });
+    await comment(expert, tagged, { speciesTagId: heronId });
+    expect((await send(1)).speciesTagId).toBe(heronId);
+    expect(await feedIds(rin, `speciesTagId=${heronId}`)).toEqual([untagged.id]);
+    expect(await feedIds(rin, `speciesTagId=${egretId}`)).toEqual([tagged.id]);
+    await expert.delete(`/comments/${answer.id}`);
+    expect((await reread(rin, untagged)).species).toBeNull();
+  });
+
+  it('pages a thread oldest first', async () => {
+    const rin = await server.signIn();
+    const made = await post(rin);
+    for (const text of 'abcde') await comment(rin, made, { text });
+    const first = (await server.guest.get(`/posts/${made.id}/comments?limit=3`)).body;
+    const second = (
+      await server.guest.get(`/posts/${made.id}/comments?limit=2&cursor=${first.nextCursor}`)
+    ).body;
+    expect([...first.comments, ...second.comments].map(({ text }) => text).join('')).toBe('abcde');
+    expect(second.nextCursor).toBeNull();
+  });
+});
+
+describe.each(ENGINES)('replies on %s', (engine) => {
+  const server = useServer(engine);
+
+  it('holds comments on my posts, and later comments where I commented', async () => {
+    const [rin, early, expert] = [
+      await server.signIn(),
+      await server.signIn(),
+      await server.signIn({ role: 'naturalist' }),
+    ];
+    const question = await post(rin, { isQuestion: true, photoUrls: [await uploadPhoto(rin)] });
+    await comment(early, question, { text: 'guess' });
+    await comment(expert, question, { text: 'answer' });
+    await comment(rin, question, { text: 'thanks' });
+    const texts = async (person) =>
+      (await person.get('/replies')).body.replies.map(({ comment }) => comment.text);
+    expect(await texts(rin)).toEqual(['answer', 'guess']);
+    expect(await texts(early)).toEqual(['thanks', 'answer']);
+    expect(await texts(expert)).toEqual(['thanks']);
+
+    const page = (await rin.get('/replies?limit=1')).body;
+    expect(page).toMatchObject({
+      unreadCount: 2,
+      replies: [
+        {
+          unread: true,
+          comment: { isAnswer: true },
+          post: { isMine: true, thumbUrl: question.photos[0].thumbUrl },
+        },
+      ],
+    });
+    expect((await rin.get(`/replies?cursor=${page.nextCursor}`)).body.replies).toMatchObject([
+      { comment: { text: 'guess' } },
+    ]);
+  });
+
+  it('keeps the unread count on the server, sends it live, and clears it a post at a time', async () => {
+    const [rin, other] = [await server.signIn(), await server.signIn()];
+    const [first, second] = [await post(rin), await post(rin)];
+    await comment(other, first);
+    const live = await rin.listen();
+    expect(live.events).toContainEqual({ type: 'ready', unreadCount: 1 });
+    const counted = (count: number) =>
+      live.next('replies.unread', ({ unreadCount }) => unreadCount === count);
+    const later = await comment(other, second);
+    await counted(2);
+    expect((await rin.post('/replies/read', { postId: first.id })).body).toEqual({
+      unreadCount: 1,
+    });
+    await counted(1);
+    await other.delete(`/comments/${later.id}`);
+    await counted(0);
+    expect((await rin.get('/replies')).body.replies).toMatchObject([{ unread: false }]);
+  });
+});
