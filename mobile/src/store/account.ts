@@ -1,8 +1,11 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { create } from 'zustand';
+import { keysUnder } from '@/lib/outbox/records';
 import { counted } from '@/utils/wording';
 import { askToConfirm } from './confirmation';
+import { device } from './device';
+import { draftKey } from './drafts';
 import { endToken } from './endedTokens';
 import { notify } from './notices';
 import { outbox } from './outbox';
@@ -26,15 +29,19 @@ async function forgetAccount(profileId: string, notice: string): Promise<void> {
 }
 
 export async function signOut(unsentCount: number): Promise<void> {
+  const { profile } = useSession.getState();
+  if (!profile) return;
+  const drafts = await keysUnder(device.storage, draftKey(profile.id, '')).catch(() => []);
+  const atStake = unsentCount + drafts.length;
   const question = {
-    title: `${counted(unsentCount, 'item has', 'items have')} not been sent`,
-    message: 'Signing out discards the posts, comments, likes and marks that wait on this device.',
+    title: `${counted(atStake, 'item has', 'items have')} not been sent`,
+    message: 'Signing out discards your drafts, and all that is waiting to be sent.',
     action: 'Discard and sign out',
   };
-  if (unsentCount > 0 && !(await askToConfirm(question))) return;
-  const { profile, token } = useSession.getState();
+  if (atStake > 0 && !(await askToConfirm(question))) return;
+  const { token } = useSession.getState();
   if (token) endToken(token);
-  if (profile) await forgetAccount(profile.id, 'You are signed out');
+  await forgetAccount(profile.id, 'You are signed out');
 }
 
 export function deleteAccount(): void {

@@ -5,8 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { QueryList } from '@/components/profile/QueryList';
 import { Avatar } from '@/components/shared/Avatar';
-import { ListEnd } from '@/components/shared/ListEnd';
-import { Card, Field, SwitchRow, type BlankProps } from '@/components/ui';
+import { Card, Field, SwitchRow, Words, type BlankProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { setBadge, usePeopleSearch } from '@/hooks/useModeration';
 
@@ -46,13 +45,10 @@ function PersonCard({ person }: { person: Author }): ReactElement {
 export function PeopleSearch(): ReactElement {
   const [search, setSearch] = useState('');
   const query = usePeopleSearch(search);
-  const endNote =
-    query.data?.length === LIMITS.maxPageSize
-      ? `These are the first ${LIMITS.maxPageSize}. Type more to narrow them down.`
-      : 'The switch grants or removes the naturalist badge.';
+  const isCutShort = query.data?.length === LIMITS.maxPageSize;
   return (
     <>
-      <View className="px-4 pb-3">
+      <View className="gap-2 px-4 pb-2">
         <Field
           label="Search people"
           placeholder="Name or profile ID"
@@ -63,6 +59,9 @@ export function PeopleSearch(): ReactElement {
           value={search}
           onChangeText={setSearch}
         />
+        <Words kind="small" tone="faded" className="px-1">
+          The switch is for the naturalist badge.
+        </Words>
       </View>
       <QueryList
         subject="people"
@@ -70,7 +69,13 @@ export function PeopleSearch(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={(person) => <PersonCard person={person} />}
         empty={NOBODY}
-        footer={<ListEnd endNote={endNote} error={null} onRetry={query.refetch} />}
+        footer={
+          isCutShort ? (
+            <Words kind="small" tone="faded" className="px-4 pb-6 text-center">
+              These are the first {LIMITS.maxPageSize}. Type more to narrow them down.
+            </Words>
+          ) : undefined
+        }
       />
     </>
   );

@@ -35,10 +35,7 @@ export function ReportedCard({ item, decisions }: ReportedCardProps): ReactEleme
   return (
     <Card role="article" className="gap-2.5 p-3">
       <View className="min-h-11 flex-row items-center">
-        <Byline
-          author={item.author}
-          badges={<Badge label={isComment ? 'Comment' : 'Post'} tone="faded" />}
-        />
+        <Byline author={item.author} />
         {(isComment || status === 'visible') && (
           <IconButton
             role="link"
@@ -52,6 +49,7 @@ export function ReportedCard({ item, decisions }: ReportedCardProps): ReactEleme
       <FoldedText text={item.text} />
       <PhotoGrid photos={item.photos} />
       <View className="flex-row flex-wrap gap-2">
+        <Badge label={isComment ? 'Comment' : 'Post'} tone="faded" />
         {awaitsReview && status === 'hidden' && (
           <Badge glyph={EyeOff} label="Hidden until reviewed" tone="berry" />
         )}

@@ -11,7 +11,7 @@ import { Card, Icon, Words } from '@/components/ui';
 const GREETERS: Critter[] = ['heron', 'otter', 'owl'];
 
 const REASONS_TO_JOIN = [
-  { glyph: Footprints, tone: 'river', text: 'Keep a list of the outings you have taken' },
+  { glyph: Footprints, tone: 'river', text: 'List the outings you have taken' },
   { glyph: Camera, tone: 'fern', text: 'Post photos, and ask local naturalists what you saw' },
   { glyph: Heart, tone: 'berry', text: 'Come back to the posts you liked' },
 ] as const;
@@ -42,7 +42,7 @@ export function GuestInvitation(): ReactElement {
         </View>
         <GoogleButton origin="prompt" />
         <Words kind="small" tone="faded" className="text-center">
-          You choose your own name and critter. Your e-mail address is not kept.
+          You pick your own name and critter. Your email address is not kept.
         </Words>
       </Card>
     </ScrollView>

@@ -39,6 +39,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
         weight="outline"
         label="Edit"
         aria-label="Edit profile"
+        className="bg-paper"
         onPress={() => router.navigate('/avatar')}
       />
     </View>
