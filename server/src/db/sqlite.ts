@@ -12,23 +12,41 @@ export const sqliteFile = (dataDir: string): string => join(dataDir, 'nature-gui
 const bindable = (parameters: readonly unknown[]): unknown[] =>
   parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
 
-/** Kysely prepares every statement anew, and better-sqlite3 takes no booleans. */
+/** better-sqlite3 takes twice as long to build a row's object as JavaScript does. */
+function rowReader(statement: Sqlite.Statement): SqliteStatement['all'] {
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  return (parameters) =>
+    (statement.all(bindable(parameters)) as unknown[][]).map((values) => {
+      const row = { ...blank };
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    });
+}
+
+function compile(connection: Sqlite.Database, text: string): SqliteStatement {
+  // SQLite plans a statement again on every run when its limit is a bare parameter.
+  const statement = connection.prepare(text.replaceAll(' limit ?', ' limit cast(? as integer)'));
+  return {
+    reader: statement.reader,
+    all: statement.reader ? rowReader(statement) : () => [],
+    run: (parameters) => statement.run(bindable(parameters)),
+    iterate: (parameters) => connection.prepare(text).iterate(bindable(parameters)),
+  };
+}
+
+/** Kysely would prepare every statement anew. */
 function forKysely(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
     close: () => connection.close(),
     prepare(text) {
-      const known = statements.get(text);
-      if (known) return known;
-      const compiled = connection.prepare(text);
-      const statement: SqliteStatement = {
-        reader: compiled.reader,
-        all: (parameters) => compiled.all(bindable(parameters)),
-        run: (parameters) => compiled.run(bindable(parameters)),
-        iterate: (parameters) => compiled.iterate(bindable(parameters)),
-      };
-      if (statements.size >= MAX_PREPARED_STATEMENTS) statements.clear();
-      statements.set(text, statement);
+      if (statements.size > MAX_PREPARED_STATEMENTS) statements.clear();
+      let statement = statements.get(text);
+      if (!statement) statements.set(text, (statement = compile(connection, text)));
       return statement;
     },
   };

@@ -14,8 +14,8 @@ export interface ConvertedPhoto {
 
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/webp'];
 // Smaller sizes are set by area, so that a panorama keeps enough height to be cropped to a card.
-const CARD = { pixels: 960 * 640, quality: 66 };
-const THUMB = { pixels: 560 * 420, quality: 66 };
+const CARD = { pixels: 1080 * 720, quality: 72 };
+const THUMB = { pixels: 560 * 420, quality: 70 };
 // A progressive or interlaced file is decoded whole, so larger ones than this take turns.
 const LARGE_PIXELS = 8_000_000;
 

@@ -1,7 +1,11 @@
 import type { ContentStatus } from '@nature-guide/contract';
+import { v7 as timeOrderedUuid } from 'uuid';
 import { prepared, preparedByShape } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { ApiError } from '../http/errors';
+
+/** In time order, so that the newest posts share the same few pages of every index on their ids. */
+export const newContributionId = (): string => timeOrderedUuid();
 
 export interface SubmitOptions {
   /** The Idempotency-Key. */

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Comment } from '@nature-guide/contract';
 import type { newCommentSchema } from '@nature-guide/contract/schemas';
 import type { z } from 'zod';
@@ -9,7 +8,13 @@ import { forbidden } from '../http/errors';
 import { DEFAULT_LIMITS, type Limits } from '../http/limits';
 import { readOwnComment } from './comment-query';
 import { checkSpecies, requireOpenPost } from './references';
-import { findEarlier, isEditOf, type SubmitOptions, type Submitted } from './submissions';
+import {
+  findEarlier,
+  isEditOf,
+  newContributionId,
+  type SubmitOptions,
+  type Submitted,
+} from './submissions';
 
 /** Creates the comment, or finds the one with its key and applies a later edition to that. */
 export function submitComment(
@@ -23,7 +28,7 @@ export function submitComment(
     const sent = earlier && (await readOwnComment(tx, earlier.id, profileId));
     if (earlier && sent && !isEditOf(earlier, content.edition)) return { item: sent, isNew: false };
 
-    const { id, postId } = sent ?? { id: randomUUID(), postId: content.postId };
+    const { id, postId } = sent ?? { id: newContributionId(), postId: content.postId };
     const post = await requireOpenPost(tx, postId, profileId);
     if (post.isBarred) throw forbidden('You cannot comment on this post.');
     const { role } = await requireProfile(tx, profileId);

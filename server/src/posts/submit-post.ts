@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { LIMITS, type Post } from '@nature-guide/contract';
 import type { newPostSchema } from '@nature-guide/contract/schemas';
 import { sql, type Insertable } from 'kysely';
@@ -11,7 +10,13 @@ import { HOUR_MS } from '../http/limits';
 import { choosePostPhotos, setPostPhotos } from '../media/uses';
 import { readOwnPost } from './post-query';
 import { checkOuting, checkSpecies } from './references';
-import { findEarlier, isEditOf, type SubmitOptions, type Submitted } from './submissions';
+import {
+  findEarlier,
+  isEditOf,
+  newContributionId,
+  type SubmitOptions,
+  type Submitted,
+} from './submissions';
 
 type PostContent = z.output<typeof newPostSchema>;
 
@@ -62,7 +67,7 @@ export function submitPost(
     if (earlier && !isEditOf(earlier, content.edition)) {
       return { item: await readOwnPost(tx, earlier.id, profileId), isNew: false };
     }
-    const { id, createdAt } = earlier ?? { id: randomUUID(), createdAt: now ?? Date.now() };
+    const { id, createdAt } = earlier ?? { id: newContributionId(), createdAt: now ?? Date.now() };
     if (!earlier) await checkHourlyLimit(tx, profileId, createdAt);
 
     const { text, isQuestion, edition, outingId = null, speciesTagId = null } = content;
