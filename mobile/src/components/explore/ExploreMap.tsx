@@ -2,7 +2,7 @@ import type { Outing } from '@nature-guide/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Disc, MarkButton } from '@/components/map/marks';
-import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
+import { OutingMap } from '@/components/map/OutingMap';
 import type { Mark } from '@/components/map/scene';
 import { Icon } from '@/components/ui';
 import { ACTIVITY_LOOKS } from './labels';
@@ -10,6 +10,8 @@ import { OutingPreview } from './OutingCard';
 
 /** Beyond this many, pins are the layer's plain dots, since each icon is a view of its own. */
 const MOST_ICONS = 60;
+/** The search and its chips float at the top, and the preview at the bottom. */
+const FLOATING = { top: 96, bottom: 132 };
 
 const startOf = ({ id, startLat, startLng }: Outing): Omit<Mark, 'view'> => ({
   id,
@@ -17,14 +19,8 @@ const startOf = ({ id, startLat, startLng }: Outing): Omit<Mark, 'view'> => ({
   lng: startLng,
 });
 
-/** A pin at each outing's start. A tapped pin draws its route and floats a preview. */
-export function ExploreMap({
-  outings,
-  coveredTop,
-}: {
-  outings: Outing[];
-  coveredTop: number;
-}): ReactElement {
+/** A pin at each outing's start. A tapped pin floats a preview. */
+export function ExploreMap({ outings }: { outings: Outing[] }): ReactElement {
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = outings.find(({ id }) => id === chosenId);
   const pins = useMemo(() => outings.map(startOf), [outings]);
@@ -49,16 +45,14 @@ export function ExploreMap({
     <>
       <OutingMap
         label="Map of outings"
-        route={chosen?.routeLine}
         pins={pins}
         marks={marks}
         frame={pins}
-        coveredTop={coveredTop}
+        keepClear={FLOATING}
         onPick={setChosenId}
       />
       {chosen && (
-        <View className="absolute inset-x-4 bottom-10 gap-2">
-          <RouteCredit credit={chosen.credit} />
+        <View className="absolute inset-x-4 bottom-10">
           <OutingPreview outing={chosen} />
         </View>
       )}

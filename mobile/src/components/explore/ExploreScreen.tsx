@@ -24,9 +24,6 @@ import { FilterBar } from './FilterBar';
 import { FilterSheet } from './FilterSheet';
 import { OutingBones, OutingCard } from './OutingCard';
 
-/** The search and a row of chips, which float over the map. */
-const BAR_HEIGHT = 96;
-
 interface Action {
   label: string;
   onPress: () => void;
@@ -109,7 +106,7 @@ export function ExploreScreen(): ReactElement {
   function results(): ReactElement {
     if (outings.length === 0)
       return <ScrollView keyboardShouldPersistTaps="handled">{nothingToList()}</ScrollView>;
-    if (wantsMap) return <ExploreMap outings={outings} coveredTop={BAR_HEIGHT} />;
+    if (wantsMap) return <ExploreMap outings={outings} />;
     return <OutingList outings={outings} filter={filter} authoring={authoring} onPull={refetch} />;
   }
 

@@ -39,7 +39,7 @@ export function FilterBar({
         <View className="flex-1">
           <Field
             label="Search outings"
-            placeholder="Search outings or species"
+            placeholder="Outing or species"
             glyph={Search}
             autoCorrect={false}
             autoCapitalize="none"

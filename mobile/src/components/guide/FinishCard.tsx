@@ -19,7 +19,7 @@ export function FinishCard({ outing }: { outing: Outing }): ReactElement {
             Outing finished
           </Words>
           <Words kind="small" tone="faded">
-            Keep it on your profile, and share what you saw.
+            What did you see out there?
           </Words>
         </View>
       </View>

@@ -23,6 +23,7 @@ import { WaypointCard } from './WaypointCard';
 
 /** The card's rounded corners lie over the map by this much. */
 const OVERLAP = 20;
+const CONTROLS_WIDTH = 44;
 
 export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
   const { waypoints } = outing;
@@ -51,7 +52,7 @@ export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
           })}
           position={fix}
           frame={asked?.places ?? (shown === 0 || !waypoint ? wholeRoute : leg)}
-          coveredTop={headHeight}
+          keepClear={{ top: headHeight, right: CONTROLS_WIDTH, bottom: OVERLAP }}
           coveredBottom={OVERLAP}
         />
         <View
@@ -98,7 +99,7 @@ export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
       <View
         role="group"
         aria-label="Current waypoint"
-        className="max-h-[60%] rounded-t-sheet border-t border-line bg-paper"
+        className="max-h-[66%] rounded-t-sheet border-t border-line bg-paper"
         style={[SHADOWS.floating, { paddingBottom: insets.bottom + 8 }]}
       >
         {waypoint ? (

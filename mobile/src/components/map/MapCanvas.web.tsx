@@ -117,7 +117,7 @@ export function MapCanvas(props: CanvasProps): ReactElement {
   }, []);
   useEffect(() => void open?.map.setStyle(style), [open, style]);
   useEffect(
-    () => void open?.map.fitBounds(bounds, { padding, linear: true, duration: 500 }),
+    () => void open?.map.resize().fitBounds(bounds, { padding, linear: true, duration: 500 }),
     [open, bounds, padding],
   );
 

@@ -1,14 +1,16 @@
 import type { Outing, Region } from '@nature-guide/contract';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Words } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import type { Place } from '@/lib/guide/places';
 import { MapCanvas } from './MapCanvas';
 import { DistrictName, PositionDot } from './marks';
-import { boxAround, toShapes, type Mark, type Pin } from './scene';
+import { boxAround, toShapes, type Edges, type Mark, type Pin } from './scene';
 
 const MARGIN = 32;
+/** The part of a low map's height that may be left empty around the frame. */
+const MOST_PADDING = 0.7;
 const NO_PINS: Pin[] = [];
 
 interface OutingMapProps {
@@ -20,8 +22,9 @@ interface OutingMapProps {
   position?: Place | null;
   /** The map moves to show these places whenever it is given a new list. */
   frame: readonly Place[];
-  /** How much of the map's head and foot other things cover. */
-  coveredTop?: number;
+  /** Room that the frame leaves for what floats over the map. */
+  keepClear?: Partial<Edges>;
+  /** Lifts the base map's credit above whatever covers the map's foot. */
   coveredBottom?: number;
   /** Off for a map inside a page that scrolls. */
   interactive?: boolean;
@@ -45,7 +48,7 @@ export function OutingMap({
   marks = [],
   position,
   frame,
-  coveredTop = 0,
+  keepClear: { top = 0, right = 0, bottom = 0 } = {},
   coveredBottom = 0,
   interactive = true,
   onPick = () => undefined,
@@ -53,21 +56,29 @@ export function OutingMap({
   const config = useAppConfig();
   const shapes = useMemo(() => toShapes(route, pins), [route, pins]);
   const box = useMemo(() => boxAround(frame), [frame]);
-  const padding = useMemo(
-    () => ({
-      top: coveredTop + MARGIN,
-      right: MARGIN,
-      bottom: coveredBottom + MARGIN,
+  const [height, setHeight] = useState(0);
+  // Made anew when the map's height changes, so that the camera fits the frame again.
+  const padding = useMemo(() => {
+    const share = Math.min(1, (height * MOST_PADDING) / (top + bottom + 2 * MARGIN));
+    return {
+      top: (top + MARGIN) * share,
+      right: right + MARGIN,
+      bottom: (bottom + MARGIN) * share,
       left: MARGIN,
-    }),
-    [coveredTop, coveredBottom],
-  );
+    };
+  }, [top, right, bottom, height]);
   const dot: Mark[] = position
     ? [{ ...position, id: 'position', inert: true, raised: true, view: <PositionDot /> }]
     : [];
   return (
-    <View role="group" aria-label={label} className="absolute inset-0 z-0 bg-paper">
-      {config && (
+    <View
+      role="group"
+      aria-label={label}
+      className="absolute inset-0 z-0 bg-paper"
+      // On the web, a screen behind another measures 0.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
+      {config && height > 0 && (
         <MapCanvas
           {...{ shapes, box, padding, coveredBottom, interactive, onPick }}
           marks={[...districtMarks(config.region), ...marks, ...dot]}

@@ -15,7 +15,7 @@ export const MAPBOX_CREDITS = [
 /** Squares of about 2 km and 200 m, which give bare paper a sense of scale and of movement. */
 const GRIDS = [
   { id: 'wide-grid', degrees: 0.018, minzoom: ZOOM_RANGE.min },
-  { id: 'fine-grid', degrees: 0.0018, minzoom: 12.5 },
+  { id: 'fine-grid', degrees: 0.0018, minzoom: 11.5 },
 ];
 
 function grid({ south, west, north, east }: Region['bounds'], degrees: number): MultiLineString {
