@@ -1,0 +1,159 @@
+import sharp from 'sharp';
+import { importFixture, WAYPOINTS } from '../server/src/catalog/fixtures';
+import { postText } from './support/composing';
+import { expect, test } from './support/fixtures';
+import { button } from './support/steps';
+
+const ROUTE_COLOUR = '#1B5E8C';
+
+const map = (page) => page.getByRole('group', { name: 'Map of the route' });
+const waypointCard = (page) => page.getByRole('group', { name: 'Current waypoint' });
+const dot = (page) => page.getByRole('img', { name: 'Your location' });
+const southOf = ({ lat, lng }, meters) => ({ latitude: lat - meters / 111_195, longitude: lng });
+const located = (geolocation) => ({ permissions: ['geolocation'], geolocation });
+
+async function openGuide(product, openPhone, options) {
+  const { outingIds } = await importFixture(product.context, { outings: { pond: {} } });
+  return openPhone('guest', { path: `/outing/${outingIds.get('pond')}/guide`, ...options });
+}
+
+/** The colour on screen halfway between two waypoints, which the fixture's route joins straight. */
+async function colourBetween(page, first, second) {
+  const [a, b] = await Promise.all(
+    [first, second].map((order) => button(page, new RegExp(`^Waypoint ${order}:`)).boundingBox()),
+  );
+  if (!a || !b) return null;
+  const middle = (start, length) => Math.floor((a[start] + b[start] + a[length]) / 2);
+  const clip = { x: middle('x', 'width'), y: middle('y', 'height'), width: 1, height: 1 };
+  const pixel = await sharp(await page.screenshot({ clip }))
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return `#${pixel.toString('hex').toUpperCase()}`;
+}
+
+const expectRouteDrawn = (page) => expect.poll(() => colourBetween(page, 1, 2)).toBe(ROUTE_COLOUR);
+
+test('acceptance 4: coming within 30 m of waypoint 2 opens its card', async ({
+  product,
+  openPhone,
+}) => {
+  const page = await openGuide(product, openPhone, located(southOf(WAYPOINTS[1], 150)));
+  await expect(dot(page)).toBeVisible();
+  await expect(waypointCard(page).getByRole('heading')).toHaveText('Trailhead');
+
+  await page.context().setGeolocation(southOf(WAYPOINTS[1], 30));
+  await expect(waypointCard(page).getByRole('heading')).toHaveText('Heron pond');
+  await expect(waypointCard(page)).toContainText('You are here');
+
+  // Jitter across the edge does not take the card back from the buttons.
+  await button(page, 'Next').click();
+  for (const [meters, away] of [
+    [56, '390 m'],
+    [16, '350 m'],
+  ]) {
+    await page.context().setGeolocation(southOf(WAYPOINTS[1], meters));
+    await expect(waypointCard(page)).toContainText(`${away} awayOld oak`);
+  }
+});
+
+test('acceptance 5: with location refused, the map shows the route and a banner', async ({
+  product,
+  openPhone,
+}) => {
+  const page = await openGuide(product, openPhone, { permissions: [] });
+  await expect(page.getByText('Location is not allowed')).toBeVisible();
+  await expect(map(page).locator('canvas')).toBeVisible();
+  await expectRouteDrawn(page);
+  await expect(dot(page)).toHaveCount(0);
+  await button(page, 'Next').click();
+  await expect(waypointCard(page).getByRole('heading')).toHaveText('Heron pond');
+});
+
+test('a whole outing that was never opened is walked offline, and marked on its own day', async ({
+  product,
+  openPhone,
+}) => {
+  await importFixture(product.context, { outings: { pond: { title: 'Pond walk' } } });
+  const rin = await product.signIn('Rin');
+  let mapIsLoaded;
+  const page = await openPhone(rin, {
+    path: '/explore',
+    ...located(southOf(WAYPOINTS[0], 200)),
+    prepare: async (blank) => {
+      await blank.routeWebSocket('**/stream', (socket) => socket.close());
+      mapIsLoaded = blank.waitForEvent('worker').then((worker) => worker.evaluate(() => true));
+    },
+  });
+  const outing = page.getByRole('link', { name: /^Pond walk/ });
+  await expect(outing).toBeVisible();
+  await mapIsLoaded;
+  await page.context().setOffline(true);
+
+  await outing.click();
+  await button(page, 'Start').click();
+  await expect(map(page).locator('canvas')).toBeVisible();
+  await expectRouteDrawn(page);
+  for (const waypoint of WAYPOINTS) {
+    await page.context().setGeolocation(southOf(waypoint, 10));
+    await expect(waypointCard(page)).toContainText(
+      `You are here${waypoint.name}${waypoint.description}`,
+    );
+  }
+  await button(page, 'Finish').click();
+  await button(page, 'Mark as taken').click();
+  await expect(page.getByText('when you are back online')).toBeVisible();
+  const markedBy = Date.now();
+  await button(page, 'Post a photo').click();
+  await expect(postText(page)).toBeVisible();
+  await expect(button(page, /^Outing.*Pond walk/)).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await rin.get('/taken')).body.taken).toHaveLength(1);
+  expect(Date.parse((await rin.get('/taken')).body.taken[0].lastTakenAt)).toBeLessThanOrEqual(
+    markedBy,
+  );
+});
+
+test('after a restart with no server or map code, the saved catalog is walked on a sketch', async ({
+  product,
+  openPhone,
+}) => {
+  const page = await openGuide(product, openPhone, located(southOf(WAYPOINTS[2], 10)));
+  await expect(dot(page)).toBeVisible();
+  await page.waitForFunction(
+    () => Object.keys(localStorage).filter((key) => /"config"|"outings"/.test(key)).length === 2,
+  );
+  await page.routeWebSocket('**/stream', (socket) => socket.close());
+  await page.route(/\/(outings|species|config|health|maplibre)/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('this is a sketch')).toBeVisible();
+  await expect(waypointCard(page).getByRole('heading')).toHaveText('Old oak');
+  await button(page, 'Show the whole route').click();
+  await expectRouteDrawn(page);
+  await expect(dot(page)).toBeVisible();
+});
+
+test("with a token the map asks for Mapbox's tiles, and still draws when they fail", async ({
+  product,
+  openPhone,
+}) => {
+  const tiles = [];
+  const page = await openGuide(product, openPhone, {
+    // The server's policy admits Mapbox only when the server itself has the token.
+    bypassCSP: true,
+    prepare: async (blank) => {
+      const config = { ...(await product.guest.get('/config')).body, mapboxToken: 'pk.test' };
+      await blank.route('**/config', (route) => route.fulfill({ json: config }));
+      await blank.context().route('https://api.mapbox.com/**', (route) => {
+        tiles.push(route.request().url());
+        return route.abort();
+      });
+    },
+  });
+  await expect(page.getByRole('link', { name: '© Mapbox' })).toBeVisible();
+  await expect
+    .poll(() => tiles[0])
+    .toMatch(/outdoors-v12\/tiles\/512\/\d+\/\d+\/\d+@2x\?access_token=pk.test/);
+  await expectRouteDrawn(page);
+});
