@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.{test,spec}.{ts,tsx}'];
+const TESTS = ['**/*.{test,spec}.{ts,tsx}', 'mobile/src/**/testing/**'];
 const APP = ['mobile/{app,src}/**/*.{ts,tsx}', 'contract/src/**/*.ts'];
 
 // Hermes has none of these. They are for *.web.* files only.

@@ -65,7 +65,8 @@ function privacy({ mapboxToken }: Settings): Markup[] {
       list([
         'The number by which Google knows your account. Your e-mail address is not kept.',
         'Your likes, the outings that you marked as taken, your reports and whom you blocked.',
-        'A technical log, which can hold network addresses but never what you wrote.',
+        'A scrambled form of your network address, for some minutes, to limit sign-in attempts.',
+        'A technical log, which never holds what you wrote.',
       ]),
     ),
     section(
