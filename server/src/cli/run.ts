@@ -33,24 +33,26 @@ export async function serve(environment: Environment): Promise<void> {
     await app.close();
     throw error;
   }
+  const closed = closeOnSignal(async () => {
+    app.log.info('Stopping');
+    await app.close();
+  });
   app.log.info({ publicUrl, dataDir, database: context.engine }, 'Ready');
   if (!settings.contactEmail) {
     app.log.warn('CONTACT_EMAIL is not set, so the contact page gives people no address.');
   }
-  await closeOnSignal(async () => {
-    app.log.info('Stopping');
-    await app.close();
-  });
+  await closed;
 }
 
 export async function runDemo(environment: Environment, lan?: boolean): Promise<void> {
   const dataDir = resolve(environment.DATA_DIR?.trim() || 'data', 'demo');
   console.log('Starting the demo.');
   const demo = await startDemo({ dataDir, lan, environment });
+  const closed = closeOnSignal(demo.close);
   console.log(`
 ${APP_NAME} is running at ${demo.url}
 
 Sign in as a sample explorer, naturalist or moderator. Post from a private window to see it arrive live.
 The demo's data is in ${dataDir}. Delete that folder to start afresh. Ctrl-C stops.`);
-  await closeOnSignal(demo.close);
+  await closed;
 }
