@@ -54,6 +54,7 @@ const ZONES = [
     from: LAYERS.slice(0, above + 1).flat(),
     message: 'Imports point down: routes, components, hooks, store, lib, theme and utils.',
   })),
+  { target: 'server', from: 'mobile', message: 'The app and the server share only the contract.' },
   { target: 'mobile', from: 'server', message: 'The app and the server share only the contract.' },
   {
     target: 'contract',
@@ -102,7 +103,7 @@ export default defineConfig(
       ...Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)),
       '@typescript-eslint/no-unused-vars': [
         'error',
-        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        { argsIgnorePattern: '^_', varsIgnorePattern: '^_$', ignoreRestSiblings: true },
       ],
       // Metro finds bundled pictures and fonts through require().
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpe?g|webp|ttf)$'] }],
@@ -117,14 +118,14 @@ export default defineConfig(
     },
   },
   {
-    // Jest runs the factories of its mocks before any import.
-    files: ['mobile/**/*.test.tsx', 'mobile/jest*'],
+    // Jest runs the factories of its mocks before any import, and NativeWind's preset has no ES module.
+    files: ['mobile/**/*.test.tsx', 'mobile/jest*', 'mobile/tailwind.config.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    // Nothing here is React, although Playwright's fixtures call a function named `use`.
-    files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    // These are about React and Expo's bundler, which only the app has.
+    ignores: ['mobile/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: APP,

@@ -1,4 +1,4 @@
-import { PALETTES } from '../../../mobile/src/theme/palette';
+import { PAGE_COLORS } from './colors';
 
 function font(family: string, weight: number): { url: string; file: string; rule: string } {
   const name = family.toLowerCase().replaceAll(' ', '-');
@@ -20,8 +20,8 @@ const variables = (colors: object): string =>
 
 export const STYLESHEET = `
 ${FONTS.map(({ rule }) => rule).join('\n')}
-:root { color-scheme: light dark; ${variables(PALETTES.light)} }
-@media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
+:root { color-scheme: light dark; ${variables(PAGE_COLORS.light)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(PAGE_COLORS.dark)} } }
 
 * { box-sizing: border-box; }
 body { max-width: 40rem; margin: 0 auto; background: var(--page); color: var(--ink);
