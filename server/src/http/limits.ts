@@ -6,8 +6,6 @@ export const DAY_MS = 24 * HOUR_MS;
 export const DEFAULT_LIMITS = {
   /** Holds the longest post with four descriptions, with every character written as an escape. */
   bodyBytes: 256 * 1024,
-  /** Admits the 24-megapixel files of today's phones. */
-  photoPixels: 25_000_000,
   /** Signing in takes two calls. */
   signInCallsPerMinute: 1200,
   uploadsPerHour: 300,

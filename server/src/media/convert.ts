@@ -1,7 +1,7 @@
-import { LIMITS } from '@nature-guide/contract';
+import { LIMITS, withThousands } from '@nature-guide/contract';
 import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { ApiError } from '../http/errors';
 import type { Size } from './files';
 
@@ -16,12 +16,10 @@ const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/webp'];
 // Smaller sizes are set by area, so that a panorama keeps enough height to be cropped to a card.
 const CARD = { pixels: 1080 * 720, quality: 72 };
 const THUMB = { pixels: 560 * 420, quality: 70 };
-// A progressive or interlaced file is decoded whole, so larger ones than this take turns.
-const LARGE_PIXELS = 8_000_000;
 
 // Two at a time leave half of Node's threads to the files and compression of other requests.
-const conversions = pLimit(2);
-const largeConversions = pLimit(1);
+const lanes = pLimit(2);
+const heavyTurns = pLimit(1);
 // No upload is ever read twice, and the cache would keep their files open.
 sharp.cache(false);
 
@@ -39,44 +37,56 @@ async function checkType(path: string): Promise<void> {
   throw new ApiError(415, 'not_a_photo', 'This file is not a JPEG, PNG or WebP photo.');
 }
 
-const hex = (channels: Buffer): string => `#${channels.toString('hex')}`;
-
-/** Works from bare pixels, so that no metadata can reach any size. */
+/** sharp writes no metadata unless asked to. The smaller sizes are made from the full one. */
 async function render(path: string): Promise<ConvertedPhoto> {
   const edge = LIMITS.photoEdgePixels;
-  const { data, info } = await sharp(path, { autoOrient: true, failOn: 'error' })
+  const { data: full, info } = await sharp(path, { autoOrient: true, failOn: 'error' })
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#ffffff' })
     .toColourspace('srgb')
-    .raw({ depth: 'uchar' })
+    .jpeg({ quality: 84 })
     .toBuffer({ resolveWithObject: true })
     .catch(() => Promise.reject(damaged()));
-  const { width, height, channels } = info;
-  const pixels = (): Sharp => sharp(data, { raw: { width, height, channels } });
-  const reduced = (size: typeof CARD): Promise<Buffer> => {
-    const scale = Math.min(1, Math.sqrt(size.pixels / (width * height)));
-    return pixels()
+  const { width, height } = info;
+  const reduced = ({ pixels, quality }: typeof CARD): Promise<Buffer> => {
+    const scale = Math.min(1, Math.sqrt(pixels / (width * height)));
+    return sharp(full)
       .resize(Math.ceil(width * scale))
-      .webp({ quality: size.quality, effort: 2 })
+      .webp({ quality, effort: 2 })
       .toBuffer();
   };
-  const full = await pixels().jpeg({ quality: 84 }).toBuffer();
-  const card = await reduced(CARD);
-  const thumb = await reduced(THUMB);
-  const color = hex(await pixels().resize(1, 1, { fit: 'fill' }).raw().toBuffer());
-  return { width, height, color, contents: { full, card, thumb } };
+  const contents = { full, card: await reduced(CARD), thumb: await reduced(THUMB) };
+  const average = await sharp(full).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
+  return { width, height, color: `#${average.toString('hex')}`, contents };
+}
+
+/**
+ * These bound memory, which the allocator is slow to give back. A progressive file is decoded
+ * whole, and 16 bits double every buffer, while a plain JPEG shrinks as it is decoded.
+ */
+function limitsFor({ format, isProgressive, depth }: Metadata): {
+  megapixels: number;
+  edge: number;
+} {
+  if (isProgressive || depth !== 'uchar') return { megapixels: 5, edge: 6000 };
+  return format === 'jpeg' ? { megapixels: 25, edge: 20_000 } : { megapixels: 13, edge: 12_000 };
 }
 
 /** Turns an uploaded file upright, into sRGB and into the sizes that are kept. */
-export async function convertPhoto(path: string, maxPixels: number): Promise<ConvertedPhoto> {
+export async function convertPhoto(path: string): Promise<ConvertedPhoto> {
   await checkType(path);
-  const { width, height } = await sharp(path, { limitInputPixels: false })
+  const metadata = await sharp(path, { limitInputPixels: false })
     .metadata()
     .catch(() => Promise.reject(damaged()));
-  if (width * height > maxPixels) {
-    const message = `A photo can have at most ${maxPixels / 1e6} megapixels. Reduce it, and add it again.`;
+  const { width, height } = metadata;
+  const { megapixels, edge } = limitsFor(metadata);
+  if (width * height > megapixels * 1e6 || Math.max(width, height) > edge) {
+    const most = `${megapixels} megapixels, and ${withThousands(edge)} pixels on a side`;
+    const message = `A photo of this kind can have at most ${most}. Reduce it, and add it again.`;
     throw new ApiError(413, 'photo_too_large', message);
   }
-  const convert = (): Promise<ConvertedPhoto> => conversions(render, path);
-  return width * height > LARGE_PIXELS ? largeConversions(convert) : convert();
+  const convert = (): Promise<ConvertedPhoto> => lanes(render, path);
+  // What the app sends is already reduced. Anything larger waits to have both lanes to itself.
+  const isReduced = Math.max(width, height) <= LIMITS.photoEdgePixels;
+  return isReduced ? convert() : heavyTurns(() => lanes(convert));
 }

@@ -142,7 +142,18 @@ describe('converting photos', () => {
       [[good.subarray(0, 20)], 422, /damaged/],
       [[good, padded(5 * 1024 * 1024 + 1)], 413, /at most 5 MB/],
       [[padded(30 * 1024 * 1024)], 413, /at most 5 MB/],
-      [[await makePhoto({ width: 6000, height: 5000, format: 'png' })], 413, /25 megapixels/],
+      [[await makePhoto({ width: 6000, height: 5000 })], 413, /25 megapixels/],
+      [
+        [
+          await sharp(await makePhoto({ width: 3000, height: 2000 }))
+            .jpeg({ progressive: true })
+            .toBuffer(),
+        ],
+        413,
+        / 5 megapixels/,
+      ],
+      [[await makePhoto({ width: 4000, height: 4000, format: 'png' })], 413, /13 megapixels/],
+      [[await makePhoto({ width: 20_001, height: 1 })], 413, /20,000 pixels/],
       [Array(5).fill(good), 413, /at most 4 photos/],
       [[], 400, /named "photos"/],
     ]) {

@@ -56,7 +56,7 @@ export const mediaRoutes: Routes = async (app, { context }) => {
       const holder = accountOf(request).id;
       await write((tx) => spendAllowance(tx, { action: 'uploadsPerHour', holder, limits }));
       const urls = await receivePhotos(request, settings.dataDir, (paths) =>
-        storePhotos(context, holder, paths, limits.photoPixels),
+        storePhotos(context, holder, paths),
       );
       return reply.code(201).send({ urls });
     },

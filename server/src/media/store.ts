@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
-import { DEFAULT_LIMITS, HOUR_MS } from '../http/limits';
+import { HOUR_MS } from '../http/limits';
 import { convertPhoto, type ConvertedPhoto } from './convert';
 import { photoUrl, removePhotoFiles, writePhotoFiles } from './files';
 
@@ -14,7 +14,6 @@ export async function storePhotos(
   { write, mediaDir }: Storage,
   profileId: string,
   paths: string[],
-  maxPixels = DEFAULT_LIMITS.photoPixels,
 ): Promise<string[]> {
   const photos: (Omit<ConvertedPhoto, 'contents'> & { id: string })[] = [];
   const uploads = paths.map((path) => ({ path, id: randomUUID() }));
@@ -27,7 +26,7 @@ export async function storePhotos(
 
   try {
     for (const { path, id } of uploads) {
-      const { contents, ...photo } = await convertPhoto(path, maxPixels);
+      const { contents, ...photo } = await convertPhoto(path);
       await writePhotoFiles(mediaDir, id, contents);
       photos.push({ id, ...photo });
     }

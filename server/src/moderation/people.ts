@@ -1,4 +1,5 @@
 import { foldForSearch, LIMITS, type Author } from '@nature-guide/contract';
+import { idSchema } from '@nature-guide/contract/schemas';
 import { sql, type SqlBool } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor } from '../accounts/authors';
 import { changeRole, requireProfile } from '../accounts/profiles';
@@ -16,7 +17,7 @@ export async function searchProfiles(db: Db, search: string): Promise<Author[]> 
   const rows = await db
     .selectFrom('profiles')
     .select(AUTHOR_COLUMNS)
-    .where((eb) => eb.or([eb('id', '=', folded), eb.and(hasWord)]))
+    .where((eb) => (idSchema.safeParse(folded).success ? eb('id', '=', folded) : eb.and(hasWord)))
     .orderBy('searchName')
     .limit(LIMITS.maxPageSize)
     .execute();
