@@ -65,6 +65,7 @@ export default function MapboxCanvas(
   if (sdk === 'starting') return null;
   return (
     <MapView
+      testID="map-mapbox"
       style={{ flex: 1 }}
       styleJSON={styleJSON}
       scrollEnabled={interactive}

@@ -1,0 +1,123 @@
+// Renders the real @rnmapbox/maps components, and reads what they hand to the native views.
+import '@rnmapbox/maps/setup-jest';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { appConfigQuery } from '@/hooks/useAppConfig';
+import { queryClient } from '@/store/queries';
+import region from '../../../../catalog/region.json';
+import { waypointMarks } from './marks';
+import { OutingMap } from './OutingMap';
+
+const ROUTE = [
+  [45.47, -122.66],
+  [45.48, -122.65],
+];
+const WAYPOINT = {
+  id: 'pond',
+  order: 1,
+  name: 'Heron pond',
+  lat: 45.475,
+  lng: -122.655,
+  eventEnd: null,
+};
+const FRAME = ROUTE.map(([lat, lng]) => ({ lat, lng }));
+const LAYOUT = { nativeEvent: { layout: { width: 400, height: 400 } } };
+const mapbox = NativeModules.RNMBXModule;
+
+const natives = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
+
+async function showMap(mapboxToken, props = {}) {
+  queryClient.setQueryData(appConfigQuery.queryKey, { region, mapboxToken });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <OutingMap
+        label="Map"
+        route={ROUTE}
+        pins={[{ id: 'walk', lat: 45.47, lng: -122.66 }]}
+        marks={waypointMarks([WAYPOINT], { now: 0, onPress: jest.fn() })}
+        position={{ lat: 45.476, lng: -122.654 }}
+        frame={FRAME}
+        {...props}
+      />
+    </QueryClientProvider>,
+  );
+  fireEvent(screen.getByLabelText('Map'), 'layout', LAYOUT);
+  // Neither canvas draws until it knows its size.
+  fireEvent(await screen.findByTestId(/^map-/, {}, { timeout: 30_000 }), 'layout', LAYOUT);
+}
+
+beforeEach(() => {
+  NativeModules.RNMBXModule = mapbox;
+  mapbox.setAccessToken.mockResolvedValue('pk.test');
+});
+
+it('draws the route and the pins as layers, with longitude first', async () => {
+  await showMap('pk.test');
+  const { features } = JSON.parse(natives('RNMBXShapeSource')[0].props.shape);
+  expect(features.map(({ geometry }) => geometry)).toEqual([
+    { type: 'Point', coordinates: [-122.66, 45.47] },
+    {
+      type: 'LineString',
+      coordinates: [
+        [-122.66, 45.47],
+        [-122.65, 45.48],
+      ],
+    },
+  ]);
+  const layers = [...natives('RNMBXLineLayer'), ...natives('RNMBXCircleLayer')];
+  expect(layers.map(({ props }) => [props.id, props.sourceID, props.filter.at(-1)])).toEqual([
+    ['route-edge', 'shapes', 'route'],
+    ['route', 'shapes', 'route'],
+    ['pins', 'shapes', 'pin'],
+  ]);
+  const corners = JSON.parse(natives('RNMBXCamera')[0].props.defaultStop.bounds).features;
+  expect(corners.map(({ geometry }) => geometry.coordinates)).toEqual([
+    [-122.65, 45.48],
+    [-122.66, 45.47],
+  ]);
+});
+
+it('stands numbers, district names and the dot on the map, with longitude first', async () => {
+  await showMap('pk.test');
+  expect(natives('RNMBXMarkerView').map(({ props }) => props.coordinate)).toEqual([
+    ...region.districts.map(({ lat, lng }) => [lng, lat]),
+    [-122.655, 45.475],
+    [-122.654, 45.476],
+  ]);
+  expect(screen.getByLabelText('Waypoint 1: Heron pond')).toHaveTextContent('1');
+});
+
+it("lays Mapbox's tiles over paper that needs no network, with telemetry off", async () => {
+  await showMap('pk.test');
+  const { layers, sources } = JSON.parse(natives('RNMBXMapView')[0].props.styleURL);
+  expect([layers[0].type, layers.at(-1).type]).toEqual(['background', 'raster']);
+  expect(sources.mapbox.tiles[0]).toMatch(/^https:\/\/api\.mapbox\.com\/.*access_token=pk\.test$/);
+  expect(mapbox.setAccessToken).toHaveBeenCalledWith('pk.test');
+  expect(mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+it('reports the pin that was tapped', async () => {
+  const onPick = jest.fn();
+  await showMap('pk.test', { onPick });
+  const payload = { features: [{ properties: { role: 'route' } }, { properties: { id: 'walk' } }] };
+  act(() =>
+    natives('RNMBXShapeSource')[0].props.onMapboxShapeSourcePress({ nativeEvent: { payload } }),
+  );
+  expect(onPick).toHaveBeenCalledWith('walk');
+});
+
+it.each([
+  ['token', null, mapbox],
+  ['native library', 'pk.test', undefined],
+])('says so and draws a sketch, north up, in a build with no %s', async (_lack, token, native) => {
+  NativeModules.RNMBXModule = native;
+  await showMap(token);
+  expect(screen.getByText(/full map cannot be drawn/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Waypoint 1: Heron pond')).toBeOnTheScreen();
+  const [x1, y1, x2, y2] = natives('RNSVGPath')[0]
+    .props.d.match(/[\d.]+/g)
+    .map(Number);
+  expect([x2 > x1, y2 < y1]).toEqual([true, true]);
+  expect(natives('RNMBXMapView')).toEqual([]);
+});
