@@ -141,6 +141,10 @@ async function play(script: Step[]) {
       case 'sign in':
         return become(next.who);
       case 'sweep':
+        // The sweep is a day later, and also forgets taps. No request is on its way for that long.
+        for (const request of network.held.filter(({ route }) => route.endsWith('/like'))) {
+          await request.end('drop');
+        }
         return sweepUploads();
       case 'read stream':
         if (isExpired[who]) return;
