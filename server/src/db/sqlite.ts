@@ -2,10 +2,12 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
 import { MAX_PREPARED_STATEMENTS, type Engine } from './engine';
+import { errorCode } from './errors';
 import type { Notice } from './notices';
 import type { Tables } from './tables';
 
 const NOTICE_POLL_MS = 250;
+const BUSY_TIMEOUT_MS = 5000;
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'nature-guide.sqlite');
 
@@ -52,9 +54,21 @@ function forKysely(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
+/** When two processes switch a new file at once, SQLite refuses one instead of having it wait. */
+function enableWriteAheadLog(connection: Sqlite.Database): void {
+  const deadline = Date.now() + BUSY_TIMEOUT_MS;
+  for (;;) {
+    try {
+      return void connection.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (errorCode(error) !== 'SQLITE_BUSY' || Date.now() > deadline) throw error;
+    }
+  }
+}
+
 export function openSqlite(dataDir: string): Engine {
-  const connection = new Sqlite(sqliteFile(dataDir));
-  connection.pragma('journal_mode = WAL');
+  const connection = new Sqlite(sqliteFile(dataDir), { timeout: BUSY_TIMEOUT_MS });
+  enableWriteAheadLog(connection);
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   // What a person deletes is overwritten, and does not linger in the file's free pages.

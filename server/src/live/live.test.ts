@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
-import { setRole } from '../accounts/profiles';
-import { openStorage } from '../db/storage';
 import { ask, comment, keyed, post } from '../testing/actions';
 import { ENGINES } from '../testing/databases';
 import { startServer, type ServerOptions } from '../testing/server';
@@ -79,21 +77,6 @@ describe.each(ENGINES)('live events on %s', (engine) => {
     ]);
     await guest.next('post.changed');
     expect(guest.events).toHaveLength(2);
-  });
-
-  it('hears what a command does on a connection of its own', async () => {
-    const rin = await server.signIn();
-    const live = await server.guest.listen();
-    const command = await openStorage(server.context.settings);
-    await setRole(command, rin.id, 'moderator');
-    await command.write(async (_tx, announce) => announce({ kind: 'catalog' }));
-    await command.close();
-    expect((await live.next('profile.changed')).author).toMatchObject({
-      id: rin.id,
-      role: 'moderator',
-    });
-    await live.next('catalog.changed');
-    expect((await rin.get('/reports')).status).toBe(200);
   });
 });
 

@@ -1,9 +1,31 @@
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { setRole } from '../accounts/profiles';
+import { openStorage } from '../db/storage';
 import { judge, keyed, post, uploadPhoto } from '../testing/actions';
 import { createClient } from '../testing/client';
 import { ENGINES } from '../testing/databases';
 import { startServer } from '../testing/server';
+import { useServer } from '../testing/use-server';
+
+describe.each(ENGINES)('a server beside a command on %s', (engine) => {
+  const server = useServer(engine);
+
+  it('hears what a command does on a connection of its own', async () => {
+    const rin = await server.signIn();
+    const live = await server.guest.listen();
+    const command = await openStorage(server.context.settings);
+    await setRole(command, rin.id, 'moderator');
+    await command.write(async (_tx, announce) => announce({ kind: 'catalog' }));
+    await command.close();
+    expect((await live.next('profile.changed')).author).toMatchObject({
+      id: rin.id,
+      role: 'moderator',
+    });
+    await live.next('catalog.changed');
+    expect((await rin.get('/reports')).status).toBe(200);
+  });
+});
 
 describe.each(ENGINES.filter((engine) => engine === 'postgres'))(
   'two servers on one %s',
