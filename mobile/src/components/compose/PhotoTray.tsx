@@ -43,7 +43,7 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
     }));
 
   return (
-    <View className="flex-row flex-wrap items-end gap-2">
+    <View className="flex-row flex-wrap items-end gap-1.5">
       {photos.map((photo, index) => (
         <Thumbnail
           key={photo.name}

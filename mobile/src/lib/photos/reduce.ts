@@ -34,7 +34,7 @@ export async function reduceAndKeep(
     .catch(() =>
       refuse(
         format === 'heic'
-          ? 'is a HEIC photo, which cannot be opened here. Save it as a JPEG and add that, or post it from your phone.'
+          ? 'is a HEIC photo, which cannot be opened here. Save it as a JPEG and add that.'
           : 'is not a photo that can be opened. Choose a JPEG, PNG or WebP.',
       ),
     );
