@@ -62,13 +62,13 @@ async function render(path: string): Promise<ConvertedPhoto> {
 
 /**
  * These bound memory, which the allocator is slow to give back. A progressive file is decoded
- * whole, and 16 bits double every buffer, while a plain JPEG shrinks as it is decoded.
+ * whole, and transparency or 16 bits widen every buffer, while a plain JPEG shrinks as it is read.
  */
-function limitsFor({ format, isProgressive, depth }: Metadata): {
+function limitsFor({ format, isProgressive, depth, hasAlpha }: Metadata): {
   megapixels: number;
   edge: number;
 } {
-  if (isProgressive || depth !== 'uchar') return { megapixels: 5, edge: 6000 };
+  if (isProgressive || hasAlpha || depth !== 'uchar') return { megapixels: 5, edge: 6000 };
   return format === 'jpeg' ? { megapixels: 25, edge: 20_000 } : { megapixels: 13, edge: 12_000 };
 }
 
