@@ -55,12 +55,13 @@ afterAll(async () => {
 });
 
 /** Opens a page, waits for the text, and gives the requests that were refused on the way. */
-async function failuresOnPage(url, text) {
+async function failuresOnPage(url, text, button?) {
   const page = await browser.newPage();
   const failures = [];
   page.on('response', (response) => response.status() >= 400 && failures.push(response.url()));
   page.on('pageerror', (error) => failures.push(error.message));
   await page.goto(url);
+  if (button) await page.getByRole('button', { name: button }).click({ timeout: 120_000 });
   await page.getByText(text).first().waitFor({ timeout: 120_000 });
   await page.close();
   return failures;
@@ -77,7 +78,7 @@ describe.each(['tarball', 'git'])('installed from %s', (source) => {
   it('runs the demo, web app included', async () => {
     const demo = (await deploy(programs[source], 'sqlite')).start(['demo']);
     const [url] = await demo.printed(/http:\/\/127\.0\.0\.1:\d+/);
-    expect(await failuresOnPage(url, 'Young eagle?')).toEqual([]);
+    expect(await failuresOnPage(url, 'Fanno Creek Trail', 'Browse as guest')).toEqual([]);
     expect(await failuresOnPage(`${url}/about/rules`, 'Be kind')).toEqual([]);
     expect((await fetch(`${url}/demo/critters/otter.svg`)).status).toBe(200);
     expect((await demo.stop()).status).toBe(0);
