@@ -1,3 +1,5 @@
+// @ts-expect-error NativeWind ships an empty declaration file for its preset.
+import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { PALETTES, type Palette } from './src/theme/palette';
@@ -20,7 +22,7 @@ const steps = Array.from({ length: 193 }, (_, half) => [half / 2, `${half * 2}px
 
 export default {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
-  presets: [require('nativewind/preset')],
+  presets: [nativewind],
   theme: {
     colors: {
       ...Object.fromEntries(tones),

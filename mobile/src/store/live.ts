@@ -9,7 +9,7 @@ import { outbox } from './outbox';
 import { queryClient, read } from './queries';
 import { dropToken, updateOwnProfile, useSession } from './session';
 import { afterTouch } from './touch';
-import { setUnreadReplies } from './unreadReplies';
+import { REPLIES_KEY, setUnreadReplies } from './unreadReplies';
 
 /** The next resync makes up for a background read that fails. */
 const leaveToResync = (): void => undefined;
@@ -20,6 +20,10 @@ async function resync(): Promise<void> {
   await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
   void queryClient.invalidateQueries();
   if (useSession.getState().token) read<Profile>('/me').then(updateOwnProfile, leaveToResync);
+}
+
+function refetchLiked(): void {
+  void queryClient.invalidateQueries({ queryKey: feedKey({ filter: 'liked' }) });
 }
 
 function onPostChanged(post: Post): void {
@@ -52,6 +56,12 @@ function onEvent(event: StreamEvent): void {
       return void resync();
     case 'comment.changed':
       return outbox.noteArrived(event.comment);
+    case 'comment.removed':
+    case 'post.removed':
+    case 'profile.removed':
+      return void queryClient.invalidateQueries({ queryKey: REPLIES_KEY });
+    case 'like.changed':
+      return refetchLiked();
     case 'replies.unread':
       return setUnreadReplies(event.unreadCount);
     case 'profile.changed':
@@ -93,7 +103,7 @@ export function followOutbox(): () => void {
         });
       case 'like':
         applyChange({ type: 'like.changed', postId: delivery.postId, result: delivery.result });
-        return void queryClient.invalidateQueries({ queryKey: feedKey({ filter: 'liked' }) });
+        return refetchLiked();
       case 'withdrawal':
         return applyChange({ type: 'submission.withdrawn', key: delivery.key });
       case 'refusal':

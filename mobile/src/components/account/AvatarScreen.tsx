@@ -149,7 +149,7 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
             problem={hasTriedToSave ? problem : null}
           />
           <Words kind="small" tone="faded">
-            Everyone can see it, so a first name or nickname is plenty.
+            Everyone can see it. A nickname is fine.
           </Words>
         </View>
         <View className="gap-3">

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Tap, Words } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useSession } from '@/store/session';
-import { openPage } from '@/utils/openPage';
+import { openPage } from '@/lib/api/openPage';
 import { GoogleButton } from './GoogleButton';
 
 const LINKS = [

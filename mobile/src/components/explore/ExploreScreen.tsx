@@ -17,7 +17,7 @@ import { PullToRefresh } from '@/components/shared/PullToRefresh';
 import { Blank, Button, IconButton, LoadFailure, TabScreen, Words } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings } from '@/hooks/useCatalog';
-import { openPage } from '@/utils/openPage';
+import { openPage } from '@/lib/api/openPage';
 import { counted } from '@/utils/wording';
 import { ExploreMap } from './ExploreMap';
 import { FilterBar } from './FilterBar';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SignInNeeded } from '@/components/profile/SignInNeeded';
 import { Blank, Screen, Segments } from '@/components/ui';
 import { useSession } from '@/store/session';
-import { openPage } from '@/utils/openPage';
+import { openPage } from '@/lib/api/openPage';
 import { PeopleSearch } from './PeopleSearch';
 import { ReportedList } from './ReportedList';
 

@@ -19,7 +19,7 @@ import { useUnsentCount } from '@/hooks/useOutbox';
 import { deleteAccount, signOut, useAccountDeletion } from '@/store/account';
 import { notify } from '@/store/notices';
 import { useSession } from '@/store/session';
-import { openPage } from '@/utils/openPage';
+import { openPage } from '@/lib/api/openPage';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (

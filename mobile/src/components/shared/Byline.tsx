@@ -16,24 +16,29 @@ interface BylineProps {
   time?: string;
   /** When it was written, if that was well before `time`. */
   writtenAt?: string | null;
+  /** Marks the post or comment, such as "Answered". */
   badges?: ReactNode;
   compact?: boolean;
 }
 
 /** Avatar, name, badges and time. It fills the row that it is put in. */
 export function Byline({ author, time, writtenAt, badges, compact }: BylineProps): ReactElement {
+  // Two badges do not fit beside a name, so the second goes beside the time.
+  const isNaturalist = author.role === 'naturalist';
   return (
     <View className={`flex-1 flex-row items-center ${compact ? 'gap-2' : 'gap-3'}`}>
       <Avatar person={author} size={compact ? 24 : 40} />
-      <View className="flex-1">
+      <View className="flex-1 gap-px">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Words kind={compact ? 'smallLabel' : 'label'} numberOfLines={1} className="max-w-full">
             {author.displayName}
           </Words>
-          {author.role === 'naturalist' && <NaturalistBadge />}
-          {badges}
+          {isNaturalist ? <NaturalistBadge /> : badges}
         </View>
-        {time ? <Age time={time} writtenAt={writtenAt} /> : null}
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {time ? <Age time={time} writtenAt={writtenAt} /> : null}
+          {isNaturalist && badges}
+        </View>
       </View>
     </View>
   );
@@ -42,7 +47,7 @@ export function Byline({ author, time, writtenAt, badges, compact }: BylineProps
 function Age({ time, writtenAt }: { time: string; writtenAt?: string | null }): ReactElement {
   const now = useNow();
   return (
-    <Words kind="smallFigure" tone="faded">
+    <Words kind="smallFigure" tone="faded" className="max-w-full">
       {timeAgo(time, now)}
       {writtenAt ? ` · written ${timeAgo(writtenAt, now)}` : ''}
     </Words>

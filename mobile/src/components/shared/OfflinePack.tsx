@@ -1,18 +1,29 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
 import { useConnectivity } from '@/store/connectivity';
+import { useSession } from '@/store/session';
+import { Avatar } from './Avatar';
 
-function Pack(): null {
+function Pack(): ReactElement | null {
+  const profile = useSession((session) => session.profile);
   useAppConfig();
   useOutings();
   useSpecies();
-  return null;
+  // A queued post shows its author's avatar, which has to be fetched while there is a signal.
+  return (
+    profile && (
+      <View aria-hidden className="pointer-events-none absolute opacity-0">
+        <Avatar person={profile} size={1} />
+      </View>
+    )
+  );
 }
 
 /**
- * Keeps the settings and the catalog on the device, for the trail. It draws nothing, and waits
+ * Keeps the settings and the catalog on the device, for the trail. It shows nothing, and waits
  * for the first posts so that on a weak signal they have the connection to themselves.
  */
 export function OfflinePack(): ReactElement | null {

@@ -8,17 +8,7 @@ import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { ListEnd } from '@/components/shared/ListEnd';
 import { PullToRefresh } from '@/components/shared/PullToRefresh';
-import {
-  Badge,
-  Blank,
-  Bones,
-  Card,
-  LoadFailure,
-  RowBones,
-  Screen,
-  Tap,
-  Words,
-} from '@/components/ui';
+import { Blank, Bones, Card, LoadFailure, RowBones, Screen, Tap, Words } from '@/components/ui';
 import { useReplies } from '@/hooks/useReplies';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { useSession } from '@/store/session';
@@ -40,7 +30,14 @@ function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): Reac
             time={comment.createdAt}
             badges={comment.isAnswer && <AnswerBadge />}
           />
-          {unread && <Badge label="New" tone="berry" />}
+          {unread && (
+            <View
+              accessible
+              role="img"
+              aria-label="Unread"
+              className="mt-2 size-2.5 rounded-full bg-berry"
+            />
+          )}
         </View>
         <Words numberOfLines={4}>{comment.text}</Words>
         <View className="flex-row items-center gap-2 rounded-chip bg-page p-2">

@@ -44,6 +44,8 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableDynamicSizing={!tall}
         enableContentPanningGesture={!tall}
         snapPoints={tall ? TALL : undefined}
