@@ -52,7 +52,12 @@ export async function publish(author: Person, fields: NewPost, photoCount = 0): 
 export async function expectAccessible(page: Page): Promise<void> {
   // A colour that is still fading in would be read as poor contrast.
   await page.waitForFunction(() =>
-    document.getAnimations().every(({ playState }) => playState !== 'running'),
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) =>
+          playState !== 'running' || effect?.getTiming().iterations === Infinity,
+      ),
   );
   const { violations } = await new AxeBuilder({ page }).analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');

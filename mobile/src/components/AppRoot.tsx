@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAppReady } from '@/hooks/useAppReady';
@@ -23,6 +23,19 @@ import { ItemMenu } from './stream/ItemMenu';
 // On the web, sign-in returns to the app in a pop-up, which hands the answer over and is closed.
 const isSignInWindow = maybeCompleteAuthSession().type === 'success';
 
+// The web stack takes a covered screen out of the layout, which loses a list's place, unless the
+// screen above is transparent. So all are, and StackLayer hides the covered ones instead.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
+function StackLayer({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <View className={`flex-1 bg-page ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>
+  );
+}
+
 function Viewer(): ReactElement | null {
   const viewing = usePhotoViewer((state) => state.viewing);
   return viewing && <PhotoViewer {...viewing} />;
@@ -38,7 +51,10 @@ function App(): ReactElement {
       <StatusBar style="auto" />
       <View className="flex-1 items-center bg-page" {...TOUCH_WATCHERS}>
         <View role="main" className="w-full max-w-column flex-1">
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={({ children }) => <StackLayer>{children}</StackLayer>}
+          >
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="compose" options={{ animation: 'slide_from_bottom' }} />
           </Stack>

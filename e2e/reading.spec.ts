@@ -1,0 +1,250 @@
+import { makePhoto } from '../server/src/testing/pictures';
+import { fingers } from './support/feeds';
+import { expect, test } from './support/fixtures';
+import { button, card, expectAccessible, publish, tab, waitUntilLive } from './support/steps';
+
+const FAMILY = '👨‍👩‍👧‍👦';
+
+test('photos hold their space before they load, and come in the size of their place', async ({
+  product,
+  openPhone,
+}) => {
+  const rin = await product.signIn('Rin');
+  const pair = await publish(rin, { text: 'Two.' }, 2);
+  const single = await publish(rin, { text: 'One.' }, 1);
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const asked = new Set();
+  const phone = await openPhone('guest', {
+    prepare: (page) =>
+      page.route('**/media/**', async (route) => {
+        asked.add(new URL(route.request().url()).pathname);
+        await released;
+        await route.continue();
+      }),
+  });
+  const photo = button(phone, 'Photo 1 of 1');
+  const before = await photo.boundingBox();
+  expect(before.width / before.height).toBeCloseTo(1.5, 1);
+  release();
+  await expect
+    .poll(() => photo.locator('img').evaluate((img) => img.naturalWidth))
+    .toBeGreaterThan(0);
+  expect((await photo.boundingBox()).height).toBe(before.height);
+  await expect
+    .poll(() => asked)
+    .toEqual(new Set([single.photos[0].cardUrl, ...pair.photos.map((each) => each.thumbUrl)]));
+});
+
+test('the viewer shows a panorama whole, swipes, zooms, and closes on a pull down', async ({
+  product,
+  openPhone,
+}) => {
+  const rin = await product.signIn('Rin');
+  const { urls } = (
+    await rin.upload(
+      await makePhoto({ width: 2048, height: 171 }),
+      await makePhoto({ width: 900, height: 900 }),
+    )
+  ).body;
+  await publish(rin, {
+    text: 'The marsh.',
+    photoUrls: urls,
+    photoDescriptions: ['Reeds at dawn', 'A nest'],
+  });
+  const phone = await openPhone('guest');
+  await button(phone, 'Photo 1 of 2: Reeds at dawn').click();
+  const viewer = phone.getByRole('dialog', { name: 'Photo viewer' });
+  const boxOf = (url) => viewer.locator(`img[src$="${url}"]`).boundingBox();
+  await expect(viewer.getByText('Reeds at dawn')).toBeVisible();
+  await expect
+    .poll(() => boxOf(urls[0]))
+    .toMatchObject({ x: 0, width: 390, height: expect.closeTo(32.6, 0) });
+
+  const touch = await fingers(phone);
+  const drag = async (...paths) => {
+    const at = (part) => paths.map(([x, y, byX, byY]) => [x + byX * part, y + byY * part]);
+    await touch('touchStart', ...at(0));
+    for (let step = 1; step <= 30; step++) await touch('touchMove', ...at(step / 30));
+    await touch('touchEnd');
+  };
+  await drag([360, 420, -330, 0]);
+  await expect(viewer.getByText('2 / 2')).toBeVisible();
+  await expect(viewer.getByText('A nest')).toBeVisible();
+  const width = async () => Math.round((await boxOf(urls[1])).width);
+
+  await drag([170, 420, -100, 0], [220, 420, 100, 0]);
+  await expect.poll(width).toBeGreaterThan(600);
+  await expect(async () => {
+    await phone.mouse.dblclick(195, 420);
+    await expect.poll(width, { timeout: 3000 }).toBe(390);
+  }).toPass();
+  await expect(async () => {
+    await drag([195, 300, 0, 300]);
+    await expect(viewer).toBeHidden({ timeout: 3000 });
+  }).toPass();
+});
+
+test('a long thread pages, and a new comment shows beyond the pages not yet read', async ({
+  product,
+  openPhone,
+}) => {
+  const rin = await product.signIn('Rin');
+  const { id } = await publish(rin, { text: 'Otters!' });
+  for (let number = 1; number <= 60; number++)
+    await rin.post('/comments', { postId: id, text: `Note ${number}.` });
+  const phone = await openPhone(rin, { path: `/post/${id}` });
+  await expect(card(phone, 'Note 1.')).toBeVisible();
+  await phone.getByRole('textbox', { name: 'Comment' }).fill('The last word.');
+  await button(phone, 'Send comment').click();
+  await expect(card(phone, 'The last word.')).toBeInViewport();
+  await expect(card(phone, 'Note 51.')).toHaveCount(0);
+  await button(phone, 'Show more comments').click();
+  await expect(async () => {
+    await phone.mouse.wheel(0, 2000);
+    await expect(phone.getByText('That is every comment so far.')).toBeInViewport({
+      timeout: 1000,
+    });
+  }).toPass();
+  await expect(card(phone, 'Note 60.')).toHaveCount(1);
+  await expect(card(phone, 'The last word.')).toHaveCount(1);
+});
+
+test('the composer’s counter agrees with the server on 1,000 family emoji', async ({
+  product,
+  openPhone,
+}) => {
+  const rin = await product.signIn('Rin');
+  const phone = await openPhone(rin, { path: '/compose' });
+  await phone.getByLabel('Post text').fill(FAMILY.repeat(1001));
+  await expect(phone.getByText('1,001 / 1,000')).toBeVisible();
+  await expect(phone.getByRole('alert')).toContainText('at most 1,000');
+  await phone.getByLabel('Post text').fill(FAMILY.repeat(1000));
+  await button(phone, 'Post').click();
+  await expect
+    .poll(async () => (await rin.get('/posts')).body.posts[0]?.text)
+    .toBe(FAMILY.repeat(1000));
+});
+
+for (const [name, text] of Object.entries({
+  'one long word': 'W'.repeat(1000),
+  'line breaks': `a${'\n'.repeat(500)}b`,
+  emoji: FAMILY.repeat(1000),
+  'right-to-left text': 'رأيت مالك الحزين عند البحيرة. '.repeat(30),
+})) {
+  test(`a post of ${name} folds, and fits 320 px at 200% text`, async ({ product, openPhone }) => {
+    const guide = await product.signIn('W'.repeat(30), { role: 'naturalist' });
+    await publish(guide, { text, isQuestion: true }, 3);
+    const phone = await openPhone('guest', { viewport: { width: 320, height: 640 } });
+    await phone.addStyleTag({ content: 'html { font-size: 200% }' });
+    const post = phone.getByRole('article');
+    await expect(button(post, 'Show more')).toBeVisible();
+    const folded = (await post.boundingBox()).height;
+    expect(folded).toBeLessThan(900);
+    await button(post, 'Show more').press('Enter');
+    await expect.poll(async () => (await post.boundingBox()).height).toBeGreaterThan(folded);
+
+    const outside = await phone
+      .locator('[role=article], [role=article] *, [role=tab], [role=tab] *, button')
+      .evaluateAll((all) =>
+        all
+          .filter(
+            (each) =>
+              each.getBoundingClientRect().right > 320 || each.getBoundingClientRect().left < 0,
+          )
+          .map((each) => each.outerHTML),
+      );
+    expect(outside).toEqual([]);
+  });
+}
+
+test('a post is one summary, and the keyboard reaches and works all that is on it', async ({
+  product,
+  openPhone,
+}) => {
+  await publish(
+    await product.signIn('Sample asker'),
+    { text: 'Is this a heron?', isQuestion: true },
+    1,
+  );
+  const phone = await openPhone(await product.signIn('Rin'));
+  await waitUntilLive(phone);
+  await card(phone, 'heron').getByRole('link').focus();
+  const reached = [];
+  for (let stop = 0; stop < 6; stop++) {
+    if (stop > 0) await phone.keyboard.press('Tab');
+    reached.push(await phone.locator(':focus').getAttribute('aria-label'));
+  }
+  expect(reached).toEqual([
+    expect.stringMatching(/^Sample asker\. .+\. Open question\. Is this a heron\?\. 1 photo$/),
+    'Post menu',
+    'Photo 1 of 1',
+    'Like, 0 likes',
+    'Comment, 0 comments',
+    'Share',
+  ]);
+
+  await button(phone, /^Like/).press('Space');
+  await expect(button(phone, 'Like, 1 like')).toHaveAttribute('aria-pressed', 'true');
+  for (const opener of ['Post menu', 'Photo 1 of 1']) {
+    await button(phone, opener).press('Enter');
+    await expect(phone.getByRole('dialog')).toBeVisible();
+    await phone.keyboard.press('Escape');
+    await expect(button(phone, opener)).toBeFocused();
+  }
+  await tab(phone, 'Questions').press('Space');
+  await expect(tab(phone, 'Questions')).toHaveAttribute('aria-selected', 'true');
+  await card(phone, 'heron').getByRole('link').press('Enter');
+  await expect(phone.getByRole('heading', { name: 'Comments' })).toBeVisible();
+});
+
+test.describe('with the sample posts', () => {
+  test.use({ samples: true });
+
+  for (const colorScheme of ['light', 'dark']) {
+    test(`axe finds nothing serious on the stream’s screens in ${colorScheme}`, async ({
+      product,
+      openPhone,
+    }) => {
+      test.slow();
+      const phone = await openPhone(
+        await product.signIn('Sample guide', { sub: 'sample-naturalist' }),
+        { colorScheme },
+      );
+      const check = async (control, landmark) => {
+        await control.first().click();
+        await expect(landmark.first()).toBeVisible();
+        await expectAccessible(phone);
+      };
+      const dialog = phone.getByRole('dialog');
+      await check(tab(phone, 'All'), phone.getByRole('article'));
+      await check(button(phone, /^Photo 1/), dialog);
+      await phone.keyboard.press('Escape');
+      await check(button(phone, 'Post menu'), dialog);
+      await check(button(phone, 'Report post'), button(phone, /^Spam/));
+      await phone.keyboard.press('Escape');
+      await check(button(phone, /^Species: /), phone.getByText(/Latest sightings/));
+      await button(phone, 'Back').click();
+      await check(button(phone, /^Comment,/), button(phone, 'Comment menu'));
+      await check(button(phone, 'Name the species'), dialog);
+      await phone.keyboard.press('Escape');
+      await button(phone, 'Back').click();
+      await check(tab(phone, 'Questions'), button(phone, 'Answer'));
+      await check(button(phone, /^Replies/), phone.getByText(/No (earlier )?replies/));
+      await button(phone, 'Back').click();
+      await check(button(phone, 'Post'), phone.getByLabel('Post text'));
+      await phone.getByLabel('Post text').fill('Otters!');
+      await phone.context().setOffline(true);
+      await check(button(phone, 'Post'), button(phone, 'Edit post'));
+
+      const newcomer = await openPhone('newcomer', { colorScheme });
+      await expect(button(newcomer, 'Browse as guest')).toBeVisible();
+      await expectAccessible(newcomer);
+      await button(newcomer, 'Browse as guest').click();
+      await tab(newcomer, 'Stream').click();
+      await button(newcomer, 'Post').click();
+      await expect(button(newcomer, 'Maybe later')).toBeVisible();
+      await expectAccessible(newcomer);
+    });
+  }
+});
