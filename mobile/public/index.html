@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      ::placeholder {
+        color: rgb(var(--faded)) !important;
+      }
       :focus-visible {
         outline: 2px solid rgb(var(--river));
         outline-offset: -2px;

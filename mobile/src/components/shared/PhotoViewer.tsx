@@ -11,6 +11,7 @@ import {
   fitContainer,
   Gallery,
   type GalleryRefType,
+  type PanGestureEvent,
   type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
 import { IconButton, Overlay, Words } from '@/components/ui';
@@ -40,6 +41,12 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
   const step = (by: number): void =>
     gallery.current?.setIndex((index + by + photos.length) % photos.length);
 
+  // The gallery tells a pull from a pan by its first velocity, which a browser can report as zero.
+  const closeWhenPannedDown = ({ translationX, translationY }: PanGestureEvent): void => {
+    const isPull = translationY > Math.max(PULL_TO_CLOSE, Math.abs(translationX));
+    if (isPull && gallery.current?.getState().scale === 1) closePhotoViewer();
+  };
+
   const renderPhoto = (photo: ViewablePhoto, position: number): ReactElement => (
     <Image
       source={serverUrl(photo.url)}
@@ -68,6 +75,7 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
           tapOnEdgeToItem={false}
           onIndexChange={setIndex}
           onVerticalPull={closeWhenPulledDown}
+          onPanEnd={closeWhenPannedDown}
         />
         <View className="absolute right-3" style={{ top: insets.top + 8 }}>
           <IconButton

@@ -40,7 +40,7 @@ export function Field({
             placeholderTextColor={palette.faded}
             selectionColor={palette.fern}
             textAlignVertical={input.multiline ? 'top' : 'center'}
-            className={`min-h-11 min-w-0 flex-1 py-2.5 font-text text-16 text-ink web:!outline-none web:placeholder:text-faded ${className}`}
+            className={`min-h-11 min-w-0 flex-1 py-2.5 font-text text-16 text-ink web:!outline-none ${className}`}
             onFocus={(event) => {
               setFocused(true);
               onFocus?.(event);
