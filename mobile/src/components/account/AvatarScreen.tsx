@@ -14,7 +14,7 @@ import { PhotoSourceButtons } from '@/components/compose/PhotoSourceButtons';
 import { Avatar } from '@/components/shared/Avatar';
 import { CRITTER_PORTRAITS } from '@/components/shared/critters';
 import { Blank, Button, Field, Screen, Tap, Words } from '@/components/ui';
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { uploadPhoto } from '@/lib/photos/upload';
 import { askToConfirm } from '@/store/confirmation';
@@ -91,7 +91,7 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [usesPhoto, setUsesPhoto] = useState(false);
-  const picker = usePhotoPicker((photo) => setChoice({ photoName: photo.name }), {
+  const picker = usePhotoPicking((photo) => setChoice({ photoName: photo.name }), {
     edgePixels: AVATAR_EDGE_PIXELS,
   });
   const photoUri = usePhotoUri(choice && 'photoName' in choice ? choice.photoName : null);

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { Banner, Button } from '@/components/ui';
-import { PHOTO_SOURCES, type PhotoPicking } from '@/hooks/usePhotoPicker';
+import { PHOTO_SOURCES, type PhotoPicking } from '@/hooks/usePhotoPicking';
 
 const SOURCES = {
   camera: { label: 'Take photo', glyph: Camera, noun: 'the camera' },

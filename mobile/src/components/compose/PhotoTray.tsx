@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, Tap, Words } from '@/components/ui';
-import type { PhotoPicking } from '@/hooks/usePhotoPicker';
+import type { PhotoPicking } from '@/hooks/usePhotoPicking';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import type { PostDrafting } from '@/hooks/usePostDraft';
 import type { AttachedPhoto } from '@/lib/outbox';

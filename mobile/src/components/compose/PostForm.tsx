@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, ScrollView, type TextInput } from 'react-native';
 import { Banner, Button, Field, LengthCounter, Screen, Words } from '@/components/ui';
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import type { PostDrafting } from '@/hooks/usePostDraft';
 import { CANNOT_SAVE } from '@/lib/outbox';
 import { askToConfirm } from '@/store/confirmation';
@@ -15,7 +15,7 @@ import { PostOptions } from './PostOptions';
 export function PostForm({ draft }: { draft: PostDrafting }): ReactElement {
   const { content, isEdit, hasChanges, isUnsaved, change } = draft;
   const room = roomFor(content.photos);
-  const picker = usePhotoPicker(
+  const picker = usePhotoPicking(
     (photo) => change(({ photos }) => ({ photos: [...photos, { ...photo, description: '' }] })),
     { room },
   );

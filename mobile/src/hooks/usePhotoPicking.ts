@@ -25,7 +25,7 @@ interface PickingOptions {
   edgePixels?: number;
 }
 
-export function usePhotoPicker(
+export function usePhotoPicking(
   onPhoto: (photo: KeptPhoto) => void,
   { room = 1, edgePixels }: PickingOptions = {},
 ): PhotoPicking {
