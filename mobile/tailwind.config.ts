@@ -26,6 +26,8 @@ export default {
   theme: {
     colors: {
       ...Object.fromEntries(tones),
+      // Tailwind's reset colours placeholders with this.
+      gray: { 400: 'rgb(var(--faded))' },
       black: '#000',
       white: '#fff',
       transparent: 'transparent',

@@ -19,9 +19,6 @@
       #root {
         display: flex;
       }
-      ::placeholder {
-        color: rgb(var(--faded)) !important;
-      }
       :focus-visible {
         outline: 2px solid rgb(var(--river));
         outline-offset: -2px;
