@@ -1,0 +1,202 @@
+// Opens every route through the real root layout, with stand-ins for the device and the network.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import path from 'node:path';
+import { resetSystem } from '@/lib/photos/testing/system';
+import { queryClient } from '@/store/queries';
+import { useSession } from '@/store/session';
+import region from '../../../catalog/region.json';
+import { AUTHOR, sampleComment, samplePost } from './records';
+
+jest.mock('@/lib/api/origin', () => ({ API_ORIGIN: 'http://server.test' }));
+jest.mock(
+  'expo-file-system',
+  () => jest.requireActual('@/lib/photos/testing/system').fileSystemModule,
+);
+jest.mock(
+  'expo-image-picker',
+  () => jest.requireActual('@/lib/photos/testing/system').pickerModule,
+);
+// The router's test library swaps in Reanimated's mock, which lacks useReducedMotion.
+jest.dontMock('react-native-reanimated');
+// A list draws no rows until it has a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
+
+const APP_FOLDER = path.resolve(__dirname, '../../app');
+const NOW = new Date().toISOString();
+const HERON = {
+  id: 'heron',
+  commonName: 'Green Heron',
+  scientificName: 'Butorides virescens',
+  group: 'bird',
+  imageUrl: null,
+};
+const POST = samplePost(1, { text: 'Who is this by the pond?', commentCount: 1 });
+const COMMENT = sampleComment(2, { text: 'A young heron, by its streaks.' });
+const WAYPOINT = {
+  id: 'pond',
+  outingId: 'loop',
+  order: 1,
+  kind: 'nature',
+  name: 'Heron pond',
+  description: 'Look along the far bank.',
+  tips: null,
+  lat: 45.475,
+  lng: -122.655,
+  photoUrls: [],
+  eventStart: null,
+  eventEnd: null,
+};
+const OUTING = {
+  id: 'loop',
+  title: 'Sample marsh loop',
+  summary: 'A level walk around the marsh.',
+  authorName: AUTHOR.displayName,
+  credit: null,
+  coverUrl: '/loop.jpg',
+  durationMinutes: 45,
+  durationBucket: 'lt1h',
+  area: 'Westside',
+  activities: ['walking'],
+  distanceKm: 2,
+  startLat: 45.47,
+  startLng: -122.66,
+  routeLine: [
+    [45.47, -122.66],
+    [45.48, -122.65],
+  ],
+  status: 'published',
+  publishedAt: NOW,
+  species: [HERON],
+  waypoints: [WAYPOINT],
+};
+
+const ANSWERS = {
+  '/config': {
+    region,
+    publicUrl: 'http://server.test',
+    signIn: {
+      clientId: 'client',
+      authorizationEndpoint: 'http://server.test/authorize',
+      redirectUri: 'http://server.test/auth/callback',
+    },
+    mapboxToken: null,
+    authorSiteUrl: '/authors',
+    isDemo: false,
+  },
+  '/posts': { posts: [POST], nextCursor: null },
+  '/posts/post-1': POST,
+  '/posts/post-1/comments': { comments: [COMMENT], nextCursor: null },
+  '/replies': {
+    replies: [
+      {
+        comment: COMMENT,
+        post: { id: POST.id, text: POST.text, thumbUrl: null, isMine: true },
+        unread: false,
+      },
+    ],
+    unreadCount: 0,
+    nextCursor: null,
+  },
+  '/replies/read': { unreadCount: 0 },
+  '/outings': { outings: [OUTING] },
+  '/species': { species: [HERON] },
+  '/taken': { taken: [] },
+  '/blocks': { profiles: [AUTHOR] },
+  '/reports': { items: [], nextCursor: null },
+};
+
+const ROUTES = [
+  { file: '(tabs)/index.tsx', url: '/', texts: ['Questions', POST.text] },
+  { file: '(tabs)/explore.tsx', url: '/explore', texts: [OUTING.title] },
+  { file: '(tabs)/profile.tsx', url: '/profile', texts: ['Sample moderator', 'My posts'] },
+  { file: '+not-found.tsx', url: '/nowhere', texts: ['There is no page at this address'] },
+  { file: 'avatar.tsx', url: '/avatar', texts: ['Edit profile', 'Use my photo'] },
+  { file: 'compose.tsx', url: '/compose', texts: ['New post', 'Take photo'] },
+  { file: 'inbox.tsx', url: '/inbox', texts: ['Replies', COMMENT.text] },
+  { file: 'moderation.tsx', url: '/moderation', texts: ['Nothing to review'] },
+  { file: 'outing/[id]/index.tsx', url: '/outing/loop', texts: [OUTING.title, OUTING.summary] },
+  {
+    file: 'outing/[id]/guide.tsx',
+    url: '/outing/loop/guide',
+    texts: [OUTING.title, WAYPOINT.name, 'Previous'],
+  },
+  {
+    file: 'outing/[id]/waypoint/[waypointId].tsx',
+    url: '/outing/loop/waypoint/pond',
+    texts: [OUTING.title, WAYPOINT.description, 'Directions'],
+  },
+  { file: 'post/[id].tsx', url: '/post/post-1', texts: [POST.text, COMMENT.text] },
+  { file: 'settings/index.tsx', url: '/settings', texts: ['Delete account'] },
+  {
+    file: 'settings/blocked.tsx',
+    url: '/settings/blocked',
+    texts: [AUTHOR.displayName, 'Unblock'],
+  },
+  {
+    file: 'sightings/[speciesId].tsx',
+    url: '/sightings/heron',
+    texts: ['Butorides virescens · Latest sightings', POST.text],
+  },
+  { file: 'signed-in.tsx', url: '/signed-in', endsAt: '/welcome', texts: ['Browse as guest'] },
+  { file: 'welcome.tsx', url: '/welcome', texts: ['Browse as guest'] },
+];
+
+class SilentSocket {
+  send() {}
+  close() {}
+}
+
+beforeAll(() => {
+  Object.assign(globalThis, { WebSocket: SilentSocket });
+  axios.defaults.adapter = async (config) => {
+    const data = ANSWERS[config.url];
+    if (!data) throw new Error(`No answer is set for ${config.url}`);
+    return { data, status: 200, statusText: 'OK', headers: {}, config };
+  };
+});
+
+beforeEach(async () => {
+  resetSystem();
+  await AsyncStorage.clear();
+  useSession.setState({
+    hasSeenWelcome: true,
+    token: 'token',
+    profile: {
+      ...AUTHOR,
+      id: 'me',
+      displayName: 'Sample moderator',
+      role: 'moderator',
+      createdAt: NOW,
+    },
+  });
+});
+
+afterEach(() => queryClient.clear());
+
+it('lists every route file', () => {
+  const files = getMockContext(APP_FOLDER)
+    .keys()
+    .filter((file) => !/\/(_layout\.tsx|\+native-intent\.ts)$/.test(file));
+  expect(ROUTES.map(({ file }) => `./${file}`).sort()).toEqual(files.sort());
+});
+
+it.each(ROUTES)('renders $url', async ({ url, endsAt = url, texts }) => {
+  const app = renderRouter(APP_FOLDER, { initialUrl: url });
+  // renderRouter fakes the clock, so these waits do not depend on the machine's speed.
+  for (let step = 0; step < 5; step++) await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(app.getPathname()).toBe(endsAt);
+  // A card hides its text from screen readers, which get it from the card's link.
+  for (const text of texts)
+    expect(
+      screen.getAllByText(text, { includeHiddenElements: text === POST.text })[0],
+    ).toBeOnTheScreen();
+});
