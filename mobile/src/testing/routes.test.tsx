@@ -149,6 +149,12 @@ const ROUTES = [
   { file: 'welcome.tsx', url: '/welcome', texts: ['Browse as guest'] },
 ];
 
+// The clock is faked first, so that no timer which the app starts on loading keeps Jest alive.
+jest.useFakeTimers();
+// Loaded here, outside any test's time limit, since a cold cache takes minutes to compile the app.
+const routeModules = getMockContext(APP_FOLDER);
+for (const file of routeModules.keys()) routeModules(file);
+
 class SilentSocket {
   send() {}
   close() {}
@@ -182,7 +188,7 @@ beforeEach(async () => {
 afterEach(() => queryClient.clear());
 
 it('lists every route file', () => {
-  const files = getMockContext(APP_FOLDER)
+  const files = routeModules
     .keys()
     .filter((file) => !/\/(_layout\.tsx|\+native-intent\.ts)$/.test(file));
   expect(ROUTES.map(({ file }) => `./${file}`).sort()).toEqual(files.sort());
