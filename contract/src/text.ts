@@ -42,7 +42,9 @@ export function textProblem(text: string, { subject, min, max }: TextRule): stri
   const length = tidy.length > max * UNITS_PER_CHARACTER ? Infinity : countGraphemes(tidy);
   if (length > max) return `${subject} can have at most ${withThousands(max)} characters.`;
   if (min > 0 && (length < min || ONLY_INVISIBLE.test(tidy))) {
-    return min === 1 ? `${subject} needs some text.` : `${subject} needs at least ${min} characters.`;
+    return min === 1
+      ? `${subject} needs some text.`
+      : `${subject} needs at least ${min} characters.`;
   }
   return null;
 }
