@@ -180,3 +180,28 @@ test('two tabs that queue offline lose nothing, though one is closed', async ({
       { text: 'From the first tab', photos: [{}, {}] },
     ]);
 });
+
+test('an edit cut short is offered again, and replaces the text that went out', async ({
+  product,
+  openPhone,
+}) => {
+  const page = await openPhone(await product.signIn('Rin'));
+  const texts = async () => (await product.guest.get('/posts')).body.posts.map((post) => post.text);
+  await waitUntilLive(page);
+  await page.context().setOffline(true);
+  await button(page, 'Post').click();
+  await page.getByLabel('Post text').fill('Beavers');
+  await button(page, 'Post').click();
+  await button(page, 'Edit post').click();
+  await page.getByLabel('Post text').fill('Otters');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Otters'));
+
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto('/');
+  await expect.poll(texts).toEqual(['Beavers']);
+  await button(page, 'Post').click();
+  await expect(page.getByLabel('Post text')).toHaveValue('Otters');
+  await button(page, 'Save and send').click();
+  await expect.poll(texts).toEqual(['Otters']);
+});

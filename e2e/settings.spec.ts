@@ -169,7 +169,7 @@ test('deleting an account clears the device and other screens, and the next one 
   await button(page, 'Cancel').click();
   expect((await rin.get('/me')).status).toBe(200);
 
-  // The socket is closed as signed out well before the answer gets through.
+  // The socket tells of the deletion, and is closed, well before the answer gets through.
   let releaseAnswer = () => {};
   const answerIsDue = new Promise<void>((resolve) => (releaseAnswer = resolve));
   await page.route('**/me', async (route) => {
@@ -180,7 +180,7 @@ test('deleting an account clears the device and other screens, and the next one 
   await button(page, 'Delete account').click();
   await button(page, 'Delete my account').click();
   await expect.poll(() => storedOn(page)).not.toContain(rin.token);
-  await expect(button(page, 'Deleting your account…')).toBeDisabled();
+  await expectGuest(page);
   await expect(page.getByRole('dialog')).toHaveCount(0);
   releaseAnswer();
   await expect(page.getByText('Your account is deleted')).toBeVisible();
@@ -211,4 +211,51 @@ test('a deletion that does not reach the server says so, and keeps the account',
   await expect(page.getByText('No connection. Check your signal and try again.')).toBeVisible();
   await expect(button(page, 'Delete account')).toBeEnabled();
   expect(await storedOn(page)).toContain(rin.token);
+});
+
+test('signing out withdraws a post that arrived with its reply lost', async ({
+  product,
+  openPhone,
+}) => {
+  const page = await openPhone(await product.signIn('Rin'), {
+    prepare: async (page) => {
+      await page.routeWebSocket('**/stream', (socket) => socket.close());
+      await page.route('**/posts', (route) => route.fetch().then(() => route.abort()));
+    },
+  });
+  const publicPosts = async () => (await product.guest.get('/posts')).body.posts.length;
+  await expect(page.getByText('Nothing spotted yet')).toBeVisible();
+  await page.route('**/posts?*', (route) => route.abort());
+  await startPost(page, 'Otters by the ramp');
+  await button(page, 'Post').click();
+  await expect.poll(publicPosts).toBe(1);
+  await openSettings(page);
+  await button(page, 'Sign out').click();
+  await button(page, 'Discard and sign out').click();
+  await expect.poll(publicPosts).toBe(0);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('an account deleted elsewhere is cleared from a connected device', async ({
+  product,
+  openPhone,
+}) => {
+  const rin = await product.signIn('Rin');
+  const page = await openPhone(rin);
+  await waitUntilLive(page);
+  await rin.delete('/me');
+  await tab(page, 'Profile').click();
+  await expectGuest(page);
+  await expect.poll(() => storedOn(page)).not.toContain(rin.id);
+});
+
+test('signing out in one browser tab signs out the other', async ({ product, openPhone }) => {
+  const page = await openPhone(await product.signIn('Rin'));
+  const other = await page.context().newPage();
+  await other.goto('/');
+  await waitUntilLive(other);
+  await openSettings(page);
+  await button(page, 'Sign out').click();
+  await tab(other, 'Profile').click();
+  await expectGuest(other);
 });

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useConnectivity, watchConnectivity } from '@/store/connectivity';
-import '@/store/endedTokens';
 import { followOutbox, followStream } from '@/store/live';
 import { useSession } from '@/store/session';
 

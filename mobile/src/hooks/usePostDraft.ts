@@ -128,3 +128,17 @@ export function useEditDraft(profileId: string, key: string): PostDrafting | 'lo
     },
   };
 }
+
+/**
+ * The key of a post whose edit was cut short, by Back or the app's death: null when there is none,
+ * and undefined until that is known. The answer then stays, so that saving swaps no screen.
+ */
+export function useInterruptedEdit(profileId: string): string | null | undefined {
+  const draft = useSlot(draftKey(profileId, 'edit'));
+  const [key, setKey] = useState<string | null>();
+  if (draft && key === undefined) {
+    const edit = draft.value;
+    setKey(edit?.original && !isSame(edit.content, edit.original.content) ? edit.key : null);
+  }
+  return key;
+}

@@ -8,7 +8,7 @@ import { device } from './device';
 import { draftKey } from './drafts';
 import { endToken } from './endedTokens';
 import { notify } from './notices';
-import { outbox } from './outbox';
+import { outbox, usePending } from './outbox';
 import { api, useSession } from './session';
 import { closeSignInGate, useSignInGate, withAccount } from './signInGate';
 
@@ -40,8 +40,16 @@ export async function signOut(unsentCount: number): Promise<void> {
   };
   if (atStake > 0 && !(await askToConfirm(question))) return;
   const { token } = useSession.getState();
-  if (token) endToken(token);
+  const discardedKeys = usePending
+    .getState()
+    .pending.flatMap(({ item }) => (item.kind === 'like' || item.kind === 'taken' ? [] : item.key));
+  if (token) endToken({ token, discardedKeys });
   await forgetAccount(profile.id, 'You are signed out');
+}
+
+export async function forgetDeletedAccount(profileId: string): Promise<void> {
+  await forgetAccount(profileId, 'Your account is deleted');
+  void Image.clearDiskCache();
 }
 
 export function deleteAccount(): void {
@@ -64,7 +72,6 @@ export function deleteAccount(): void {
       allowPrompts();
       useAccountDeletion.setState({ isUnderWay: false });
     }
-    await forgetAccount(profile.id, 'Your account is deleted');
-    void Image.clearDiskCache();
+    await forgetDeletedAccount(profile.id);
   });
 }

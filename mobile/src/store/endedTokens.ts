@@ -5,33 +5,41 @@ import { createClient, hasStatus } from '@/lib/api/client';
 import { API_ORIGIN } from '@/lib/api/origin';
 import { useConnectivity } from './connectivity';
 
+interface Ending {
+  token: string;
+  /** Discarded posts and comments, which may have arrived with their replies lost. */
+  discardedKeys: string[];
+}
+
 /** Tokens that were signed out of, kept only until the server has ended them too. */
-const useEndedTokens = create<{ tokens: string[] }>()(
-  persist(() => ({ tokens: [] as string[] }), {
+const useEndedTokens = create<{ endings: Ending[] }>()(
+  persist(() => ({ endings: [] as Ending[] }), {
     name: 'ended-tokens',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
 
-async function tellServer(token: string): Promise<void> {
-  const hasEnded = await createClient({ baseUrl: API_ORIGIN, token })
-    .post('/auth/sign-out')
-    .then(
-      () => true,
-      (error: unknown) => hasStatus(error, 401),
-    );
-  if (!hasEnded) return;
-  useEndedTokens.setState(({ tokens }) => ({ tokens: tokens.filter((each) => each !== token) }));
+async function tellServer({ token, discardedKeys }: Ending): Promise<void> {
+  const client = createClient({ baseUrl: API_ORIGIN, token });
+  try {
+    for (const key of discardedKeys) await client.delete(`/submissions/${encodeURIComponent(key)}`);
+    await client.post('/auth/sign-out');
+  } catch (error) {
+    if (!hasStatus(error, 401)) return;
+  }
+  useEndedTokens.setState(({ endings }) => ({
+    endings: endings.filter((each) => each.token !== token),
+  }));
 }
 
 /** Ends a token on the server: now, or without a signal when the server is next reached. */
-export function endToken(token: string): void {
-  useEndedTokens.setState(({ tokens }) => ({ tokens: [...tokens, token] }));
-  void tellServer(token);
+export function endToken(ending: Ending): void {
+  useEndedTokens.setState(({ endings }) => ({ endings: [...endings, ending] }));
+  void tellServer(ending);
 }
 
 useConnectivity.subscribe(({ stream }, before) => {
   if (stream === 'live' && before.stream !== 'live')
-    useEndedTokens.getState().tokens.forEach(tellServer);
+    useEndedTokens.getState().endings.forEach(tellServer);
 });

@@ -2,6 +2,7 @@ import type { Post, Profile, StreamEvent } from '@nature-guide/contract';
 import { API_ORIGIN } from '@/lib/api/origin';
 import { EVERYONE } from '@/lib/api/savedQueries';
 import { keepStreamOpen } from '@/lib/live/socket';
+import { forgetDeletedAccount } from './account';
 import { useConnectivity } from './connectivity';
 import { applyChange, copiesInFeeds, feedKey, postKey } from './liveCache';
 import { notify } from './notices';
@@ -42,6 +43,9 @@ function onPostChanged(post: Post): void {
 }
 
 function onEvent(event: StreamEvent): void {
+  if (event.type === 'profile.removed' && event.profileId === useSession.getState().profile?.id) {
+    return void forgetDeletedAccount(event.profileId);
+  }
   if (event.type === 'post.changed') onPostChanged(event.post);
   else if (event.type !== 'pong') applyChange(event);
 

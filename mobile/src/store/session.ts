@@ -28,7 +28,12 @@ export function ownerOf(session: Session): string {
 }
 
 export function dropToken(token: string): void {
-  if (useSession.getState().token === token) useSession.setState({ token: null });
+  // Another browser tab may be what ended the token, by signing out. Its session then stands.
+  void AsyncStorage.getItem('session').then((json) => {
+    if (useSession.getState().token !== token) return;
+    const stored: Session | undefined = json ? JSON.parse(json).state : undefined;
+    useSession.setState(stored && stored.token !== token ? stored : { token: null });
+  });
 }
 
 /** Ignores an answer that arrives after someone else has signed in. */

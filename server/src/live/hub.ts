@@ -149,8 +149,9 @@ export class Hub {
       const author = toAuthor({ ...profile, profileId });
       return audience.send(audience.members, { type: 'profile.changed', author });
     }
-    for (const member of audience.of(profileId)) this.#dismiss(member, CLOSE_SIGNED_OUT);
+    // Its own devices hear of it too, so that they clear their copies.
     audience.send(audience.members, { type: 'profile.removed', profileId });
+    for (const member of audience.of(profileId)) this.#dismiss(member, CLOSE_SIGNED_OUT);
     // Its threads have gone with it, so there is no telling whose replies they held.
     await this.#recount(audience.profileIds());
   }

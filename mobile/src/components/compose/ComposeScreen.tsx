@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Blank, Screen } from '@/components/ui';
-import { useEditDraft, useNewPostDraft } from '@/hooks/usePostDraft';
+import { useEditDraft, useInterruptedEdit, useNewPostDraft } from '@/hooks/usePostDraft';
 import { useSession } from '@/store/session';
 import { withAccount } from '@/store/signInGate';
 import { goBack } from '@/utils/navigation';
@@ -28,10 +28,22 @@ export function ComposeScreen({ outingId, editKey }: ComposeScreenProps): ReactE
       </Screen>
     );
   }
-  return editKey ? (
-    <EditPost key={profileId} profileId={profileId} editKey={editKey} />
+  return <Composer key={profileId} profileId={profileId} outingId={outingId} editKey={editKey} />;
+}
+
+function Composer({
+  profileId,
+  outingId,
+  editKey,
+}: ComposeScreenProps & { profileId: string }): ReactElement | null {
+  // An unfinished edit comes first, since its post may have gone out and left no other way to it.
+  const interruptedKey = useInterruptedEdit(profileId);
+  if (interruptedKey === undefined) return null;
+  const key = interruptedKey ?? editKey;
+  return key ? (
+    <EditPost profileId={profileId} editKey={key} />
   ) : (
-    <NewPost key={profileId} profileId={profileId} outingId={outingId} />
+    <NewPost profileId={profileId} outingId={outingId} />
   );
 }
 

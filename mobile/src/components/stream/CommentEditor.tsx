@@ -4,11 +4,16 @@ import { create } from 'zustand';
 import { Button, Dialog, Field, LengthCounter } from '@/components/ui';
 import { CANNOT_SAVE, type PendingComment } from '@/lib/outbox';
 import { outbox } from '@/store/outbox';
+import { ownerOf, useSession } from '@/store/session';
 
 type QueuedComment = PendingComment['item'];
 
 const useEdited = create<{ item: QueuedComment | null }>(() => ({ item: null }));
 const close = (): void => useEdited.setState({ item: null });
+
+useSession.subscribe((session, before) => {
+  if (ownerOf(session) !== ownerOf(before)) close();
+});
 
 export function openCommentEditor(item: QueuedComment): void {
   useEdited.setState({ item });
