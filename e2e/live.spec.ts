@@ -132,7 +132,8 @@ test('the saved stream and its posts open with no server, and the app then catch
   );
   await phone.reload();
   await expect(phone.getByText('Offline – showing saved posts')).toBeVisible();
-  await phone.getByText('Sighting 4.').click();
+  // By keyboard: a click that is retried scrolls the list, and the reader must stay at the top.
+  await card(phone, 'Sighting 4.').getByRole('link').press('Enter');
   await expect(phone.getByText('Could not load comments')).toBeVisible();
   await expect(card(phone, 'Sighting 4.')).toBeVisible();
   await button(phone, 'Back').click();
