@@ -144,8 +144,7 @@ describe.each(ENGINES)('bad input on %s', (engine) => {
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...patterns), inUrl, async (pattern, part) => {
         const { status, body } = await server.guest.get(pattern.replace(/:\w+|\*/g, () => part));
-        // A 503 says that there is no web build, as on a fresh clone.
-        expect(status).not.toBe(500);
+        expect(status).toBeLessThan(500);
         expect(String(body)).not.toContain('alert(1)');
       }),
       { ...RUNS, numRuns: RUNS.numRuns * 5 },

@@ -8,7 +8,6 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 import { PALETTES } from '@/theme/palette';
 import { writeCatalog } from '../catalog/fixtures';
 import { importCatalog } from '../catalog/import';
-import { PACKAGED } from '../config/paths';
 import { makePhoto } from '../testing/pictures';
 import { useServer } from '../testing/use-server';
 import { PAGE_COLORS } from './colors';
@@ -23,10 +22,10 @@ writeFileSync(join(webDir, 'index.html'), '<head><title>App</title></head><div i
 writeFileSync(join(webDir, 'favicon.ico'), 'icon');
 writeFileSync(join(webDir, ENTRY), 'start()');
 writeFileSync(join(webDir, `${ENTRY}.br`), brotliCompressSync('start()'));
-vi.spyOn(PACKAGED, 'webBuild', 'get').mockReturnValue(webDir);
 afterAll(() => rmSync(webDir, { recursive: true }));
 
 const server = useServer('sqlite', {
+  webDir,
   env: {
     PUBLIC_URL: 'https://nature.example.org',
     CONTACT_EMAIL: 'hello@example.org',

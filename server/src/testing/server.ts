@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import type { Profile, Role, SignInResult } from '@nature-guide/contract';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { z } from 'zod';
@@ -11,6 +12,9 @@ import type { Context } from '../http/context';
 import type { Limits } from '../http/limits';
 import { createClient, type Client } from './client';
 import { createDatabase } from './databases';
+
+// So that no test depends on whether the web app has been built.
+const ONE_PAGE_WEB_BUILD = fileURLToPath(new URL('web-build', import.meta.url));
 
 export interface Person extends Client {
   id: string;
@@ -35,6 +39,7 @@ export interface ServerOptions {
   engine?: EngineName;
   env?: Environment;
   limits?: Partial<Limits>;
+  webDir?: string;
   /** Uses that server's database, media folder and issuer, and leaves them when it closes. */
   sharing?: Pick<TestServer, 'env' | 'issuer'>;
 }
@@ -65,7 +70,7 @@ export async function signInAt(url: string, issuer: LocalIssuer, sub: string): P
 
 /** The real server, on a port and a database of its own. */
 export async function startServer(options: ServerOptions = {}): Promise<TestServer> {
-  const { engine = 'sqlite', limits, sharing } = options;
+  const { engine = 'sqlite', limits, sharing, webDir = ONE_PAGE_WEB_BUILD } = options;
   const issuer = sharing?.issuer ?? (await startIssuer());
   const database = sharing ? undefined : await createDatabase(engine);
   const env = {
@@ -77,7 +82,8 @@ export async function startServer(options: ServerOptions = {}): Promise<TestServ
     ...options.env,
   };
   const routes: RouteOptions[] = [];
-  const { app, context } = await buildApp(readSettings(env), {
+  const settings = { ...readSettings(env), webDir };
+  const { app, context } = await buildApp(settings, {
     limits,
     prepare: (root) => checkAnswers(root.addHook('onRoute', (route) => void routes.push(route))),
   });
