@@ -16,6 +16,7 @@ import { PACKAGED } from '../../server/src/config/paths';
 import { startDemo, type Demo } from '../../server/src/demo/start';
 import { createClient, type Client } from '../../server/src/testing/client';
 import { signInAt, type Person } from '../../server/src/testing/server';
+import { storedSession } from './stored-session';
 
 export { expect };
 export type { Person };
@@ -41,12 +42,6 @@ export type OpenPhone = (
   who: Person | 'guest' | 'newcomer',
   options?: PhoneOptions,
 ) => Promise<Page>;
-
-function storedSession(who: Person | 'guest'): string {
-  const account =
-    who === 'guest' ? { profile: null, token: null } : { profile: who.profile, token: who.token };
-  return JSON.stringify({ version: 1, state: { ...account, hasSeenWelcome: true } });
-}
 
 export const test = base.extend<{ samples: boolean; product: Product; openPhone: OpenPhone }>({
   samples: [false, { option: true }],
@@ -74,11 +69,9 @@ export const test = base.extend<{ samples: boolean; product: Product; openPhone:
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
     await provide(async (who, { path = '/', prepare, ...options } = {}) => {
-      const localStorage =
-        who === 'newcomer' ? [] : [{ name: 'session', value: storedSession(who) }];
       const context = await browser.newContext({
         baseURL: product.url,
-        storageState: { cookies: [], origins: [{ origin: product.url, localStorage }] },
+        storageState: who === 'newcomer' ? undefined : storedSession(product.url, who),
         ...options,
       });
       contexts.push(context);

@@ -1,12 +1,16 @@
 import { useShallow } from 'zustand/shallow';
 import {
+  isNotSent,
   isWritten,
   likeKey,
+  type Pending,
   type PendingComment,
   type PendingPost,
   type TakenItem,
 } from '@/lib/outbox';
 import { usePending } from '@/store/outbox';
+
+const isComment = (entry: Pending): entry is PendingComment => entry.item.kind === 'comment';
 
 /** Newest first. */
 export function usePendingPosts(): PendingPost[] {
@@ -21,10 +25,16 @@ export function usePendingPosts(): PendingPost[] {
 export function usePendingComments(postId: string): PendingComment[] {
   return usePending(
     useShallow(({ pending }) =>
-      pending.filter(
-        (entry): entry is PendingComment =>
-          entry.item.kind === 'comment' && entry.item.content.postId === postId,
-      ),
+      pending.filter(isComment).filter(({ item }) => item.content.postId === postId),
+    ),
+  );
+}
+
+/** The comments marked "Not sent", on any post. */
+export function useStuckComments(): PendingComment[] {
+  return usePending(
+    useShallow(({ pending }) =>
+      pending.filter(isComment).filter(({ status }) => isNotSent(status)),
     ),
   );
 }

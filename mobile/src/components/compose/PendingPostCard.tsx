@@ -13,9 +13,9 @@ import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
 import { Badge, Card, Chip } from '@/components/ui';
 import { usePhotoUris } from '@/hooks/usePhotoUri';
-import { photoNames, type PendingPost, type SendState } from '@/lib/outbox';
+import { isNotSent, photoNames, type PendingPost, type SendState } from '@/lib/outbox';
 import { useSession } from '@/store/session';
-import { isNotSent, SendStatus } from './SendStatus';
+import { SendStatus } from './SendStatus';
 
 function StateBadge({ status }: { status: SendState }): ReactElement {
   if (isNotSent(status)) return <Badge glyph={CircleAlert} label="Not sent" tone="berry" />;

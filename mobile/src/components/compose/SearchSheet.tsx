@@ -7,7 +7,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Blank, Bones, Field, Icon, LoadFailure, Row, RowBones, Sheet } from '@/components/ui';
+import { ListPlaceholder } from '@/components/shared/ListPlaceholder';
+import { Field, Icon, Row, Sheet } from '@/components/ui';
 
 export interface Choice {
   id: string;
@@ -83,34 +84,20 @@ export function SearchSheet({
               className="mx-1"
             />
           )}
-          ListEmptyComponent={<NoChoices subject={words.plural} query={query} />}
+          ListEmptyComponent={
+            <ListPlaceholder
+              subject={words.plural}
+              query={query}
+              empty={{
+                glyph: Search,
+                tone: 'faded',
+                title: `No ${words.plural} found`,
+                message: 'Try another word.',
+              }}
+            />
+          }
         />
       </KeyboardAvoidingView>
     </Sheet>
-  );
-}
-
-function NoChoices({ subject, query }: { subject: string; query: UseQueryResult }): ReactElement {
-  if (query.data) {
-    return (
-      <Blank
-        glyph={Search}
-        tone="faded"
-        title={`No ${subject} found`}
-        message="Try another word."
-      />
-    );
-  }
-  if (!query.isFetching) {
-    return <LoadFailure subject={subject} error={query.error} onRetry={query.refetch} />;
-  }
-  return (
-    <View className="p-4">
-      <Bones label={`Loading ${subject}`}>
-        <RowBones />
-        <RowBones />
-        <RowBones />
-      </Bones>
-    </View>
   );
 }

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tap, Words, type TextTone } from '@/components/ui';
-import { CANNOT_SAVE, type PendingComment, type PendingPost, type SendState } from '@/lib/outbox';
+import {
+  CANNOT_SAVE,
+  isNotSent,
+  type PendingComment,
+  type PendingPost,
+  type SendState,
+} from '@/lib/outbox';
 import { askToConfirm } from '@/store/confirmation';
 import { notify } from '@/store/notices';
 import { outbox } from '@/store/outbox';
@@ -12,10 +18,6 @@ const WAITS = {
   turn: 'Waiting to send',
   retrying: 'Trying again in a moment',
 };
-
-export function isNotSent({ state }: SendState): boolean {
-  return state === 'failed' || state === 'refused';
-}
 
 function sentenceFor(status: SendState): string {
   switch (status.state) {

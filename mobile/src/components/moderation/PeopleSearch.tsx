@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { QueryList } from '@/components/profile/QueryList';
+import { QueryList } from '@/components/shared/QueryList';
 import { Avatar } from '@/components/shared/Avatar';
 import { Card, Field, SwitchRow, Words, type BlankProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';

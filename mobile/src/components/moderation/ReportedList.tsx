@@ -2,8 +2,7 @@ import type { Decision } from '@nature-guide/contract';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
-import { QueryList } from '@/components/profile/QueryList';
-import { ListEnd } from '@/components/shared/ListEnd';
+import { PagedList } from '@/components/shared/PagedList';
 import type { BlankProps } from '@/components/ui';
 import { useReportedItems, type ReportState } from '@/hooks/useModeration';
 import { ReportedCard } from './ReportedCard';
@@ -32,18 +31,15 @@ const LISTS: Record<ReportState, { decisions: Decision[]; endNote: string; empty
 
 export function ReportedList({ state }: { state: ReportState }): ReactElement {
   const query = useReportedItems(state);
-  const { hasNextPage, fetchNextPage, error } = query;
   const { decisions, endNote, empty } = LISTS[state];
-  const loadMore = (): void => void (hasNextPage && fetchNextPage());
   return (
-    <QueryList
+    <PagedList
       subject="reports"
       query={query}
       keyOf={({ targetId }) => targetId}
       renderItem={(item) => <ReportedCard item={item} decisions={decisions} />}
       empty={empty}
-      onEndReached={loadMore}
-      footer={<ListEnd endNote={hasNextPage ? null : endNote} error={error} onRetry={loadMore} />}
+      endNote={endNote}
     />
   );
 }

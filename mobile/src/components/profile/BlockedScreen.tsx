@@ -6,7 +6,7 @@ import { Button, Card, Screen, type BlankProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { unblock, useBlockedPeople } from '@/hooks/useBlocks';
 import { useSession } from '@/store/session';
-import { QueryList } from './QueryList';
+import { QueryList } from '@/components/shared/QueryList';
 import { SignInNeeded } from './SignInNeeded';
 
 const NOBODY: BlankProps = {

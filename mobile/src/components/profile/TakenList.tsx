@@ -10,7 +10,7 @@ import { Badge, Card, Icon, Tap, Words, type BlankProps } from '@/components/ui'
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useTaken } from '@/hooks/useTaken';
 import { counted } from '@/utils/wording';
-import { QueryList } from './QueryList';
+import { QueryList } from '@/components/shared/QueryList';
 
 const NONE_TAKEN: BlankProps = {
   glyph: Footprints,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { isNotSent, SendStatus } from '@/components/compose/SendStatus';
+import { SendStatus } from '@/components/compose/SendStatus';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { Badge, Card } from '@/components/ui';
-import type { PendingComment } from '@/lib/outbox';
+import { isNotSent, type PendingComment } from '@/lib/outbox';
 import { useSession } from '@/store/session';
 import { openCommentEditor } from './CommentEditor';
 

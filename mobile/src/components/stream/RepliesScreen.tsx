@@ -1,14 +1,12 @@
 import { postPath, type Reply } from '@nature-guide/contract';
-import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
-import { ListEnd } from '@/components/shared/ListEnd';
-import { PullToRefresh } from '@/components/shared/PullToRefresh';
-import { Blank, Bones, Card, LoadFailure, RowBones, Screen, Tap, Words } from '@/components/ui';
+import { PagedList } from '@/components/shared/PagedList';
+import { Blank, Card, Screen, Tap, Words, type BlankProps } from '@/components/ui';
 import { useReplies } from '@/hooks/useReplies';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { useSession } from '@/store/session';
@@ -18,11 +16,7 @@ import { AnswerBadge } from './CommentRow';
 
 function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): ReactElement {
   return (
-    <Tap
-      role="link"
-      onPress={() => router.navigate(postPath(post.id))}
-      className="mx-4 mb-3 rounded-card"
-    >
+    <Tap role="link" onPress={() => router.navigate(postPath(post.id))} className="rounded-card">
       <Card edge={unread ? 'highlighted' : 'plain'} className="gap-2 p-3">
         <View className="flex-row items-start gap-2">
           <Byline
@@ -58,46 +52,22 @@ function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): Reac
   );
 }
 
+const NO_REPLIES: BlankProps = {
+  glyph: Bell,
+  title: 'No replies yet',
+  message: 'Answers and comments on your posts will gather here.',
+  action: { label: 'Ask a question', onPress: () => router.navigate('/compose') },
+};
+
 function ReplyList(): ReactElement {
-  const { data: replies, error, refetch, hasNextPage, fetchNextPage } = useReplies();
-  if (!replies && error) return <LoadFailure subject="replies" error={error} onRetry={refetch} />;
-  if (!replies) {
-    return (
-      <View className="p-4">
-        <Bones label="Loading replies">
-          <RowBones />
-          <RowBones />
-          <RowBones />
-        </Bones>
-      </View>
-    );
-  }
-  if (replies.length === 0) {
-    return (
-      <Blank
-        glyph={Bell}
-        title="No replies yet"
-        message="Answers and comments on your posts will gather here."
-        action={{ label: 'Ask a question', onPress: () => router.navigate('/compose') }}
-      />
-    );
-  }
-  const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
   return (
-    <FlashList
-      data={replies}
-      renderItem={({ item }) => <ReplyCard reply={item} />}
-      keyExtractor={(reply) => reply.comment.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadMore}
-      refreshControl={<PullToRefresh onPull={refetch} />}
-      ListFooterComponent={
-        <ListEnd
-          endNote={hasNextPage ? null : 'No earlier replies.'}
-          error={error}
-          onRetry={loadMore}
-        />
-      }
+    <PagedList
+      subject="replies"
+      query={useReplies()}
+      keyOf={({ comment }) => comment.id}
+      renderItem={(reply) => <ReplyCard reply={reply} />}
+      empty={NO_REPLIES}
+      endNote="No earlier replies."
     />
   );
 }

@@ -96,6 +96,10 @@ export type SendState =
   | { state: 'failed' }
   | { state: 'refused'; message: string };
 
+export function isNotSent({ state }: SendState): boolean {
+  return state === 'failed' || state === 'refused';
+}
+
 export interface Pending<Item extends OutboxItem = OutboxItem> {
   item: Item;
   status: SendState;

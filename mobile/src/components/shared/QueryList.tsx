@@ -1,43 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PullToRefresh } from '@/components/shared/PullToRefresh';
-import { Blank, Bones, LoadFailure, RowBones, type BlankProps } from '@/components/ui';
+import { ListPlaceholder, type ListPlaceholderProps } from './ListPlaceholder';
+import { PullToRefresh } from './PullToRefresh';
 
-interface QueryListProps<Item> {
-  /** Completes "Loading …" and "Could not load …". */
-  subject: string;
-  query: { data: Item[] | undefined; error: unknown; refetch: () => Promise<unknown> };
+export interface QueryListProps<Item> extends ListPlaceholderProps<Item[]> {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  empty: BlankProps;
   footer?: ReactElement;
   onEndReached?: () => void;
 }
 
 /** A list from the server, with its loading, failed and empty states. */
 export function QueryList<Item>({
-  subject,
-  query: { data, error, refetch },
   keyOf,
   renderItem,
-  empty,
   footer,
   onEndReached,
+  ...placeholder
 }: QueryListProps<Item>): ReactElement {
-  const placeholder = (): ReactElement => {
-    if (error) return <LoadFailure subject={subject} error={error} onRetry={refetch} />;
-    if (data) return <Blank {...empty} />;
-    return (
-      <View className="p-4">
-        <Bones label={`Loading ${subject}`}>
-          <RowBones />
-          <RowBones />
-          <RowBones />
-        </Bones>
-      </View>
-    );
-  };
+  const { data, refetch } = placeholder.query;
   return (
     <FlashList
       data={data}
@@ -52,7 +34,7 @@ export function QueryList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       refreshControl={<PullToRefresh onPull={refetch} />}
-      ListFooterComponent={data?.length ? footer : placeholder()}
+      ListFooterComponent={data?.length ? footer : <ListPlaceholder {...placeholder} />}
     />
   );
 }

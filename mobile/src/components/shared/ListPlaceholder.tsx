@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Blank, Bones, LoadFailure, RowBones, type BlankProps } from '@/components/ui';
+
+export interface ListPlaceholderProps<Data = unknown> {
+  /** Completes "Loading …" and "Could not load …". */
+  subject: string;
+  query: { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> };
+  empty: BlankProps;
+}
+
+/** What a list shows while it has no rows: that it is loading, has failed, or is empty. */
+export function ListPlaceholder({
+  subject,
+  query: { data, error, refetch },
+  empty,
+}: ListPlaceholderProps): ReactElement {
+  if (data) return <Blank {...empty} />;
+  if (error) return <LoadFailure subject={subject} error={error} onRetry={refetch} />;
+  return (
+    <View className="p-4">
+      <Bones label={`Loading ${subject}`}>
+        <RowBones />
+        <RowBones />
+        <RowBones />
+      </Bones>
+    </View>
+  );
+}
