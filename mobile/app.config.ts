@@ -1,3 +1,4 @@
+import PALETTES from '@nature-guide/contract/palettes.json';
 import type { ExpoConfig } from 'expo/config';
 
 const apiUrl = new URL(process.env.API_URL ?? 'http://127.0.0.1:8080');
@@ -22,7 +23,10 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The session token is in AsyncStorage, which a backup would carry off the phone.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#04694C' },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: PALETTES.light.fern,
+    },
     intentFilters: [
       {
         action: 'VIEW',
@@ -46,8 +50,8 @@ const config: ExpoConfig = {
       {
         image: './assets/splash.png',
         imageWidth: 180,
-        backgroundColor: '#EDE5D8',
-        dark: { backgroundColor: '#1A1816' },
+        backgroundColor: PALETTES.light.page,
+        dark: { backgroundColor: PALETTES.dark.page },
       },
     ],
     [

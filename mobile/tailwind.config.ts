@@ -1,8 +1,8 @@
+import { PALETTES, type Palette } from '@nature-guide/contract/palette';
 // @ts-expect-error NativeWind ships an empty declaration file for its preset.
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-import { PALETTES, type Palette } from './src/theme/palette';
 import { FONTS } from './src/theme/typography';
 
 function asVariables(palette: Palette): Record<string, string> {

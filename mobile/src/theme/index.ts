@@ -1,7 +1,7 @@
+import { PALETTES, type Palette } from '@nature-guide/contract/palette';
 import { useColorScheme } from 'react-native';
-import { PALETTES, type Palette } from './palette';
 
-export { PALETTES, type Palette, type Tone } from './palette';
+export { PALETTES, type Palette, type Tone } from '@nature-guide/contract/palette';
 export { FONTS } from './typography';
 
 export function usePalette(): Palette {

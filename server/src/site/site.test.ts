@@ -5,12 +5,10 @@ import { runInNewContext } from 'node:vm';
 import { brotliCompressSync } from 'node:zlib';
 import { SERVER_PAGES } from '@nature-guide/contract';
 import { afterAll, describe, expect, it, vi } from 'vitest';
-import { PALETTES } from '@/theme/palette';
 import { writeCatalog } from '../catalog/fixtures';
 import { importCatalog } from '../catalog/import';
 import { makePhoto } from '../testing/pictures';
 import { useServer } from '../testing/use-server';
-import { PAGE_COLORS } from './colors';
 
 const ENTRY = `/js/entry-${'a1'.repeat(16)}.js`;
 const FINGERPRINT = Array(32).fill('AB').join(':');
@@ -125,10 +123,6 @@ describe('a shared link', () => {
 });
 
 describe("the server's own pages", () => {
-  it("have the app's colours", () => {
-    expect(PALETTES).toMatchObject(PAGE_COLORS);
-  });
-
   it('give the rules, the privacy terms and a contact', async () => {
     for (const path of Object.values(SERVER_PAGES)) expect((await open(path)).status).toBe(200);
     expect((await open(SERVER_PAGES.contact)).body).toContain('mailto:hello@example.org');

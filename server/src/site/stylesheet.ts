@@ -1,4 +1,4 @@
-import { PAGE_COLORS } from './colors';
+import { PALETTES, type Palette } from '@nature-guide/contract/palette';
 
 function font(family: string, weight: number): { url: string; file: string; rule: string } {
   const name = family.toLowerCase().replaceAll(' ', '-');
@@ -13,15 +13,15 @@ function font(family: string, weight: number): { url: string; file: string; rule
 
 export const FONTS = [font('Fraunces', 400), font('Fraunces', 600), font('IBM Plex Mono', 400)];
 
-const variables = (colors: object): string =>
+const variables = (colors: Palette): string =>
   Object.entries(colors)
     .map(([name, color]) => `--${name}: ${color};`)
     .join(' ');
 
 export const STYLESHEET = `
 ${FONTS.map(({ rule }) => rule).join('\n')}
-:root { color-scheme: light dark; ${variables(PAGE_COLORS.light)} }
-@media (prefers-color-scheme: dark) { :root { ${variables(PAGE_COLORS.dark)} } }
+:root { color-scheme: light dark; ${variables(PALETTES.light)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
 
 * { box-sizing: border-box; }
 body { max-width: 40rem; margin: 0 auto; background: var(--page); color: var(--ink);
