@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { finishDeletions } from './accounts/deletion';
 import type { Context } from './http/context';
 import { DAY_MS, MINUTE_MS } from './http/limits';
 import { removeStaleUploads } from './media/receive';
@@ -9,9 +10,10 @@ const SWEEP_MS = 10 * MINUTE_MS;
 /** Removes what has outlived its use. Several servers may do so at once. */
 export async function sweep(context: Context, now = Date.now()): Promise<void> {
   const yesterday = now - DAY_MS;
-  // Files go first too, since on a full disk the write below needs their room.
+  // Files go first too, since on a full disk the writes below need their room.
   await removeStaleUploads(context.settings.dataDir, now - 60 * MINUTE_MS);
   await removeDueFiles(context);
+  await finishDeletions(context);
   await context.write(async (tx, announce) => {
     await tx
       .deleteFrom('photos')

@@ -1,36 +1,103 @@
 import type { Profile } from '@nature-guide/contract';
+import { unlessOutage } from '../db/errors';
+import type { Announce } from '../db/notices';
 import type { Storage } from '../db/storage';
+import type { Db } from '../db/tables';
 import { removeDueFiles } from '../media/removal';
 import { closeCasesWithoutReports } from '../moderation/cases';
 import { requireProfile } from './profiles';
 
-// Past this many posts, one refetch costs a phone less than an event for each.
-const MAX_ANNOUNCED_POSTS = 100;
+// An account's rows lie all over the file, about two pages each. Removing a few to a write lets
+// other requests in between.
+export const ROWS_PER_ROUND = 50;
 
-/** Foreign keys take the account's rows with it, and triggers put other people's counts right. */
-export async function deleteAccount(storage: Storage, profileId: string): Promise<Profile> {
-  const deleted = await storage.write(async (tx, announce) => {
-    const profile = await requireProfile(tx, profileId);
-    const touched = await tx
-      .selectFrom('comments')
-      .select('postId')
-      .where('profileId', '=', profileId)
-      .union(tx.selectFrom('likes').select('postId').where('profileId', '=', profileId))
-      .limit(MAX_ANNOUNCED_POSTS + 1)
-      .execute();
-    // Posts go first, so that no trigger recounts a thread that is about to go too. Comments go
-    // before the profile, while the triggers can still see their author's role.
-    await tx.deleteFrom('posts').where('profileId', '=', profileId).execute();
-    await tx.deleteFrom('comments').where('profileId', '=', profileId).execute();
-    await tx.deleteFrom('allowances').where('holder', '=', profileId).execute();
-    await tx.deleteFrom('profiles').where('id', '=', profileId).execute();
-    await closeCasesWithoutReports(tx);
+/** The newest go first, since those are the ones on people's screens. */
+function removePosts(tx: Db, profileId: string): Promise<unknown[]> {
+  const own = tx.selectFrom('posts').select('sequence').where('profileId', '=', profileId);
+  return tx
+    .deleteFrom('posts')
+    .where('sequence', 'in', own.orderBy('sequence', 'desc').limit(ROWS_PER_ROUND))
+    .returning('id')
+    .execute();
+}
 
+/** Gives the post that each was on. */
+async function removeReactions(
+  tx: Db,
+  table: 'comments' | 'likes',
+  profileId: string,
+): Promise<string[]> {
+  const own = tx.selectFrom(table).select('sequence').where('profileId', '=', profileId);
+  const removed = await tx
+    .deleteFrom(table)
+    .where('sequence', 'in', own.limit(ROWS_PER_ROUND))
+    .returning('postId')
+    .execute();
+  return removed.map(({ postId }) => postId);
+}
+
+function removeReplies(tx: Db, profileId: string): Promise<unknown[]> {
+  const own = tx.selectFrom('replies').select('commentSequence');
+  return tx
+    .deleteFrom('replies')
+    .where('recipientId', '=', profileId)
+    .where('commentSequence', 'in', own.where('recipientId', '=', profileId).limit(ROWS_PER_ROUND))
+    .returning('postId')
+    .execute();
+}
+
+/**
+ * Removes some of a closed account's rows, and the profile with the last of them. Foreign keys take
+ * what hangs on each row, and triggers put other people's counts right. Gives null while rows may
+ * remain, and then the posts whose counts this last round changed.
+ */
+async function removeRound(tx: Db, profileId: string): Promise<string[] | null> {
+  // Posts go first, so that no trigger recounts a thread that is about to go too.
+  if ((await removePosts(tx, profileId)).length === ROWS_PER_ROUND) return null;
+  const commented = await removeReactions(tx, 'comments', profileId);
+  if (commented.length === ROWS_PER_ROUND) return null;
+  const liked = await removeReactions(tx, 'likes', profileId);
+  if (liked.length === ROWS_PER_ROUND) return null;
+  if ((await removeReplies(tx, profileId)).length === ROWS_PER_ROUND) return null;
+
+  await tx.deleteFrom('allowances').where('holder', '=', profileId).execute();
+  await tx.deleteFrom('profiles').where('id', '=', profileId).execute();
+  await closeCasesWithoutReports(tx);
+  return [...commented, ...liked];
+}
+
+async function removeRest({ write }: Storage, profileId: string): Promise<void> {
+  const round = async (tx: Db, announce: Announce): Promise<boolean> => {
+    if (!(await removeRound(tx, profileId))) return false;
+    // An app may have fetched its posts again since it first heard. With this many changes, one
+    // refetch costs a phone less than an event for each.
     announce({ kind: 'profile', profileId });
-    if (touched.length > MAX_ANNOUNCED_POSTS) announce({ kind: 'resync' });
-    else for (const { postId } of touched) announce({ kind: 'post', postId });
-    return profile;
+    announce({ kind: 'resync' });
+    return true;
+  };
+  while (!(await write(round)));
+}
+
+/**
+ * The first write closes the account for good, and is all that most accounts need. Resolves once
+ * all that it had is gone. What an outage or a crash leaves, the next sweep takes.
+ */
+export async function deleteAccount(storage: Storage, profileId: string): Promise<Profile> {
+  const { profile, isGone } = await storage.write(async (tx, announce) => {
+    const profile = await requireProfile(tx, profileId);
+    await tx.updateTable('profiles').set({ authUid: null }).where('id', '=', profileId).execute();
+    await tx.deleteFrom('sessions').where('profileId', '=', profileId).execute();
+    announce({ kind: 'profile', profileId });
+    const changedPostIds = await removeRound(tx, profileId);
+    for (const postId of changedPostIds ?? []) announce({ kind: 'post', postId });
+    return { profile, isGone: changedPostIds !== null };
   });
+  if (!isGone) await removeRest(storage, profileId).catch(unlessOutage);
   await removeDueFiles(storage);
-  return deleted;
+  return profile;
+}
+
+export async function finishDeletions(storage: Storage): Promise<void> {
+  const closed = storage.db.selectFrom('profiles').select('id').where('authUid', 'is', null);
+  for (const { id } of await closed.execute()) await removeRest(storage, id);
 }

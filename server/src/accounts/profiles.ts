@@ -39,7 +39,7 @@ export function toProfile(row: Selectable<Tables['profiles']>): Profile {
 
 export async function findProfile(db: Db, id: string): Promise<Profile | undefined> {
   const row = await db.selectFrom('profiles').selectAll().where('id', '=', id).executeTakeFirst();
-  return row && toProfile(row);
+  return row?.authUid ? toProfile(row) : undefined;
 }
 
 export async function requireProfile(db: Db, id: string): Promise<Profile> {

@@ -25,6 +25,11 @@ export function isOutage(error: unknown): boolean {
   );
 }
 
+/** For the `catch` of work that the next sweep takes up again. */
+export function unlessOutage(error: unknown): void {
+  if (!isOutage(error)) throw error;
+}
+
 /** True when a row points at one that has gone, as when an account is deleted in mid-request. */
 export function isMissingReference(error: unknown): boolean {
   return ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'].includes(errorCode(error));

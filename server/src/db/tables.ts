@@ -36,7 +36,8 @@ interface Contribution {
 export interface Tables {
   profiles: {
     id: string;
-    authUid: string;
+    /** Null once the account is deleted, until the last of its rows has gone. */
+    authUid: string | null;
     displayName: string;
     /** The display name, folded for search. */
     searchName: string;

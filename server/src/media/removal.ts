@@ -1,4 +1,4 @@
-import { isOutage } from '../db/errors';
+import { unlessOutage } from '../db/errors';
 import type { Storage } from '../db/storage';
 import { removePhotoFiles } from './files';
 
@@ -28,6 +28,6 @@ export async function removeDueFiles(storage: Storage): Promise<void> {
   try {
     while ((await removeRound(storage)) === PHOTOS_PER_ROUND);
   } catch (error) {
-    if (!isOutage(error)) throw error;
+    unlessOutage(error);
   }
 }

@@ -14,12 +14,18 @@ export async function searchProfiles(db: Db, search: string): Promise<Author[]> 
     const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
     return sql<SqlBool>`"searchName" like ${pattern} escape '!'`;
   });
+  // Asking for ids alone lets SQLite search the index of names, without reading each profile.
+  const found = db
+    .selectFrom('profiles')
+    .select('id')
+    .where((eb) => (idSchema.safeParse(folded).success ? eb('id', '=', folded) : eb.and(hasWord)))
+    .orderBy('searchName')
+    .limit(LIMITS.maxPageSize);
   const rows = await db
     .selectFrom('profiles')
     .select(AUTHOR_COLUMNS)
-    .where((eb) => (idSchema.safeParse(folded).success ? eb('id', '=', folded) : eb.and(hasWord)))
+    .where('id', 'in', found)
     .orderBy('searchName')
-    .limit(LIMITS.maxPageSize)
     .execute();
   return rows.map(toAuthor);
 }

@@ -16,7 +16,7 @@ const POST = 'text not null references posts (id) on delete cascade';
 const accounts = (engine: EngineName): string => `
   create table profiles (
     id text primary key,
-    "authUid" text not null unique,
+    "authUid" text unique,
     "displayName" text not null,
     "searchName" text not null,
     "avatarKind" text not null,
@@ -162,6 +162,7 @@ const stream = (engine: EngineName): string => `
   );
   create unique index "commentsByKey" on comments ("profileId", "submissionKey");
   create index "commentsByPost" on comments ("postId", sequence);
+  create index "answersByPost" on comments ("postId", sequence) where "isAnswer";
 
   create table "withdrawnKeys" (
     "profileId" ${PROFILE},
