@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, Tap, Words } from '@/components/ui';
 import type { PhotoPicking } from '@/hooks/usePhotoPicking';
@@ -13,8 +13,8 @@ import type { AttachedPhoto } from '@/lib/outbox';
 import { usePalette } from '@/theme';
 import { DescribeDialog } from './DescribeDialog';
 
-const TILE = 'aspect-square w-[23%] rounded-chip';
-const OPEN_TILE = `${TILE} items-center justify-center border border-dashed border-faded`;
+const OPEN_TILE =
+  'flex-1 items-center justify-center rounded-chip border border-dashed border-faded';
 
 export function roomFor(photos: AttachedPhoto[]): number {
   return LIMITS.photosPerPost - photos.length;
@@ -43,7 +43,7 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
     }));
 
   return (
-    <View className="flex-row flex-wrap items-end gap-1.5">
+    <View className="-m-1 flex-row flex-wrap items-end">
       {photos.map((photo, index) => (
         <Thumbnail
           key={photo.name}
@@ -54,20 +54,24 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
         />
       ))}
       {room > 0 && picker.busy && (
-        <View className={OPEN_TILE}>
-          <ActivityIndicator aria-label="Preparing photos" color={fern} />
-        </View>
+        <Slot>
+          <View className={OPEN_TILE}>
+            <ActivityIndicator aria-label="Preparing photos" color={fern} />
+          </View>
+        </Slot>
       )}
       {room > 0 && !picker.busy && !picker.refused[openSource] && (
-        <Tap
-          aria-label="Add a photo"
-          onPress={() => picker.pick(openSource, room)}
-          className={OPEN_TILE}
-        >
-          <Icon glyph={Plus} />
-        </Tap>
+        <Slot>
+          <Tap
+            aria-label="Add a photo"
+            onPress={() => picker.pick(openSource, room)}
+            className={OPEN_TILE}
+          >
+            <Icon glyph={Plus} />
+          </Tap>
+        </Slot>
       )}
-      <Words kind="smallFigure" tone="faded" className="ml-auto">
+      <Words kind="smallFigure" tone="faded" className="ml-auto p-1">
         {photos.length} of {LIMITS.photosPerPost}
       </Words>
       {described && (
@@ -81,6 +85,11 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
   );
 }
 
+/** A quarter of the tray's width. */
+function Slot({ children }: { children: ReactNode }): ReactElement {
+  return <View className="aspect-square w-1/4 p-1">{children}</View>;
+}
+
 interface ThumbnailProps {
   photo: AttachedPhoto;
   number: number;
@@ -92,7 +101,7 @@ function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): Rea
   const uri = usePhotoUri(photo.name);
   const { description } = photo;
   return (
-    <View className={TILE}>
+    <Slot>
       <Tap
         aria-label={
           description
@@ -113,12 +122,12 @@ function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): Rea
       <Tap
         aria-label={`Remove photo ${number}`}
         onPress={onRemove}
-        className="absolute -right-1.5 -top-1.5 size-11 items-center justify-center"
+        className="absolute -right-0.5 -top-0.5 size-11 items-center justify-center"
       >
         <View className="size-6 items-center justify-center rounded-full bg-black/80">
           <Icon glyph={X} tone="white" size={14} />
         </View>
       </Tap>
-    </View>
+    </Slot>
   );
 }

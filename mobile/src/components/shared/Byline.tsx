@@ -7,6 +7,8 @@ import { useNow } from '@/hooks/useNow';
 import { timeAgo } from '@/utils/wording';
 import { Avatar } from './Avatar';
 
+const SHORT_NAME_UNITS = 10;
+
 export function NaturalistBadge(): ReactElement {
   return <Badge glyph={BadgeCheck} label="Naturalist" tone="fern" />;
 }
@@ -23,8 +25,9 @@ interface BylineProps {
 
 /** Avatar, name, badges and time. It fills the row that it is put in. */
 export function Byline({ author, time, writtenAt, badges, compact }: BylineProps): ReactElement {
-  // Two badges do not fit beside a name, so the second goes beside the time.
   const isNaturalist = author.role === 'naturalist';
+  // Badges that would wrap under the name go beside the time, so that there are only two lines.
+  const hasRoomByName = !isNaturalist && author.displayName.length <= SHORT_NAME_UNITS;
   return (
     <View className={`flex-1 flex-row items-center ${compact ? 'gap-2' : 'gap-3'}`}>
       <Avatar person={author} size={compact ? 24 : 40} />
@@ -33,11 +36,12 @@ export function Byline({ author, time, writtenAt, badges, compact }: BylineProps
           <Words kind={compact ? 'smallLabel' : 'label'} numberOfLines={1} className="max-w-full">
             {author.displayName}
           </Words>
-          {isNaturalist ? <NaturalistBadge /> : badges}
+          {isNaturalist && <NaturalistBadge />}
+          {hasRoomByName && badges}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           {time ? <Age time={time} writtenAt={writtenAt} /> : null}
-          {isNaturalist && badges}
+          {!hasRoomByName && badges}
         </View>
       </View>
     </View>
