@@ -4,6 +4,7 @@ import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   LayoutAnimation,
+  Platform,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -86,10 +87,9 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     if (!isAtTop || heldCount === 0) return;
     afterTouch(() => {
       if (offset.current > TOP_TOLERANCE) return;
-      if (!reducesMotion) {
-        list.current?.prepareForLayoutAnimationRender();
-        LayoutAnimation.easeInEaseOut();
-      }
+      // This also lets the new posts push the others down, rather than appear above the view.
+      list.current?.prepareForLayoutAnimationRender();
+      if (!reducesMotion) LayoutAnimation.easeInEaseOut();
       reveal();
     });
   }, [isAtTop, heldCount, reveal, reducesMotion]);
@@ -135,8 +135,13 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        // At the very top a new post pushes the others down. Anywhere else nothing may move.
-        maintainVisibleContentPosition={{ disabled: isAtTop }}
+        // At the very top a new row comes into view. Anywhere else nothing may move. Phones keep
+        // this on, since iOS scrolls by a stale anchor when it is switched off and on again.
+        maintainVisibleContentPosition={
+          Platform.OS === 'web'
+            ? { disabled: isAtTop }
+            : { autoscrollToTopThreshold: TOP_TOLERANCE }
+        }
         onScroll={onScroll}
         scrollEventThrottle={16}
         onEndReached={nextPage.load}
