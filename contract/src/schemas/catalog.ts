@@ -30,7 +30,7 @@ export const appConfigSchema = z.object({
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;
 
-export const speciesTagSchema = z.object({
+const speciesTagSchema = z.object({
   id: idSchema,
   commonName: z.string(),
   scientificName: z.string(),
@@ -43,7 +43,7 @@ export type SpeciesTag = z.infer<typeof speciesTagSchema>;
 export const speciesListSchema = z.object({ species: z.array(speciesTagSchema) });
 export type SpeciesList = z.infer<typeof speciesListSchema>;
 
-export const waypointSchema = z.object({
+const waypointSchema = z.object({
   id: idSchema,
   outingId: idSchema,
   order: z.int().describe('From 1.'),

@@ -21,7 +21,7 @@ export const commentPageSchema = z.object({
 });
 export type CommentPage = z.infer<typeof commentPageSchema>;
 
-export const replySchema = z.object({
+const replySchema = z.object({
   comment: commentSchema,
   post: z.object({
     id: idSchema,

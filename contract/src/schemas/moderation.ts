@@ -19,7 +19,7 @@ export const reportQuerySchema = pageQuerySchema.extend({
     .describe('`open` awaits review. `actioned` was hidden by a moderator, and can be restored.'),
 });
 
-export const reportedItemSchema = targetSchema.extend({
+const reportedItemSchema = targetSchema.extend({
   postId: idSchema,
   author: authorSchema,
   text: z.string(),

@@ -19,7 +19,7 @@ export type Photo = z.infer<typeof photoSchema>;
 export const uploadResultSchema = z.object({ urls: z.array(z.string()) });
 export type UploadResult = z.infer<typeof uploadResultSchema>;
 
-export const speciesLabelSchema = z.object({ id: idSchema, commonName: z.string() });
+const speciesLabelSchema = z.object({ id: idSchema, commonName: z.string() });
 export type SpeciesLabel = z.infer<typeof speciesLabelSchema>;
 
 /** The fields that posts and comments share. */

@@ -1,3 +1,4 @@
+import { chmod } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
@@ -16,6 +17,8 @@ export interface Snapshot {
 async function snapshotSqlite(db: Db, folder: string): Promise<Snapshot> {
   const file = sqliteFile(folder);
   await sql`vacuum into ${file}`.execute(db);
+  // A restored file takes its mode from the archive.
+  await chmod(file, 0o600);
   const copy = new Sqlite(file, { readonly: true });
   try {
     return { file, photoIds: copy.prepare<[], string>('select id from photos').pluck().all() };

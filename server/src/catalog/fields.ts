@@ -1,7 +1,13 @@
 // The kinds of value in catalog files. People type these files, so each kind takes the spellings
 // that can mean only one thing, and says what to write in place of any other.
 import { inspect } from 'node:util';
-import { foldForSearch, textProblem, tidyText, type Region } from '@nature-guide/contract';
+import {
+  foldForSearch,
+  textProblem,
+  tidyText,
+  withThousands,
+  type Region,
+} from '@nature-guide/contract';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 
@@ -91,6 +97,11 @@ export const describeIssue: z.core.$ZodErrorMap = (issue) => {
   if (issue.code === 'unrecognized_keys') {
     return `there is no field named ${issue.keys.map((key) => JSON.stringify(key)).join(' or ')}`;
   }
+  if (issue.code === 'too_big' && issue.origin === 'array') {
+    return `it can list at most ${withThousands(Number(issue.maximum))}`;
+  }
+  if (issue.code === 'too_small' && issue.origin === 'number')
+    return `it cannot be under ${issue.minimum}`;
   if (issue.code !== 'invalid_type') return undefined;
   if (issue.input === undefined || issue.input === null) return 'it is missing';
   return `expected ${TYPE_NAMES[issue.expected]}, found ${inspect(issue.input).slice(0, 40)}`;

@@ -1,13 +1,14 @@
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import { basename, dirname, join, resolve, sep } from 'node:path';
 import type { Region } from '@nature-guide/contract';
-import JSON5 from 'json5';
 import { z } from 'zod';
 import { CatalogError } from './errors';
 import { describeIssue } from './fields';
 import { outingFormat, speciesFormat, type OutingEntry, type SpeciesEntry } from './formats';
+import { readJsonFile } from './json-file';
 
-const LARGEST_FILE_BYTES = 2 * 1024 * 1024;
+// Editors add endings of their own. Such a file is read, or refused, but never passed over.
+const JSON_ENDING = /\.json[5c]?(\.txt|\.rtf)?$/i;
 
 export interface CatalogFile<Content> {
   /** Its path within the folder. */
@@ -23,28 +24,13 @@ export interface CatalogFolder {
   problems: string[];
 }
 
-async function readJson(path: string): Promise<unknown> {
-  if ((await stat(path)).size > LARGEST_FILE_BYTES) throw new Error('it is larger than 2 MB');
-  const bytes = await readFile(path);
-  try {
-    // TextDecoder drops a byte-order mark. JSON5 takes comments and trailing commas.
-    return JSON5.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch (error) {
-    const message =
-      error instanceof SyntaxError
-        ? error.message.replace(/^JSON5: (.*) at (\d+):(\d+)$/, 'line $2, column $3: not JSON: $1')
-        : 'it is not UTF-8 text: save it again with the encoding UTF-8';
-    throw new Error(message, { cause: error });
-  }
-}
-
 async function readEntry<Content>(
   { root, problems }: CatalogFolder,
   file: string,
   format: z.ZodType<Content>,
 ): Promise<CatalogFile<Content> | null> {
   try {
-    const parsed = format.safeParse(await readJson(join(root, file)), { error: describeIssue });
+    const parsed = format.safeParse(await readJsonFile(join(root, file)), { error: describeIssue });
     if (parsed.success) return { file, content: parsed.data };
     for (const { path, message } of parsed.error.issues) {
       problems.push([file, z.core.toDotPath(path), message].filter(Boolean).join(': '));
@@ -62,7 +48,7 @@ async function listJsonFiles(path: string): Promise<{ root: string; files: strin
   // Editors and macOS leave hidden files beside the real ones.
   const isHidden = (file: string): boolean => file.split(sep).some((part) => part.startsWith('.'));
   const all = await readdir(path, { recursive: true });
-  const files = all.filter((file) => /\.json(\.txt)?$/i.test(file) && !isHidden(file));
+  const files = all.filter((file) => JSON_ENDING.test(file) && !isHidden(file));
   return { root: resolve(path), files: files.sort() };
 }
 
@@ -72,10 +58,7 @@ export async function readCatalogFolder(path: string, region: Region): Promise<C
   const folder: CatalogFolder = { root, species: null, outings: new Map(), problems: [] };
   const format = outingFormat(region);
   for (const file of files) {
-    const name = file
-      .toLowerCase()
-      .normalize()
-      .replace(/\.json(\.txt)?$/, '');
+    const name = file.toLowerCase().normalize().replace(JSON_ENDING, '');
     if (name === 'species') {
       folder.species = await readEntry(folder, file, speciesFormat);
     } else if (name.startsWith(`outings${sep}`)) {

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { PACKAGED } from '../config/paths';
 import { ENGINES } from '../testing/databases';
+import { makePhoto } from '../testing/pictures';
 import { useServer } from '../testing/use-server';
 import { importFixture, outingFile, WAYPOINTS, writeCatalog } from './fixtures';
 import { importCatalog } from './import';
@@ -102,6 +103,8 @@ describe.each(ENGINES)('importing a catalog on %s', (engine) => {
     [{ sumary: 'x' }, 'there is no field named "sumary"'],
     [{ area: 'Seattle' }, 'area: "Seattle" is not one of North, '],
     [{ distanceKm: '4,5' }, 'distanceKm: expected a number'],
+    [{ distanceKm: -1 }, 'distanceKm: it cannot be under 0'],
+    [{ species: Array(101).fill('Otter') }, 'species: it can list at most 100'],
     [{ durationMinutes: 1.5 }, 'durationMinutes: expected a whole number'],
     [
       {
@@ -145,6 +148,18 @@ describe.each(ENGINES)('importing a catalog on %s', (engine) => {
       { 'outings/a.json': Buffer.from('{"title": "Café"}', 'latin1') },
       'outings/a.json: it is not UTF-8',
     ],
+    [{ 'outings/a.json': '{"title": “x”}' }, 'use straight quotes'],
+    [{ 'outings/a.json': '{"title": "x\r\ny"}' }, 'write a line break as \\n'],
+    [{ 'outings/a.json': '[{} {}]' }, 'is a comma or a quote missing'],
+    [{ 'outings/a.json.rtf': '{\\rtf1 x}' }, 'outings/a.json.rtf: it is rich text'],
+    [
+      { 'outings/a.jsonc': '{"cover": "photos\\pond.jpg"}' },
+      'line 1: a backslash cannot stand alone',
+    ],
+    [
+      { 'outings/a.json': '{"waypoints": [{"name": "Pond", "tips": {},\nname: "Oak"}]}' },
+      'outings/a.json: line 2: "name" is given twice',
+    ],
     [{ 'stray.json': '{}' }, 'stray.json: import a folder that holds'],
     [
       { 'species.json': JSON.stringify([HERON, HERON]) },
@@ -173,6 +188,25 @@ describe.each(ENGINES)('importing a catalog on %s', (engine) => {
       files: { 'outings/Saved.JSON': saved, 'outings/._Saved.json': '\0' },
     });
     expect(outings).toEqual({ added: 0, updated: 0, unchanged: 1 });
+  });
+
+  it('takes marks of JSON within texts and comments for what they are', async () => {
+    const summary = 'A "title": {x} at http://example.org, or C:\\ /* here';
+    const file = JSON.stringify(outingFile('Marks', { summary })).replace(
+      '{',
+      '{ // "title": it\'s C:\\docs\n',
+    );
+    expect(
+      await read(await load({ files: { 'outings/marks.json': file } }), 'marks'),
+    ).toMatchObject({ summary });
+  });
+
+  it('finds a picture whose accents macOS has stored apart', async () => {
+    const { outings } = await load({
+      outings: { cafe: { cover: 'caf\u00e9.jpg' } },
+      files: { 'outings/cafe\u0301.jpg': await makePhoto() },
+    });
+    expect(outings.added).toBe(1);
   });
 
   it("reads event times on the region's clocks, unless they name an offset", async () => {

@@ -14,8 +14,11 @@ export const PICTURES_PREFIX = '/catalog/';
 export const picturesFolder = (mediaDir: string): string => join(mediaDir, 'catalog');
 
 /** Files come from many authors, so a path or a link in them must not reach the server's own. */
-async function readWithin(root: string, path: string): Promise<Buffer> {
-  const real = await realpath(path).catch(() => null);
+async function readWithin(root: string, folder: string, path: string): Promise<Buffer> {
+  // macOS stores an accent in a file's name as a character of its own.
+  const real = await realpath(resolve(root, folder, path))
+    .catch(() => realpath(resolve(root, folder, path.normalize('NFD'))))
+    .catch(() => null);
   if (!real) throw new Error('is not there (letter case counts)');
   if (!real.startsWith((await realpath(root)) + sep)) throw new Error('lies outside the folder');
   const found = await stat(real);
@@ -39,8 +42,8 @@ export class CatalogPictures {
     const { root, problems } = this.source;
     return this.limit(async () => {
       try {
-        const location = resolve(root, dirname(file), path.replaceAll('\\', '/'));
-        return PICTURES_PREFIX + (await this.encode(await readWithin(root, location)));
+        const original = await readWithin(root, dirname(file), path.replaceAll('\\', '/'));
+        return PICTURES_PREFIX + (await this.encode(original));
       } catch (error) {
         problems.push(`${file}: ${field}: "${path}" ${(error as Error).message}`);
         return '';

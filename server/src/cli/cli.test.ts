@@ -1,4 +1,6 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
@@ -70,6 +72,38 @@ describe('nature-guide', () => {
     expect(lines).toContainEqual(expect.objectContaining({ route: '/posts', status: 201 }));
     expect(output).not.toContain(rin.token);
     expect(output).not.toContain('secret nest');
+  });
+
+  it('logs no error for a client that leaves before its answer', async () => {
+    const server = await (await deploy()).serve();
+    const { token } = await server.signIn();
+    // Long enough that the answer is compressed as a stream.
+    const body = JSON.stringify({ text: '👩‍👩‍👧‍👦'.repeat(1000) });
+    for (let attempt = 0; attempt < 20; attempt++) {
+      const socket = connect(Number(new URL(server.url).port), '127.0.0.1').resume();
+      socket.end(
+        `POST /posts HTTP/1.1\r\nHost: x\r\nAuthorization: Bearer ${token}\r\nAccept-Encoding: br\r\n` +
+          `Content-Type: application/json\r\nContent-Length: ${Buffer.byteLength(body)}\r\n\r\n${body}`,
+      );
+      await once(socket, 'close');
+    }
+    expect((await server.stop()).output).not.toContain('"level":50');
+  });
+
+  it('keeps a new or restored database from other users of the machine', async () => {
+    const deployment = await deploy();
+    const { DATA_DIR } = deployment.env;
+    await deployment.serve();
+    const [backup, restored] = [join(DATA_DIR, 'backup.tar'), join(DATA_DIR, 'restored')];
+    await deployment.run(['backup', backup]);
+    await deployment.run(['restore', backup], { DATA_DIR: restored });
+    for (const file of [
+      sqliteFile(DATA_DIR),
+      `${sqliteFile(DATA_DIR)}-wal`,
+      sqliteFile(restored),
+    ]) {
+      expect(statSync(file).mode & 0o077).toBe(0);
+    }
   });
 
   it.each(ENGINES)("keeps the demo out of a real server's data, on %s", async (engine) => {

@@ -6,7 +6,7 @@ const ADVICE: Record<string, string> = {
   EADDRNOTAVAIL: 'Set HOST to an address of this computer, such as 127.0.0.1.',
   ENOTFOUND: 'Set HOST to an address of this computer, such as 127.0.0.1.',
   EACCES:
-    'This user lacks the permission. Run every command as the user who owns DATA_DIR, and use a PORT above 1023.',
+    'This user lacks the permission. Run every command as the user who owns DATA_DIR, let that user read the files that you name, and use a PORT above 1023.',
   ENOENT: 'Check the path.',
   ENOTDIR: 'Check the path.',
   EISDIR: 'Give a file, not a folder.',

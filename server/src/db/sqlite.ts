@@ -1,3 +1,4 @@
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
@@ -67,7 +68,10 @@ function enableWriteAheadLog(connection: Sqlite.Database): void {
 }
 
 export function openSqlite(dataDir: string): Engine {
-  const connection = new Sqlite(sqliteFile(dataDir), { timeout: BUSY_TIMEOUT_MS });
+  const file = sqliteFile(dataDir);
+  // SQLite would make it readable by every user. Its log takes the same mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  const connection = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   enableWriteAheadLog(connection);
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');

@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@nature-guide/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isMissingReference, isOutage } from '../db/errors';
+import { errorCode, isMissingReference, isOutage } from '../db/errors';
 import { ApiError, unavailable } from './errors';
 
 const UNREADABLE = { code: 'invalid_request', message: 'The request could not be read.' };
@@ -30,6 +30,8 @@ function toApiError(error: FastifyError): ApiError {
 }
 
 export function handleError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  // The client has left: nothing has failed, and there is nobody to answer.
+  if (errorCode(error) === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed) return;
   const { status, code, message, details } = toApiError(error as FastifyError);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (details.retryAt) {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -137,16 +138,17 @@ describe('requests and answers', () => {
     );
   });
 
+  const uploadStart = (token) =>
+    `POST /media HTTP/1.1\r\nHost: x\r\nAuthorization: Bearer ${token}\r\nContent-Length: 99999\r\n` +
+    'Content-Type: multipart/form-data; boundary=x\r\n\r\n' +
+    `--x\r\nContent-Disposition: form-data; name="photos"; filename="a"\r\n\r\n${'a'.repeat(5000)}`;
+
   it.each(['stalls', 'is cut off'])('leaves nothing of an upload that %s', async (fate) => {
     const server = await start({ limits: fate === 'stalls' ? { stalledRequestMs: 3000 } : {} });
     const { token } = await server.signIn();
     const socket = connect(Number(new URL(server.url).port), '127.0.0.1').resume();
     const closed = once(socket, 'close');
-    socket.write(
-      `POST /media HTTP/1.1\r\nHost: x\r\nAuthorization: Bearer ${token}\r\nContent-Length: 99999\r\n` +
-        'Content-Type: multipart/form-data; boundary=x\r\n\r\n' +
-        `--x\r\nContent-Disposition: form-data; name="photos"; filename="a"\r\n\r\n${'a'.repeat(5000)}`,
-    );
+    socket.write(uploadStart(token));
     const received = () => filesUnder(join(server.context.settings.dataDir, 'incoming'));
     if (fate === 'is cut off') {
       await vi.waitFor(async () => expect(await received()).toHaveLength(1), 60_000);
@@ -154,5 +156,19 @@ describe('requests and answers', () => {
     }
     await closed;
     await vi.waitFor(async () => expect(await received()).toEqual([]), 60_000);
+  });
+
+  it('leaves nothing of an upload that is cut off while it waits its turn', async () => {
+    const server = await start({});
+    const { token } = await server.signIn();
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    await server.context.write(async () => {
+      socket.write(uploadStart(token));
+      const [request] = await once(server.app.server, 'request');
+      socket.destroy();
+      await new Promise((resolve) => request.on('close', resolve));
+    });
+    const incoming = join(server.context.settings.dataDir, 'incoming');
+    await vi.waitFor(async () => expect(await readdir(incoming)).toEqual([]), 60_000);
   });
 });

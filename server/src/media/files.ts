@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import type { Photo } from '@nature-guide/contract';
 
 /** Each photo is kept in three sizes, named by these endings. */
-export const ENDINGS = { full: '.jpg', card: '.card.webp', thumb: '.thumb.webp' } as const;
+const ENDINGS = { full: '.jpg', card: '.card.webp', thumb: '.thumb.webp' } as const;
 export type Size = keyof typeof ENDINGS;
 const SIZES = Object.keys(ENDINGS) as Size[];
 

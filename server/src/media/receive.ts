@@ -31,6 +31,8 @@ function explain(error: unknown): unknown {
 }
 
 async function saveParts(request: FastifyRequest, folder: string): Promise<string[]> {
+  // The parser would wait for ever on a client that left before it began.
+  if (request.raw.destroyed) throw notPhotoParts();
   const paths: string[] = [];
   const limits = { files: LIMITS.photosPerPost, fileSize: LIMITS.photoBytes, fields: 0 };
   for await (const part of request.files({ limits })) {
