@@ -4,6 +4,8 @@ import type { ExpoConfig } from 'expo/config';
 const apiUrl = new URL(process.env.API_URL ?? 'http://127.0.0.1:8080');
 const APP_ID = 'org.natureguide.app';
 const LINKED_PAGES = ['/post/', '/outing/'];
+// Both systems verify a link's host over HTTPS, so any other address claims no links.
+const claimsLinks = apiUrl.protocol === 'https:';
 
 const config: ExpoConfig = {
   name: 'Nature Adventure Guide',
@@ -16,29 +18,33 @@ const config: ExpoConfig = {
   extra: { apiUrl: apiUrl.origin },
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains: [`applinks:${apiUrl.hostname}`],
+    associatedDomains: claimsLinks ? [`applinks:${apiUrl.hostname}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
     // The session token is in AsyncStorage, which a backup would carry off the phone.
     allowBackup: false,
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: PALETTES.light.fern,
     },
-    intentFilters: [
-      {
-        action: 'VIEW',
-        autoVerify: true,
-        category: ['BROWSABLE', 'DEFAULT'],
-        data: LINKED_PAGES.map((pathPrefix) => ({
-          scheme: 'https',
-          host: apiUrl.hostname,
-          pathPrefix,
-        })),
-      },
-    ],
+    intentFilters: claimsLinks
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINKED_PAGES.map((pathPrefix) => ({
+              scheme: 'https',
+              host: apiUrl.hostname,
+              pathPrefix,
+            })),
+          },
+        ]
+      : [],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [

@@ -18,7 +18,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/src/testing/noStyles.ts',
+    '\\.css$': '<rootDir>/src/testing/styles.ts',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,5 +1,4 @@
 import { PALETTES, type Palette } from '@nature-guide/contract/palette';
-// @ts-expect-error NativeWind ships an empty declaration file for its preset.
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';

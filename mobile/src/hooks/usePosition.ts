@@ -18,6 +18,15 @@ interface Position {
   problem: PositionProblem | null;
 }
 
+const WATCH_OPTIONS = {
+  accuracy: Accuracy.High,
+  timeInterval: 2000,
+  distanceInterval: 3,
+  // Android's offer of "Location Accuracy" counts as leaving the app, so it would come back after
+  // every refusal. The satellites do without it.
+  mayShowUserSettingsDialog: false,
+};
+
 async function findProblem(mayAsk: boolean): Promise<PositionProblem | null> {
   const { status, ios, android } = await (mayAsk
     ? requestForegroundPermissionsAsync()
@@ -51,14 +60,11 @@ export function usePosition(onFix: (fix: Fix) => void): Position {
         setFix(null);
         return null;
       }
-      return watchPositionAsync(
-        { accuracy: Accuracy.High, timeInterval: 2000, distanceInterval: 3 },
-        ({ coords }) => {
-          const next = { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
-          setFix(next);
-          report(next);
-        },
-      );
+      return watchPositionAsync(WATCH_OPTIONS, ({ coords }) => {
+        const next = { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
+        setFix(next);
+        report(next);
+      });
     }
 
     const watching = watch().catch(() => setProblem('unavailable'));

@@ -1,9 +1,10 @@
 // Opens every route through the real root layout, with stand-ins for the device and the network.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
+import { BackHandler } from 'react-native';
 import { resetSystem } from '@/lib/photos/testing/system';
 import { queryClient } from '@/store/queries';
 import { useSession } from '@/store/session';
@@ -194,10 +195,15 @@ it('lists every route file', () => {
   expect(ROUTES.map(({ file }) => `./${file}`).sort()).toEqual(files.sort());
 });
 
-it.each(ROUTES)('renders $url', async ({ url, endsAt = url, texts }) => {
+async function open(url) {
   const app = renderRouter(APP_FOLDER, { initialUrl: url });
   // renderRouter fakes the clock, so these waits do not depend on the machine's speed.
   for (let step = 0; step < 5; step++) await act(() => jest.advanceTimersByTimeAsync(100));
+  return app;
+}
+
+it.each(ROUTES)('renders $url', async ({ url, endsAt = url, texts }) => {
+  const app = await open(url);
 
   expect(app.getPathname()).toBe(endsAt);
   // A card hides its text from screen readers, which get it from the card's link.
@@ -205,4 +211,19 @@ it.each(ROUTES)('renders $url', async ({ url, endsAt = url, texts }) => {
     expect(
       screen.getAllByText(text, { includeHiddenElements: text === POST.text })[0],
     ).toBeOnTheScreen();
+});
+
+it("asks before the phone's own Back drops a name that was typed", async () => {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const app = await open('/avatar');
+  fireEvent.changeText(screen.getByLabelText('Display name'), 'Another name');
+  // Android asks the newest listener first, and stops at the one that takes the press.
+  await act(async () => [...listeners].reverse().some((listener) => listener()));
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/avatar');
 });

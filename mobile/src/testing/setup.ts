@@ -1,4 +1,4 @@
-// Stand-ins for the libraries that need a device. Each is the library's own.
+// Stand-ins for the libraries that need a device. All but the last are the library's own.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -17,4 +17,10 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+// jest-expo's stand-in lacks Android's haptics.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
 }));

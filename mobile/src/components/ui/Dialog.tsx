@@ -1,58 +1,47 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import type { Tint } from './Badge';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from './Card';
 import { Contours } from './Contours';
-import type { Glyph } from './Icon';
-import { IconDisc } from './IconDisc';
+import { FormScroll } from './FormScroll';
+import { Headline, type HeadlineProps } from './Headline';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
-import { Words } from './Words';
 
-interface DialogProps {
-  glyph?: Glyph;
-  tone?: Tint;
-  title: string;
-  message?: string;
+const MARGIN = 24;
+
+interface DialogProps extends HeadlineProps {
   onClose: () => void;
   /** Its fields and buttons. */
   children: ReactNode;
 }
 
 /** A centred card. It is open for as long as it is rendered. */
-export function Dialog({
-  glyph,
-  tone,
-  title,
-  message,
-  onClose,
-  children,
-}: DialogProps): ReactElement {
+export function Dialog({ onClose, children, ...headline }: DialogProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 items-center justify-center px-6 py-12">
-          <Scrim onPress={onClose} />
+    <Overlay label={headline.title} onClose={onClose}>
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        pointerEvents="box-none"
+        style={{ flex: 1 }}
+      >
+        <View
+          pointerEvents="box-none"
+          className="flex-1 items-center justify-center px-6"
+          style={{ paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }}
+        >
           <Card className="max-h-full w-full max-w-[360px] overflow-hidden">
-            {glyph && <Contours />}
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-2 p-6 pb-4"
-            >
-              <View className="mb-2 items-center gap-2">
-                {glyph && <IconDisc glyph={glyph} tone={tone} />}
-                <Words role="heading" aria-level={2} kind="heading" className="mt-2 text-center">
-                  {title}
-                </Words>
-                {message ? (
-                  <Words tone="faded" className="text-center">
-                    {message}
-                  </Words>
-                ) : null}
+            {headline.glyph && <Contours />}
+            <FormScroll contentContainerClassName="gap-2 p-6 pb-4">
+              <View className="mb-2">
+                <Headline {...headline} />
               </View>
               {children}
-            </ScrollView>
+            </FormScroll>
           </Card>
         </View>
       </KeyboardAvoidingView>

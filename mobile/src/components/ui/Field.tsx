@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { usePalette } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Words } from './Words';
@@ -38,7 +38,10 @@ export function Field({
           <TextInput
             aria-label={label}
             placeholderTextColor={palette.faded}
-            selectionColor={palette.fern}
+            // Android paints a selection in this very colour, which would hide the text.
+            selectionColor={Platform.OS === 'android' ? `${palette.fern}55` : palette.fern}
+            cursorColor={palette.fern}
+            selectionHandleColor={palette.fern}
             textAlignVertical={input.multiline ? 'top' : 'center'}
             className={`min-h-11 min-w-0 flex-1 py-2.5 font-text text-16 text-ink web:!outline-none ${className}`}
             onFocus={(event) => {

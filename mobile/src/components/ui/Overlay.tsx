@@ -15,7 +15,12 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
   const layer = (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+    // A view that only has a layout is left out on iOS, and VoiceOver's escape would go with it.
+    <GestureHandlerRootView
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+      onAccessibilityEscape={onClose}
+    >
       {children}
     </GestureHandlerRootView>
   );

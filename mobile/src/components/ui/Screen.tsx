@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/utils/navigation';
 import { Contours } from './Contours';
 import { IconButton } from './IconButton';
+import { useSystemBack } from './useSystemBack';
 import { Words } from './Words';
 
 interface TabScreenProps {
@@ -43,6 +44,7 @@ interface ScreenProps {
   title: string;
   /** A task is closed; a page is gone back from. */
   leave?: 'back' | 'close';
+  /** Takes the place of going back, for the button and for the phone's own Back. */
   onLeave?: () => void;
   actions?: ReactNode;
   /** Stays above the keyboard and the home bar. */
@@ -54,12 +56,13 @@ interface ScreenProps {
 export function Screen({
   title,
   leave = 'back',
-  onLeave = goBack,
+  onLeave,
   actions,
   footer,
   children,
 }: ScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useSystemBack(onLeave);
   return (
     // The keyboard covers the home bar, so the room kept for that is given back.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
@@ -72,7 +75,7 @@ export function Screen({
             glyph={leave === 'back' ? ArrowLeft : X}
             label={leave === 'back' ? 'Back' : 'Close'}
             tone="ink"
-            onPress={onLeave}
+            onPress={onLeave ?? goBack}
           />
           <Words role="heading" kind="heading" numberOfLines={1} className="flex-1">
             {title}

@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme';
 import { IconButton } from './IconButton';
@@ -15,7 +16,10 @@ const TALL = ['100%'];
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** A tall sheet fills the screen and its children scroll by themselves. Others fit their content. */
+  /**
+   * A tall sheet fills the screen down to the keyboard, and its children scroll by themselves.
+   * Others fit their content.
+   */
   tall?: boolean;
   children: ReactNode;
 }
@@ -25,8 +29,10 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const covered = Math.max(insets.bottom, tall ? keyboardHeight : 0);
   const content = (
-    <View className={tall ? 'flex-1' : ''} style={{ paddingBottom: insets.bottom + 12 }}>
+    <View className={tall ? 'flex-1' : ''} style={{ paddingBottom: covered + 12 }}>
       <View className="flex-row items-center pb-1 pl-4 pr-1">
         <Words role="heading" aria-level={2} kind="heading" className="flex-1">
           {title}

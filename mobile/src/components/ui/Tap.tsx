@@ -1,4 +1,9 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
@@ -7,11 +12,24 @@ export interface TapProps extends Omit<SpringPressableProps, 'onPress'> {
   onPress: () => void;
 }
 
+function tick(): void {
+  if (Platform.OS === 'ios') void impactAsync(ImpactFeedbackStyle.Light);
+  // On Android an impact runs the motor itself, whatever the person's touch feedback setting.
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key);
+}
+
 /** Everything that can be pressed is built on this. */
-export function Tap({ onPress, className = '', ...pressable }: TapProps): ReactElement {
+export function Tap({
+  onPress,
+  role = 'button',
+  className = '',
+  ...pressable
+}: TapProps): ReactElement {
   const press = (): void => {
-    if (Platform.OS !== 'web') void impactAsync(ImpactFeedbackStyle.Light);
+    tick();
     onPress();
   };
-  return <SpringPressable role="button" className={className} {...pressable} onPress={press} />;
+  // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+  const spokenRole = Platform.OS === 'ios' && role === 'tab' ? 'button' : role;
+  return <SpringPressable {...pressable} role={spokenRole} className={className} onPress={press} />;
 }

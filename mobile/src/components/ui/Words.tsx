@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { AccessibilityInfo, Text } from 'react-native';
 
 const STYLES = {
   display: 'font-strong text-30',
@@ -35,6 +35,13 @@ export interface WordsProps extends ComponentProps<typeof Text> {
   tone?: TextTone;
 }
 
+/** A browser speaks an alert as it appears. A phone has to be told to. */
+function SpokenText(text: ComponentProps<typeof Text>): ReactElement {
+  const message = String(text.children);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return <Text {...text} />;
+}
+
 /** The app's one text component. */
 export function Words({
   kind = 'body',
@@ -42,5 +49,6 @@ export function Words({
   className = '',
   ...text
 }: WordsProps): ReactElement {
-  return <Text className={`${STYLES[kind]} ${TONES[tone]} ${className}`} {...text} />;
+  const Shown = text.role === 'alert' ? SpokenText : Text;
+  return <Shown className={`${STYLES[kind]} ${TONES[tone]} ${className}`} {...text} />;
 }

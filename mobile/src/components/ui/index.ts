@@ -8,6 +8,7 @@ export { Chip } from './Chip';
 export { Contours } from './Contours';
 export { Dialog } from './Dialog';
 export { Field } from './Field';
+export { FormScroll } from './FormScroll';
 export { Icon, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';

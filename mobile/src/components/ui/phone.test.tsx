@@ -1,0 +1,90 @@
+// What the building blocks hand to a phone's native views, with the real stylesheet.
+import '../../../global.css';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { colorScheme } from 'nativewind';
+import { AccessibilityInfo, Platform, processColor, StyleSheet, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { PALETTES } from '@/theme';
+import { Badge, Button, Field, FormScroll, Sheet, Tap, Words } from '.';
+
+const isIos = Platform.OS === 'ios';
+const styleOf = (element) => StyleSheet.flatten(element.props.style);
+const nearest = (element, test) => (test(element) ? element : nearest(element.parent, test));
+const styledWith = (element, property) =>
+  styleOf(nearest(element, (node) => styleOf(node)?.[property] !== undefined))[property];
+
+afterEach(() => {
+  jest.clearAllMocks();
+  act(() => colorScheme.set('system'));
+});
+
+it('draws classes in the light palette, and follows a change to dark', () => {
+  render(
+    <>
+      <Button label="Post" onPress={jest.fn()} />
+      <Badge label="Answered" tone="amber" />
+    </>,
+  );
+  expect(styleOf(screen.getByText('Post'))).toMatchObject({
+    fontFamily: 'Fraunces_600SemiBold',
+    fontSize: 16,
+    lineHeight: 23,
+  });
+  expect(styleOf(screen.getByRole('button'))).toMatchObject({ minHeight: 48, borderRadius: 10 });
+
+  for (const scheme of ['light', 'dark']) {
+    act(() => colorScheme.set(scheme));
+    const { fern, onFill, amber } = PALETTES[scheme];
+    const drawn = [
+      styleOf(screen.getByRole('button')).backgroundColor,
+      styleOf(screen.getByText('Post')).color,
+      styledWith(screen.getByText('Answered'), 'backgroundColor'),
+    ];
+    expect(drawn.map(processColor)).toEqual([fern, onFill, `${amber}1a`].map(processColor));
+  }
+});
+
+it("answers a tap with the system's own touch feedback", () => {
+  render(<Button label="Post" onPress={jest.fn()} />);
+  fireEvent.press(screen.getByRole('button'));
+  expect(impactAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
+  expect(performAndroidHapticsAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
+});
+
+it("gives a tab a role that the phone's screen reader knows", () => {
+  render(<Tap role="tab" aria-label="Stream" aria-selected onPress={jest.fn()} />);
+  expect(screen.getByRole(isIos ? 'button' : 'tab', { selected: true })).toBeOnTheScreen();
+});
+
+it("speaks a field's problem once, when it appears", () => {
+  const { rerender } = render(<Field label="Name" value="" />);
+  rerender(<Field label="Name" value="R" problem="Too short." />);
+  rerender(<Field label="Name" value="S" problem="Too short." />);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Too short.']]);
+});
+
+it('ends a tall sheet above the keyboard', () => {
+  useKeyboardState.mockImplementation((select) => select({ height: 300 }));
+  render(
+    <Sheet tall title="Choose" onClose={jest.fn()}>
+      <Words>Heron</Words>
+    </Sheet>,
+  );
+  expect(styledWith(screen.getByText('Heron'), 'paddingBottom')).toBe(312);
+});
+
+it('scrolls to a field that the keyboard hides, where the system does not', () => {
+  const field = { measureLayout: (_content, report) => report(0, 300, 200, 100) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+  render(<FormScroll testID="form" />);
+  const form = screen.getByTestId('form');
+  form.props.innerViewRef.current = {};
+  const { scrollTo } = nearest(form, (node) => node.instance?.scrollTo).instance;
+  const resize = (height) => fireEvent(form, 'layout', { nativeEvent: { layout: { height } } });
+
+  resize(600);
+  expect(scrollTo).not.toHaveBeenCalled();
+  resize(350);
+  expect(scrollTo.mock.calls).toEqual(isIos ? [[{ y: 90 }]] : []);
+});
