@@ -1,8 +1,8 @@
 import { TEXT_RULES, textLength, textProblem } from '@nature-guide/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, ScrollView, type TextInput } from 'react-native';
-import { Banner, Button, Field, LengthCounter, Screen, Words } from '@/components/ui';
+import { Platform, type TextInput } from 'react-native';
+import { Banner, Button, Field, FormScroll, LengthCounter, Screen, Words } from '@/components/ui';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import type { PostDrafting } from '@/hooks/usePostDraft';
 import { CANNOT_SAVE } from '@/lib/outbox';
@@ -73,8 +73,7 @@ export function PostForm({ draft }: { draft: PostDrafting }): ReactElement {
         </>
       }
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScroll
         // In a browser, dismissing on drag blurs the field whenever the page scrolls to it.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerClassName="gap-4 px-4 pb-6 pt-1"
@@ -99,7 +98,7 @@ export function PostForm({ draft }: { draft: PostDrafting }): ReactElement {
         {hasChanges && !isEdit && (
           <Button weight="text" tone="faded" label="Clear draft" onPress={() => void startOver()} />
         )}
-      </ScrollView>
+      </FormScroll>
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ListPlaceholder } from '@/components/shared/ListPlaceholder';
 import { Field, Icon, Row, Sheet } from '@/components/ui';
 
@@ -68,36 +67,34 @@ export function SearchSheet({
           className="mx-1"
         />
       ) : null}
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
-        <FlashList
-          data={matches}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
-            <Row
-              title={item.title}
-              detail={item.detail}
-              aria-label={item.id === selectedId ? `${item.title}, chosen` : undefined}
-              trailing={item.id === selectedId ? <Icon glyph={Check} tone="fern" /> : null}
-              onPress={() => pick(item)}
-              className="mx-1"
-            />
-          )}
-          ListEmptyComponent={
-            <ListPlaceholder
-              subject={words.plural}
-              query={query}
-              empty={{
-                glyph: Search,
-                tone: 'faded',
-                title: `No ${words.plural} found`,
-                message: 'Try another word.',
-              }}
-            />
-          }
-        />
-      </KeyboardAvoidingView>
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <Row
+            title={item.title}
+            detail={item.detail}
+            aria-label={item.id === selectedId ? `${item.title}, chosen` : undefined}
+            trailing={item.id === selectedId ? <Icon glyph={Check} tone="fern" /> : null}
+            onPress={() => pick(item)}
+            className="mx-1"
+          />
+        )}
+        ListEmptyComponent={
+          <ListPlaceholder
+            subject={words.plural}
+            query={query}
+            empty={{
+              glyph: Search,
+              tone: 'faded',
+              title: `No ${words.plural} found`,
+              message: 'Try another word.',
+            }}
+          />
+        }
+      />
     </Sheet>
   );
 }

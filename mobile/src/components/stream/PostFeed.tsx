@@ -2,13 +2,7 @@ import type { FeedScope } from '@nature-guide/contract';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import {
-  LayoutAnimation,
-  Platform,
-  View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { Platform, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PendingPostCard } from '@/components/compose/PendingPostCard';
 import { ListEnd } from '@/components/shared/ListEnd';
@@ -87,9 +81,8 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     if (!isAtTop || heldCount === 0) return;
     afterTouch(() => {
       if (offset.current > TOP_TOLERANCE) return;
-      // This also lets the new posts push the others down, rather than appear above the view.
-      list.current?.prepareForLayoutAnimationRender();
-      if (!reducesMotion) LayoutAnimation.easeInEaseOut();
+      // A phone's list holds its place and then slides up to the new post. This skips both.
+      if (reducesMotion) list.current?.prepareForLayoutAnimationRender();
       reveal();
     });
   }, [isAtTop, heldCount, reveal, reducesMotion]);

@@ -15,7 +15,7 @@ export interface FeedView extends FeedScope {
   viewerId: string;
 }
 
-export function belongsIn(post: Post, view: FeedView): boolean {
+function belongsIn(post: Post, view: FeedView): boolean {
   if (view.outingId && post.outingId !== view.outingId) return false;
   if (view.speciesTagId && post.speciesTagId !== view.speciesTagId) return false;
   if (view.filter === 'mine') return post.profileId === view.viewerId && post.status !== 'deleted';

@@ -83,3 +83,11 @@ it('gives up a refused token, and does not reconnect once stopped', () => {
   expect(onTokenRefused).toHaveBeenCalledWith('token');
   expect(sockets).toHaveLength(2);
 });
+
+it('closes a socket that opens after it was given up, as it can on Android', () => {
+  listen('token').stop();
+  const close = vi.spyOn(sockets[0], 'close');
+  sockets[0].onopen();
+  expect(close).toHaveBeenCalledOnce();
+  expect(sockets[0].sent).toEqual([]);
+});

@@ -37,8 +37,11 @@ export function keepStreamOpen({
 
   function close(): void {
     clearTimeout(timer);
-    socket.onopen = socket.onmessage = socket.onclose = null;
-    socket.close();
+    const abandoned = socket;
+    abandoned.onmessage = abandoned.onclose = null;
+    // Android ignores a close that comes before the socket has opened.
+    abandoned.onopen = () => abandoned.close();
+    abandoned.close();
   }
 
   function drop(): void {
