@@ -1,4 +1,19 @@
 import '../global.css';
 
-export { AppRoot as default } from '@/components/AppRoot';
+import type { ReactElement } from 'react';
+import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { AppShell } from '@/components/shared/AppShell';
+import { CommentEditor } from '@/components/stream/CommentEditor';
+import { ItemMenu } from '@/components/stream/ItemMenu';
+
 export { CrashScreen as ErrorBoundary } from '@/components/shared/CrashScreen';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppShell>
+      <ItemMenu />
+      <CommentEditor />
+      <SignInPrompt />
+    </AppShell>
+  );
+}

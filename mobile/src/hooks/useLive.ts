@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useConnectivity, watchConnectivity } from '@/store/connectivity';
+import { retryEndedTokens } from '@/store/endedTokens';
 import { followOutbox, followStream } from '@/store/live';
 import { useSession } from '@/store/session';
 
@@ -9,6 +10,7 @@ export function useLive(): void {
   const shouldListen = useConnectivity(({ isOnline, isForeground }) => isOnline && isForeground);
   useEffect(watchConnectivity, []);
   useEffect(followOutbox, []);
+  useEffect(retryEndedTokens, []);
   // A new socket on each return to the foreground: iOS can take an hour to report a dead one.
   useEffect(() => (shouldListen ? followStream(token) : undefined), [shouldListen, token]);
 }

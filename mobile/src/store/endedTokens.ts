@@ -39,7 +39,10 @@ export function endToken(ending: Ending): void {
   void tellServer(ending);
 }
 
-useConnectivity.subscribe(({ stream }, before) => {
-  if (stream === 'live' && before.stream !== 'live')
-    useEndedTokens.getState().endings.forEach(tellServer);
-});
+/** Tries again whenever the server is reached, until the returned function is called. */
+export function retryEndedTokens(): () => void {
+  return useConnectivity.subscribe(({ stream }, before) => {
+    if (stream === 'live' && before.stream !== 'live')
+      useEndedTokens.getState().endings.forEach(tellServer);
+  });
+}

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,13 +12,10 @@ import { usePhotoViewer } from '@/store/photoViewer';
 import { queryClient } from '@/store/queries';
 import { TOUCH_WATCHERS } from '@/store/touch';
 import { usePalette } from '@/theme';
-import { SignInPrompt } from './account/SignInPrompt';
-import { ConfirmationDialog } from './shared/ConfirmationDialog';
-import { NoticeToast } from './shared/NoticeToast';
-import { OfflinePack } from './shared/OfflinePack';
-import { PhotoViewer } from './shared/PhotoViewer';
-import { CommentEditor } from './stream/CommentEditor';
-import { ItemMenu } from './stream/ItemMenu';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { NoticeToast } from './NoticeToast';
+import { OfflinePack } from './OfflinePack';
+import { PhotoViewer } from './PhotoViewer';
 
 // On the web, sign-in returns to the app in a pop-up, which hands the answer over and is closed.
 const isSignInWindow = maybeCompleteAuthSession().type === 'success';
@@ -41,7 +38,12 @@ function Viewer(): ReactElement | null {
   return viewing && <PhotoViewer {...viewing} />;
 }
 
-function App(): ReactElement {
+interface AppShellProps {
+  /** The menus and dialogs that any screen may open. */
+  children: ReactNode;
+}
+
+function App({ children }: AppShellProps): ReactElement {
   useLive();
   const { page } = usePalette();
   return (
@@ -53,7 +55,7 @@ function App(): ReactElement {
         <View role="main" className="w-full max-w-column flex-1">
           <Stack
             screenOptions={SCREEN_OPTIONS}
-            screenLayout={({ children }) => <StackLayer>{children}</StackLayer>}
+            screenLayout={(screen) => <StackLayer>{screen.children}</StackLayer>}
           >
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="compose" options={{ animation: 'slide_from_bottom' }} />
@@ -62,23 +64,22 @@ function App(): ReactElement {
         </View>
       </View>
       <OfflinePack />
-      <ItemMenu />
-      <CommentEditor />
       <Viewer />
       <ConfirmationDialog />
-      <SignInPrompt />
+      {children}
     </ThemeProvider>
   );
 }
 
-export function AppRoot(): ReactElement | null {
+/** The providers and the stack of screens, once the app is ready. */
+export function AppShell({ children }: AppShellProps): ReactElement | null {
   const isReady = useAppReady();
   if (!isReady || isSignInWindow) return null;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
-          <App />
+          <App>{children}</App>
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
