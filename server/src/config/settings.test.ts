@@ -64,6 +64,7 @@ describe('settings', () => {
     ['OIDC_ISSUER', 'http://issuer.example.org'],
     ['OIDC_ISSUER', 'http://127.0.0.1.example.org'],
     ['DATABASE_URL', 'mysql://localhost/guide'],
+    ['DATABASE_URL', 'postgres://guide:pass#word@localhost/guide'],
     ['MAPBOX_TOKEN', 'sk.secret'],
     ['AUTHOR_SITE_URL', 'javascript:alert(1)'],
     ['CONTACT_EMAIL', 'nobody'],
@@ -72,6 +73,11 @@ describe('settings', () => {
     ['ANDROID_PACKAGE', 'org.example.guide'],
   ])('refuse %s=%s', (name, value) => {
     expect(() => readSettings({ ...required, [name]: value })).toThrow(name);
+  });
+
+  it("take the address of PostgreSQL's local socket", () => {
+    const DATABASE_URL = 'postgres://guide@/guide?host=/var/run/postgresql';
+    expect(readSettings({ ...required, DATABASE_URL }).databaseUrl).toBe(DATABASE_URL);
   });
 
   it('never repeat a secret in a message', () => {

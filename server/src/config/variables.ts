@@ -30,9 +30,15 @@ export const storageVariables = z.object({
   DATA_DIR: path('Give the folder for the database and photos, such as /var/lib/nature-guide.'),
   DATABASE_URL: z
     .string()
-    .regex(
-      /^postgres(ql)?:\/\//,
-      'Give an address such as postgres://user:password@host/name, or unset it to use SQLite.',
+    .regex(/^postgres(ql)?:\/\//, {
+      abort: true,
+      error:
+        'Give an address such as postgres://user:password@host/name, or unset it to use SQLite.',
+    })
+    // An address for a local socket has a user but no host, which only PostgreSQL allows.
+    .refine(
+      (text) => URL.canParse(text.replace('@/', '@localhost/')),
+      'It is not a whole address. In a password, write # as %23, / as %2F and ? as %3F.',
     )
     .optional(),
   REGION_FILE: path().optional(),

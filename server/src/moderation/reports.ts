@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, type NewDecision, type NewReport } from '@nature-guide/contract';
 import type { Storage } from '../db/storage';
 import { spendAllowance } from '../http/allowances';
-import { DEFAULT_LIMITS, type Limits } from '../http/limits';
+import type { Context } from '../http/context';
 import { distinctReasons, findStandingReports, openCase, requireTarget, setHidden } from './cases';
 
 /** A person's second report of an item changes nothing, even after the first was dismissed. */
 export function fileReport(
-  { write, limits = DEFAULT_LIMITS }: Storage & { limits?: Limits },
+  { write, limits }: Context,
   reporterId: string,
   report: NewReport,
 ): Promise<void> {

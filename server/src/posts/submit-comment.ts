@@ -2,10 +2,9 @@ import type { Comment } from '@nature-guide/contract';
 import type { newCommentSchema } from '@nature-guide/contract/schemas';
 import type { z } from 'zod';
 import { requireProfile } from '../accounts/profiles';
-import type { Storage } from '../db/storage';
 import { spendAllowance } from '../http/allowances';
+import type { Context } from '../http/context';
 import { forbidden } from '../http/errors';
-import { DEFAULT_LIMITS, type Limits } from '../http/limits';
 import { readOwnComment } from './comment-query';
 import { checkSpecies, requireOpenPost } from './references';
 import {
@@ -18,7 +17,7 @@ import {
 
 /** Creates the comment, or finds the one with its key and applies a later edition to that. */
 export function submitComment(
-  { write, limits = DEFAULT_LIMITS }: Storage & { limits?: Limits },
+  { write, limits }: Context,
   profileId: string,
   content: z.output<typeof newCommentSchema>,
   { key, now }: SubmitOptions = {},
