@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Picture } from '@/components/shared/Picture';
 import { Contours } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
 
@@ -9,13 +9,7 @@ export function Cover({ url, className }: { url: string; className: string }): R
   return (
     <View className={`overflow-hidden bg-well ${className}`}>
       <Contours />
-      <Image
-        source={serverUrl(url)}
-        recyclingKey={url}
-        accessibilityLabel=""
-        transition={200}
-        style={{ flex: 1 }}
-      />
+      <Picture source={serverUrl(url)} transition={200} style={{ flex: 1 }} />
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { Outing } from '@nature-guide/contract';
-import { Image } from 'expo-image';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
 import { Linking, Platform, ScrollView, View } from 'react-native';
+import { Picture } from '@/components/shared/Picture';
 import { Button, Screen } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { directionsUrl } from '@/lib/guide/directions';
@@ -16,7 +16,7 @@ function WaypointPhoto({ url, label }: { url: string; label: string }): ReactEle
   const [aspectRatio, setAspectRatio] = useState(3 / 2);
   return (
     <View className="overflow-hidden rounded-card bg-well">
-      <Image
+      <Picture
         accessible
         accessibilityLabel={label}
         source={serverUrl(url)}

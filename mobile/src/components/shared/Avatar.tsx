@@ -1,9 +1,9 @@
 import type { Author } from '@nature-guide/contract';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { usePalette } from '@/theme';
 import { CRITTER_PORTRAITS } from './critters';
+import { Picture } from './Picture';
 
 interface AvatarProps {
   person: Pick<Author, 'avatarKind' | 'avatarPresetId' | 'avatarUrl'>;
@@ -19,9 +19,8 @@ export function Avatar({ person, size = 40, label = '' }: AvatarProps): ReactEle
       ? serverUrl(person.avatarUrl)
       : CRITTER_PORTRAITS[person.avatarPresetId ?? 'beaver'].picture;
   return (
-    <Image
+    <Picture
       source={source}
-      recyclingKey={String(source)}
       accessibilityLabel={label}
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: well }}
     />

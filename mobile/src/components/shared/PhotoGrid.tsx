@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tap } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { photoLabel, viewPhotos, type ViewablePhoto } from '@/store/photoViewer';
+import { Picture } from './Picture';
 
 const TALLEST = 4 / 5;
 const WIDEST = 2.2;
@@ -67,13 +67,7 @@ function Tile({
       className="flex-1 bg-well"
     >
       <View className="flex-1" style={{ backgroundColor: photo.color }}>
-        <Image
-          source={source}
-          recyclingKey={source}
-          accessibilityLabel=""
-          transition={200}
-          style={{ flex: 1 }}
-        />
+        <Picture source={source} transition={200} style={{ flex: 1 }} />
       </View>
     </Tap>
   );

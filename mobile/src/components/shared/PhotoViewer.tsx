@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -22,6 +21,7 @@ import {
   type ViewablePhoto,
   type Viewing,
 } from '@/store/photoViewer';
+import { Picture } from './Picture';
 
 const PULL_TO_CLOSE = 100;
 const CONTROL = 'bg-black/60';
@@ -48,7 +48,7 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
   };
 
   const renderPhoto = (photo: ViewablePhoto, position: number): ReactElement => (
-    <Image
+    <Picture
       source={serverUrl(photo.url)}
       // The card's copy is already on the device, so there is something to see at once.
       placeholder={photo.cardUrl && { uri: serverUrl(photo.cardUrl) }}

@@ -1,11 +1,11 @@
 import { postPath, type Reply } from '@nature-guide/contract';
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { PagedList } from '@/components/shared/PagedList';
+import { Picture } from '@/components/shared/Picture';
 import { Blank, Card, Screen, Tap, Words, type BlankProps } from '@/components/ui';
 import { useReplies } from '@/hooks/useReplies';
 import { serverUrl } from '@/lib/api/serverUrl';
@@ -36,10 +36,8 @@ function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): Reac
         <Words numberOfLines={4}>{comment.text}</Words>
         <View className="flex-row items-center gap-2 rounded-chip bg-page p-2">
           {post.thumbUrl && (
-            <Image
+            <Picture
               source={serverUrl(post.thumbUrl)}
-              recyclingKey={post.thumbUrl}
-              accessibilityLabel=""
               style={{ width: 40, height: 40, borderRadius: 6 }}
             />
           )}
