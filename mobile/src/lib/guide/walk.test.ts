@@ -65,8 +65,20 @@ describe('arriving', () => {
 
   it('opens a card again after a real departure', () => {
     const person = walker(line);
+    person.go(...steps(0, 400), ...steps(400, 0));
+    expect(person.opened).toEqual([0, 1, 1, 0]);
+  });
+
+  it('finishes at the start once the whole route has been walked', () => {
+    const person = walker(line);
     person.go(...steps(0, 600), ...steps(600, 0));
-    expect(person.opened).toEqual([0, 1, 2, 1, 0]);
+    expect([person.opened, person.shown()]).toEqual([[0, 1, 2, 1, line.length], line.length]);
+  });
+
+  it('does not finish for someone who sets out from the far end', () => {
+    const person = walker(line);
+    person.go(...steps(600, 0));
+    expect(person.opened).toEqual([2, 1, 0]);
   });
 
   it('takes no notice of a vague fix, for arriving or for leaving', () => {

@@ -22,9 +22,17 @@ export interface Walk {
   visiting: number[];
   /** Counts the arrivals, so that a screen can tell a new one. */
   arrivals: number;
+  /** The last waypoint has been reached by way of the others, so the way now leads back. */
+  isHomeward: boolean;
 }
 
-export const WALK_START: Walk = { shown: 0, reached: -1, visiting: [], arrivals: 0 };
+export const WALK_START: Walk = {
+  shown: 0,
+  reached: -1,
+  visiting: [],
+  arrivals: 0,
+  isHomeward: false,
+};
 
 function findArrival({ visiting, reached }: Walk, distances: number[]): number | undefined {
   const least = Math.min(...distances);
@@ -39,7 +47,10 @@ function findArrival({ visiting, reached }: Walk, distances: number[]): number |
   return Math.abs(next - nearest) === 1 ? nearest : undefined;
 }
 
-/** Opens a waypoint's card once for each arrival, and otherwise leaves the choice to the buttons. */
+/**
+ * Opens a waypoint's card once for each arrival, and otherwise leaves the choice to the buttons.
+ * Coming home to the first waypoint finishes the outing, rather than start it again.
+ */
 export function followFix(walk: Walk, waypoints: readonly Place[], fix: Fix): Walk {
   const accuracy = fix.accuracy ?? 0;
   const isFinished = walk.shown >= waypoints.length;
@@ -50,10 +61,14 @@ export function followFix(walk: Walk, waypoints: readonly Place[], fix: Fix): Wa
   );
   const arrival = findArrival({ ...walk, visiting }, distances);
   if (arrival === undefined) return { ...walk, visiting };
+  const last = waypoints.length - 1;
+  const completes = arrival === last && walk.reached > 0 && walk.reached < last;
+  const finishes = walk.isHomeward && arrival === 0;
   return {
-    shown: arrival,
+    shown: finishes ? waypoints.length : arrival,
     reached: arrival,
     visiting: [...visiting, arrival],
     arrivals: walk.arrivals + 1,
+    isHomeward: !finishes && (walk.isHomeward || completes),
   };
 }
