@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { create } from 'zustand';
 import { keysUnder } from '@/lib/outbox/records';
 import { counted } from '@/utils/wording';
 import { askToConfirm } from './confirmation';
@@ -10,9 +9,7 @@ import { endToken } from './endedTokens';
 import { notify } from './notices';
 import { outbox, usePending } from './outbox';
 import { api, useSession } from './session';
-import { closeSignInGate, useSignInGate, withAccount } from './signInGate';
-
-export const useAccountDeletion = create(() => ({ isUnderWay: false }));
+import { closeSignInGate, useSignInGate } from './signInGate';
 
 /** Clears the device's copy of an account: its token, caches, queue, drafts and photos. */
 async function forgetAccount(profileId: string, notice: string): Promise<void> {
@@ -52,26 +49,9 @@ export async function forgetDeletedAccount(profileId: string): Promise<void> {
   void Image.clearDiskCache();
 }
 
-export function deleteAccount(): void {
-  withAccount('expired', async () => {
-    const { profile } = useSession.getState();
-    const client = api();
-    const confirmed = await askToConfirm({
-      title: 'Delete your account?',
-      message:
-        'Your profile, posts, photos, comments, likes and taken outings are removed for good. This cannot be undone.',
-      action: 'Delete my account',
-    });
-    if (!confirmed || !profile) return;
-    useAccountDeletion.setState({ isUnderWay: true });
-    // The server closes the socket before it answers, which is no cause to sign in again.
-    const allowPrompts = useSignInGate.subscribe(({ prompt }) => prompt && closeSignInGate());
-    try {
-      await client.delete('/me');
-    } finally {
-      allowPrompts();
-      useAccountDeletion.setState({ isUnderWay: false });
-    }
-    await forgetDeletedAccount(profile.id);
-  });
+export async function deleteAccount(profileId: string): Promise<void> {
+  // The server closes the socket before it answers, which is no cause to sign in again.
+  const allowPrompts = useSignInGate.subscribe(({ prompt }) => prompt && closeSignInGate());
+  await api().delete('/me').finally(allowPrompts);
+  await forgetDeletedAccount(profileId);
 }

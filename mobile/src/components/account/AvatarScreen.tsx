@@ -1,125 +1,78 @@
-import {
-  CRITTERS,
-  TEXT_RULES,
-  textProblem,
-  type Critter,
-  type Profile,
-  type ProfileChanges,
-} from '@nature-guide/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { TEXT_RULES, textProblem, type Critter, type Profile } from '@nature-guide/contract';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { PhotoSourceButtons } from '@/components/compose/PhotoSourceButtons';
 import { Avatar } from '@/components/shared/Avatar';
-import { CRITTER_PORTRAITS } from '@/components/shared/critters';
-import { Blank, Button, Field, Screen, Tap, Words } from '@/components/ui';
+import { Button, Field, Screen, Words } from '@/components/ui';
+import { useAccountAction } from '@/hooks/useAccountAction';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { uploadPhoto } from '@/lib/photos/upload';
 import { askToConfirm } from '@/store/confirmation';
 import { api, updateOwnProfile, useSession } from '@/store/session';
 import type { SignInOrigin } from '@/store/signIn';
-import { resumeHeldAction, withAccount } from '@/store/signInGate';
+import { resumeHeldAction } from '@/store/signInGate';
 import { goBack } from '@/utils/navigation';
+import { CritterGrid } from './CritterGrid';
+import { SignInNeeded } from './SignInNeeded';
 
 const AVATAR_EDGE_PIXELS = 512;
 
-/** Null keeps the avatar that the profile has. */
-type Choice = { critter: Critter } | { photoName: string } | null;
-
-async function saveProfile(displayName: string, choice: Choice): Promise<void> {
-  const client = api();
-  const changes: ProfileChanges = { displayName };
-  if (choice && 'critter' in choice) {
-    Object.assign(changes, { avatarKind: 'preset', avatarPresetId: choice.critter });
-  } else if (choice) {
-    Object.assign(changes, {
-      avatarKind: 'photo',
-      avatarUrl: await uploadPhoto(client, choice.photoName),
-    });
-  }
-  updateOwnProfile((await client.patch<Profile>('/me', changes)).data);
+/** With neither, the profile keeps the avatar that it has. */
+interface Choice {
+  critter?: Critter;
+  photoName?: string;
 }
 
-function CritterGrid({
-  chosen,
-  onChoose,
-}: {
-  chosen: Critter | null;
-  onChoose: (critter: Critter) => void;
-}): ReactElement {
-  return (
-    <View
-      role="radiogroup"
-      aria-label="Critters"
-      className="flex-row flex-wrap justify-between gap-y-2"
-    >
-      {CRITTERS.map((critter) => (
-        <Tap
-          key={critter}
-          role="radio"
-          aria-checked={critter === chosen}
-          onPress={() => onChoose(critter)}
-          className="min-w-[25%] items-center gap-0.5"
-        >
-          <View
-            className={`rounded-full border-2 p-0.5 ${critter === chosen ? 'border-fern' : 'border-transparent'}`}
-          >
-            <Avatar
-              person={{ avatarKind: 'preset', avatarPresetId: critter, avatarUrl: null }}
-              size={64}
-            />
-          </View>
-          <Words
-            kind={critter === chosen ? 'smallLabel' : 'small'}
-            tone={critter === chosen ? 'fern' : 'faded'}
-          >
-            {CRITTER_PORTRAITS[critter].name}
-          </Words>
-        </Tap>
-      ))}
-    </View>
-  );
+function avatarFields(critter?: Critter, photoUrl?: string | null): Partial<Profile> {
+  if (critter) return { avatarKind: 'preset', avatarPresetId: critter };
+  return photoUrl ? { avatarKind: 'photo', avatarUrl: photoUrl } : {};
+}
+
+async function saveProfile(displayName: string, { critter, photoName }: Choice): Promise<void> {
+  const client = api();
+  const photoUrl = photoName && (await uploadPhoto(client, photoName));
+  const changes = { displayName, ...avatarFields(critter, photoUrl) };
+  updateOwnProfile((await client.patch<Profile>('/me', changes)).data);
 }
 
 /** `from` is set on a first sign-in, and says where to go on to. */
 function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }): ReactElement {
   const startingName = from ? '' : profile.displayName;
   const [name, setName] = useState(startingName);
-  const [choice, setChoice] = useState<Choice>(null);
+  const [choice, setChoice] = useState<Choice>({});
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
   const [usesPhoto, setUsesPhoto] = useState(false);
   const picker = usePhotoPicking((photo) => setChoice({ photoName: photo.name }), {
     edgePixels: AVATAR_EDGE_PIXELS,
   });
-  const photoUri = usePhotoUri(choice && 'photoName' in choice ? choice.photoName : null);
+  const photoUri = usePhotoUri(choice.photoName ?? null);
   const problem = textProblem(name, TEXT_RULES.displayName);
 
-  const shown: Profile = { ...profile };
-  if (choice && 'critter' in choice)
-    Object.assign(shown, { avatarKind: 'preset', avatarPresetId: choice.critter });
-  else if (photoUri) Object.assign(shown, { avatarKind: 'photo', avatarUrl: photoUri });
+  const shown = { ...profile, ...avatarFields(choice.critter, photoUri) };
 
   const leave = (): void => (from === 'welcome' ? router.replace('/explore') : goBack());
+  const navigation = useNavigation();
+  const saving = useAccountAction(async (displayName: string) => {
+    await saveProfile(displayName, choice);
+    // A slow answer may come after the person has moved on.
+    if (navigation.isFocused()) leave();
+  });
+  const isSaving = saving.running !== undefined;
   const leaveUnsaved = async (): Promise<void> => {
-    const isUntouched = name === startingName && !choice;
+    const isUntouched = name === startingName && !choice.critter && !choice.photoName;
     const question = {
       title: 'Leave without saving?',
       message: 'Your name and avatar stay as they were.',
       action: 'Leave',
     };
-    if (isUntouched || (await askToConfirm(question))) leave();
+    if (isUntouched || isSaving || (await askToConfirm(question))) leave();
   };
   const save = (): void => {
     setHasTriedToSave(true);
-    if (problem) return;
-    withAccount('expired', async () => {
-      setIsSaving(true);
-      await saveProfile(name, choice).finally(() => setIsSaving(false));
-      leave();
-    });
+    if (!problem) saving.run(name);
   };
 
   return (
@@ -182,11 +135,7 @@ export function AvatarScreen(): ReactElement {
   if (profile) return <AvatarForm key={profile.id} profile={profile} from={from} />;
   return (
     <Screen title="Edit profile">
-      <Blank
-        glyph={User}
-        title="You are browsing as a guest"
-        action={{ label: 'Sign in', onPress: () => router.replace('/welcome') }}
-      />
+      <SignInNeeded subject="your name and avatar" />
     </Screen>
   );
 }

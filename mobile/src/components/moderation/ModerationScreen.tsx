@@ -2,7 +2,7 @@ import { SERVER_PAGES } from '@nature-guide/contract';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SignInNeeded } from '@/components/profile/SignInNeeded';
+import { SignInNeeded } from '@/components/account/SignInNeeded';
 import { Blank, Screen, Segments } from '@/components/ui';
 import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';

@@ -1,11 +1,11 @@
 import { LIMITS, type Author } from '@nature-guide/contract';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { QueryList } from '@/components/shared/QueryList';
 import { Avatar } from '@/components/shared/Avatar';
-import { Card, Field, SwitchRow, Words, type BlankProps } from '@/components/ui';
+import { SearchField } from '@/components/shared/SearchField';
+import { Card, SwitchRow, Words, type BlankProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { setBadge, usePeopleSearch } from '@/hooks/useModeration';
 
@@ -49,18 +49,14 @@ export function PeopleSearch(): ReactElement {
   return (
     <>
       <View className="gap-2 px-4 pb-2">
-        <Field
+        <SearchField
           label="Search people"
           placeholder="Name or profile ID"
-          glyph={Search}
-          autoCorrect={false}
-          autoCapitalize="none"
-          enterKeyHint="search"
           value={search}
           onChangeText={setSearch}
         />
         <Words kind="small" tone="faded" className="px-1">
-          The switch is for the naturalist badge.
+          Turn a switch on to give the naturalist badge.
         </Words>
       </View>
       <QueryList

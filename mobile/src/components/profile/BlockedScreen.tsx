@@ -1,13 +1,13 @@
 import type { Author } from '@nature-guide/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
+import { SignInNeeded } from '@/components/account/SignInNeeded';
 import { Byline } from '@/components/shared/Byline';
 import { Button, Card, Screen, type BlankProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { unblock, useBlockedPeople } from '@/hooks/useBlocks';
 import { useSession } from '@/store/session';
 import { QueryList } from '@/components/shared/QueryList';
-import { SignInNeeded } from './SignInNeeded';
 
 const NOBODY: BlankProps = {
   glyph: Ban,

@@ -6,12 +6,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { SignInNeeded } from '@/components/account/SignInNeeded';
 import { PostFeed } from '@/components/stream/PostFeed';
 import { IconButton, Segments, TabScreen, type BlankProps } from '@/components/ui';
 import { useSession } from '@/store/session';
 import { GuestInvitation } from './GuestInvitation';
 import { ProfileHeader } from './ProfileHeader';
-import { SignInNeeded } from './SignInNeeded';
 import { TakenList } from './TakenList';
 
 const SEGMENTS = [

@@ -14,9 +14,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GoogleButton } from '@/components/account/GoogleButton';
 import { Button, Card, Icon, Row, Screen, Words, type Glyph } from '@/components/ui';
+import { useAccountAction } from '@/hooks/useAccountAction';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useUnsentCount } from '@/hooks/useOutbox';
-import { deleteAccount, signOut, useAccountDeletion } from '@/store/account';
+import { deleteAccount, signOut } from '@/store/account';
+import { askToConfirm } from '@/store/confirmation';
 import { notify } from '@/store/notices';
 import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';
@@ -62,9 +64,20 @@ function ProfileId({ id }: { id: string }): ReactElement {
   );
 }
 
-function LeavingRows(): ReactElement {
+const DELETION_QUESTION = {
+  title: 'Delete your account?',
+  message:
+    'Your profile, posts, photos, comments, likes and taken outings are removed for good. This cannot be undone.',
+  action: 'Delete my account',
+};
+
+function LeavingRows({ profileId }: { profileId: string }): ReactElement {
   const unsentCount = useUnsentCount();
-  const isDeleting = useAccountDeletion((deletion) => deletion.isUnderWay);
+  const deletion = useAccountAction(deleteAccount);
+  const isDeleting = deletion.running !== undefined;
+  const askToDelete = async (): Promise<void> => {
+    if (await askToConfirm(DELETION_QUESTION)) deletion.run(profileId);
+  };
   return (
     <Card className="py-1">
       <Row
@@ -80,7 +93,7 @@ function LeavingRows(): ReactElement {
         title={isDeleting ? 'Deleting your account…' : 'Delete account'}
         trailing={null}
         disabled={isDeleting}
-        onPress={deleteAccount}
+        onPress={() => void askToDelete()}
       />
     </Card>
   );
@@ -117,7 +130,7 @@ export function SettingsScreen(): ReactElement {
           <LinkRow glyph={Lock} title="Privacy" page={SERVER_PAGES.privacy} />
           <LinkRow glyph={MessageCircle} title="Contact" page={SERVER_PAGES.contact} />
         </Group>
-        {profile && <LeavingRows />}
+        {profile && <LeavingRows profileId={profile.id} />}
       </ScrollView>
     </Screen>
   );

@@ -1,9 +1,9 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { GoogleButton } from '@/components/account/GoogleButton';
 import { Blank } from '@/components/ui';
 import { useSession } from '@/store/session';
+import { GoogleButton } from './GoogleButton';
 
 /** Stands in for what needs an account. `subject` completes "Sign in to see …". */
 export function SignInNeeded({ subject }: { subject: string }): ReactElement {
