@@ -35,18 +35,23 @@ interface OutingResult {
   refetch: () => unknown;
 }
 
-/** Reads the cached catalog, and asks the server only for an outing that is not in it. */
+/** Reads the cached catalog. An outing that is not in it yet is asked for alone, which is quicker. */
 export function useOuting(id: string): OutingResult {
   const catalog = useOutings();
   const listed = catalog.data?.find((outing) => outing.id === id);
   const { data, error, refetch } = useQuery({
     queryKey: [EVERYONE, 'catalog', 'outing', id],
     queryFn: () => read<Outing>(`/outings/${encodeURIComponent(id)}`),
-    enabled: !listed && !catalog.isPending,
+    enabled: !listed,
   });
   // An outing that is retired under a walker stays on screen until its new copy arrives.
   const found = listed ?? data;
   const [last, setLast] = useState(found);
   if (found && found !== last) setLast(found);
-  return { outing: found ?? (last?.id === id ? last : undefined), error, refetch };
+  return {
+    outing: found ?? (last?.id === id ? last : undefined),
+    // The saved catalog may still turn out to hold the outing.
+    error: catalog.isPending ? null : error,
+    refetch,
+  };
 }

@@ -10,6 +10,7 @@ import { useSession } from '@/store/session';
 import { withAccount } from '@/store/signInGate';
 import { useAppConfig } from './useAppConfig';
 import { useOutings } from './useCatalog';
+import { useNow } from './useNow';
 import { usePendingTakenMarks } from './useOutbox';
 
 const takenQuery = queryOptions({
@@ -58,15 +59,19 @@ export function useTaken(): TakenResult {
 /** "Mark as taken" for one outing. The server has the last word on whether today is used. */
 export function useTakenMark(outingId: string): {
   record: TakenOuting | undefined;
+  isTakenToday: boolean;
   mark: () => void;
 } {
   const record = useTaken().taken?.find(({ outing }) => outing.id === outingId);
   const timeZone = useAppConfig()?.region.timeZone;
 
+  const isTakenAt = (moment: number): boolean =>
+    timeZone !== undefined && isTakenOn(record, moment, timeZone);
+  const isTakenToday = isTakenAt(useNow());
+
   const mark = (): void =>
     withAccount('taken', async () => {
-      if (timeZone && isTakenOn(record, Date.now(), timeZone))
-        return notify(ALREADY_TAKEN_MESSAGE, 'info');
+      if (isTakenAt(Date.now())) return notify(ALREADY_TAKEN_MESSAGE, 'info');
       const { isOnline } = useConnectivity.getState();
       await outbox.addTakenMark(outingId).then(
         () =>
@@ -76,5 +81,5 @@ export function useTakenMark(outingId: string): {
         () => notify(CANNOT_SAVE, 'problem'),
       );
     });
-  return { record, mark };
+  return { record, isTakenToday, mark };
 }

@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { followFix, WALK_START, type Fix } from '@/lib/guide/walk';
 import { usePosition, type PositionProblem } from './usePosition';
 
-interface GuidedWalk {
+export interface GuidedWalk {
   /** The index of the waypoint whose card is showing. One past the last means finished. */
   shown: number;
   /** Whether the person is at that waypoint. */

@@ -1,20 +1,12 @@
-import {
-  filterOutings,
-  SERVER_PAGES,
-  type Outing,
-  type OutingFilter,
-} from '@nature-guide/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { filterOutings, SERVER_PAGES, type OutingFilter } from '@nature-guide/contract';
 import Compass from 'lucide-react-native/icons/compass';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { prepareMap } from '@/components/map/MapCanvas';
-import { PullToRefresh } from '@/components/shared/PullToRefresh';
-import { Blank, Button, IconButton, LoadFailure, TabScreen, Words } from '@/components/ui';
+import { Blank, IconButton, LoadFailure, TabScreen, Words } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings } from '@/hooks/useCatalog';
 import { openPage } from '@/lib/api/openPage';
@@ -22,44 +14,8 @@ import { counted } from '@/utils/wording';
 import { ExploreMap } from './ExploreMap';
 import { FilterBar } from './FilterBar';
 import { FilterSheet } from './FilterSheet';
-import { OutingBones, OutingCard } from './OutingCard';
-
-interface Action {
-  label: string;
-  onPress: () => void;
-}
-
-interface OutingListProps {
-  outings: Outing[];
-  filter: OutingFilter;
-  authoring: Action;
-  onPull: () => Promise<unknown>;
-}
-
-function OutingList({ outings, filter, authoring, onPull }: OutingListProps): ReactElement {
-  const list = useRef<FlashListRef<Outing>>(null);
-  useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
-  return (
-    <FlashList
-      ref={list}
-      data={outings}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View className="px-4 pb-3">
-          <OutingCard outing={item} />
-        </View>
-      )}
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<PullToRefresh onPull={onPull} />}
-      ListFooterComponent={
-        <Button role="link" weight="text" className="mx-4 mb-4" {...authoring} />
-      }
-    />
-  );
-}
+import { OutingBones } from './OutingCard';
+import { OutingList } from './OutingList';
 
 export function ExploreScreen(): ReactElement {
   const config = useAppConfig();
@@ -78,10 +34,11 @@ export function ExploreScreen(): ReactElement {
     onPress: () => openPage(config?.authorSiteUrl ?? SERVER_PAGES.authoring),
   };
   const hasOutings = Boolean(catalog?.length);
+  const isLoading = !catalog && !error;
 
   function nothingToList(): ReactElement {
-    if (!catalog && error) return <LoadFailure subject="outings" error={error} onRetry={refetch} />;
-    if (!catalog) return <OutingBones label="Loading outings" />;
+    if (isLoading) return <OutingBones />;
+    if (!catalog) return <LoadFailure subject="outings" error={error} onRetry={refetch} />;
     if (!hasOutings) {
       return (
         <Blank
@@ -132,7 +89,7 @@ export function ExploreScreen(): ReactElement {
       }
     >
       <View className="flex-1">
-        {hasOutings && (
+        {(hasOutings || isLoading) && (
           <View pointerEvents="box-none" className={`z-10 ${wantsMap ? 'pt-3' : 'pt-0'}`}>
             <FilterBar filter={filter} onChange={change} onOpenSheet={() => setIsFiltering(true)} />
           </View>

@@ -1,11 +1,11 @@
 import type { OutingFilter } from '@nature-guide/contract';
-import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Chip, Field, IconButton } from '@/components/ui';
-import { toggledActivity, useFilteredSpeciesName, type FilterProps } from './FilterSheet';
+import { SearchField } from '@/components/shared/SearchField';
+import { Chip, IconButton } from '@/components/ui';
+import { toggledActivity, useFilteredSpeciesName, type FilterProps } from './filters';
 import { ACTIVITY_LOOKS, DURATION_LABELS } from './labels';
 
 interface ActiveFilter {
@@ -37,25 +37,11 @@ export function FilterBar({
     <View pointerEvents="box-none" className={active.length > 0 ? 'pb-1' : 'pb-3'}>
       <View className="flex-row items-center gap-2 px-4">
         <View className="flex-1">
-          <Field
+          <SearchField
             label="Search outings"
             placeholder="Outing or species"
-            glyph={Search}
-            autoCorrect={false}
-            autoCapitalize="none"
-            enterKeyHint="search"
             value={filter.q ?? ''}
             onChangeText={(q) => onChange({ q })}
-            trailing={
-              filter.q ? (
-                <IconButton
-                  glyph={X}
-                  label="Clear search"
-                  className="-mr-3"
-                  onPress={() => onChange({ q: '' })}
-                />
-              ) : null
-            }
           />
         </View>
         <IconButton

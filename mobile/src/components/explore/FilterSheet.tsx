@@ -1,68 +1,14 @@
-import {
-  ACTIVITIES,
-  DURATION_BUCKETS,
-  type Activity,
-  type OutingFilter,
-} from '@nature-guide/contract';
+import { ACTIVITIES, DURATION_BUCKETS } from '@nature-guide/contract';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SearchSheet, type Choice } from '@/components/compose/SearchSheet';
 import { Button, Card, Chip, Row, Sheet } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
-import { useOutings, useSpecies } from '@/hooks/useCatalog';
 import { counted } from '@/utils/wording';
+import { toggledActivity, useFilteredSpeciesName, type FilterProps } from './filters';
 import { ACTIVITY_LOOKS, DURATION_LABELS } from './labels';
 import { ChipSection, Section } from './Section';
-
-const SPECIES_WORDS = { title: 'Choose a species', plural: 'species', none: 'Any species' };
-
-export interface FilterProps {
-  filter: OutingFilter;
-  /** Gets only the parts that change. */
-  onChange: (changes: OutingFilter) => void;
-}
-
-export function toggledActivity({ activity = [] }: OutingFilter, one: Activity): OutingFilter {
-  return {
-    activity: activity.includes(one)
-      ? activity.filter((other) => other !== one)
-      : [...activity, one],
-  };
-}
-
-export function useFilteredSpeciesName({ speciesTagId }: OutingFilter): string | undefined {
-  return useSpecies().data?.find(({ id }) => id === speciesTagId)?.commonName;
-}
-
-/** Offers only the species that some outing has, since any other would match nothing. */
-function SpeciesChoice({
-  filter,
-  onChange,
-  onClose,
-}: FilterProps & { onClose: () => void }): ReactElement {
-  const species = useSpecies();
-  const counts = new Map<string, number>();
-  for (const { id } of useOutings().data?.flatMap((outing) => outing.species) ?? []) {
-    counts.set(id, (counts.get(id) ?? 0) + 1);
-  }
-  const choices = species.data?.flatMap(({ id, commonName, scientificName }): Choice[] => {
-    const count = counts.get(id);
-    return count
-      ? [{ id, title: commonName, detail: `${scientificName} · ${counted(count, 'outing')}` }]
-      : [];
-  });
-  return (
-    <SearchSheet
-      words={SPECIES_WORDS}
-      query={species}
-      choices={choices}
-      selectedId={filter.speciesTagId}
-      onPick={(choice) => onChange({ speciesTagId: choice?.id })}
-      onClose={onClose}
-    />
-  );
-}
+import { SpeciesFilter } from './SpeciesFilter';
 
 interface FilterSheetProps extends FilterProps {
   matchCount: number;
@@ -83,7 +29,7 @@ export function FilterSheet({
   const [isChoosingSpecies, setIsChoosingSpecies] = useState(false);
   if (isChoosingSpecies) {
     return (
-      <SpeciesChoice
+      <SpeciesFilter
         filter={filter}
         onChange={onChange}
         onClose={() => setIsChoosingSpecies(false)}

@@ -1,30 +1,24 @@
-import {
-  WAYPOINT_KINDS,
-  type Outing,
-  type TakenOuting,
-  type Waypoint,
-} from '@nature-guide/contract';
+import type { Outing, TakenOuting } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { NumberDisc, waypointMarks } from '@/components/map/marks';
+import { waypointMarks } from '@/components/map/marks';
 import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
 import { outingPlaces } from '@/components/map/scene';
-import { Badge, Card, Chip, Icon, Tap, Words, type Glyph } from '@/components/ui';
-import { useAppConfig } from '@/hooks/useAppConfig';
+import { Badge, Card, Chip, Icon, Words, type Glyph } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { durationText, eventTimeText, isPastEvent, lengthText } from '@/lib/guide/wording';
+import { durationText, lengthText } from '@/lib/guide/wording';
 import { counted } from '@/utils/wording';
 import { openWaypoint } from './actions';
 import { Cover } from './Cover';
-import { ACTIVITY_LOOKS, KIND_LOOKS } from './labels';
+import { ACTIVITY_LOOKS } from './labels';
 import { RetiredBanner } from './RetiredBanner';
 import { ChipSection, Section } from './Section';
+import { WaypointGroups } from './WaypointGroups';
 
 function Fact({ glyph, label }: { glyph: Glyph; label: string }): ReactElement {
   return (
@@ -34,31 +28,6 @@ function Fact({ glyph, label }: { glyph: Glyph; label: string }): ReactElement {
         {label}
       </Words>
     </View>
-  );
-}
-
-function WaypointRow({ waypoint, isPast }: { waypoint: Waypoint; isPast: boolean }): ReactElement {
-  const timeZone = useAppConfig()?.region.timeZone;
-  return (
-    <Tap
-      role="link"
-      onPress={() => openWaypoint(waypoint)}
-      className="min-h-14 flex-row items-center gap-3 px-3 py-2"
-    >
-      <NumberDisc number={waypoint.order} greyed={isPast} />
-      <View className="flex-1 items-start gap-1">
-        <Words tone={isPast ? 'faded' : 'ink'} className="max-w-full">
-          {waypoint.name}
-        </Words>
-        {isPast && <Badge label="Past event" tone="faded" />}
-        {!isPast && waypoint.eventStart && timeZone && (
-          <Words kind="smallFigure" tone="faded">
-            {eventTimeText(waypoint.eventStart, timeZone)}
-          </Words>
-        )}
-      </View>
-      <Icon glyph={ChevronRight} />
-    </Tap>
   );
 }
 
@@ -114,24 +83,7 @@ export function OutingAbout({
         <RouteCredit credit={outing.credit} />
       </Section>
 
-      {WAYPOINT_KINDS.map((kind) => {
-        const ofKind = waypoints.filter((waypoint) => waypoint.kind === kind);
-        return (
-          ofKind.length > 0 && (
-            <Section key={kind} title={KIND_LOOKS[kind].heading}>
-              <Card className="mt-1">
-                {ofKind.map((waypoint) => (
-                  <WaypointRow
-                    key={waypoint.id}
-                    waypoint={waypoint}
-                    isPast={isPastEvent(waypoint, now)}
-                  />
-                ))}
-              </Card>
-            </Section>
-          )
-        );
-      })}
+      <WaypointGroups waypoints={waypoints} now={now} />
 
       {species.length > 0 && (
         <ChipSection title="What you might see">

@@ -1,8 +1,9 @@
-import { outingPath, type Outing } from '@nature-guide/contract';
+import { outingPath, type Outing, type OutingFilter } from '@nature-guide/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, Bone, Bones, Card, Icon, Tap, Words } from '@/components/ui';
+import { tagsInOrder } from '@/lib/guide/tags';
 import { durationText } from '@/lib/guide/wording';
 import { SHADOWS } from '@/theme';
 import { Cover } from './Cover';
@@ -10,9 +11,26 @@ import { ACTIVITY_LOOKS } from './labels';
 
 const TAGS_SHOWN = 2;
 
-function spokenSummary({ title, durationMinutes, area, activities, species }: Outing): string {
-  const tags = species.slice(0, TAGS_SHOWN).map(({ commonName }) => commonName);
-  return [title, durationText(durationMinutes), area, ...activities, ...tags].join(', ');
+/** The whole card is one link, with one name for screen readers. */
+function OutingLink({
+  outing,
+  tags = [],
+  children,
+}: {
+  outing: Outing;
+  tags?: string[];
+  children: ReactNode;
+}): ReactElement {
+  const { id, title, durationMinutes, area, activities } = outing;
+  return (
+    <Tap
+      role="link"
+      aria-label={[title, durationText(durationMinutes), area, ...activities, ...tags].join(', ')}
+      onPress={() => router.push(outingPath(id))}
+    >
+      {children}
+    </Tap>
+  );
 }
 
 function Essentials({ outing }: { outing: Outing }): ReactElement {
@@ -31,54 +49,53 @@ function Essentials({ outing }: { outing: Outing }): ReactElement {
   );
 }
 
-export function OutingCard({ outing }: { outing: Outing }): ReactElement {
+export function OutingCard({
+  outing,
+  filter,
+}: {
+  outing: Outing;
+  filter: OutingFilter;
+}): ReactElement {
+  const tags = tagsInOrder(outing, filter).slice(0, TAGS_SHOWN);
   const untold = outing.species.length - TAGS_SHOWN;
   return (
-    <Tap
-      role="link"
-      aria-label={spokenSummary(outing)}
-      onPress={() => router.push(outingPath(outing.id))}
-    >
+    <OutingLink outing={outing} tags={tags}>
       <Card className="gap-3 p-3">
         <Cover url={outing.coverUrl} className="aspect-[2/1] rounded-chip" />
         <View className="gap-1">
           <Essentials outing={outing} />
         </View>
-        {outing.species.length > 0 && (
+        {tags.length > 0 && (
           <View className="flex-row flex-wrap gap-1.5">
-            {outing.species.slice(0, TAGS_SHOWN).map(({ id, commonName }) => (
-              <Badge key={id} label={commonName} tone="fern" />
+            {tags.map((tag) => (
+              <Badge key={tag} label={tag} tone="fern" />
             ))}
             {untold > 0 && <Badge label={`+${untold}`} tone="faded" />}
           </View>
         )}
       </Card>
-    </Tap>
+    </OutingLink>
   );
 }
 
 /** Floats over the map for the pin that was tapped. */
 export function OutingPreview({ outing }: { outing: Outing }): ReactElement {
   return (
-    <Tap
-      role="link"
-      aria-label={spokenSummary(outing)}
-      onPress={() => router.push(outingPath(outing.id))}
-    >
+    <OutingLink outing={outing}>
       <Card className="flex-row items-center gap-3 p-3" style={SHADOWS.floating}>
         <Cover url={outing.coverUrl} className="size-20 rounded-chip" />
         <View className="flex-1 gap-1">
           <Essentials outing={outing} />
         </View>
       </Card>
-    </Tap>
+    </OutingLink>
   );
 }
 
-export function OutingBones({ label }: { label: string }): ReactElement {
+export function OutingBones(): ReactElement {
   return (
     <View className="px-4">
-      <Bones label={label}>
+      <Bones label="Loading outings">
         {[0, 1].map((key) => (
           <Card key={key} className="gap-3 p-3">
             <Bone className="aspect-[2/1] rounded-chip" />

@@ -1,7 +1,6 @@
 import { outingPath, type Outing } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
@@ -24,16 +23,9 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
   const isOffered = outing.status === 'published';
   const footer = (
     <View className="flex-row flex-wrap gap-2">
+      <Button className="grow" weight="outline" tone="river" label="Mark as taken" onPress={mark} />
       <Button
-        className="grow"
-        weight="outline"
-        tone="river"
-        glyph={Check}
-        label="Mark as taken"
-        onPress={mark}
-      />
-      <Button
-        className="grow-[3]"
+        className="grow-[6]"
         glyph={Navigation}
         label="Start"
         onPress={() => router.push(`${outingPath(outing.id)}/guide`)}

@@ -2,10 +2,10 @@ import type { Outing } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
-import { Blank, LoadFailure, Screen } from '@/components/ui';
+import { View } from 'react-native';
+import { Blank, Bone, Bones, LoadFailure, Screen } from '@/components/ui';
 import { useOuting } from '@/hooks/useCatalog';
 import { hasStatus } from '@/lib/api/client';
-import { OutingBones } from './OutingCard';
 
 export function NotInCatalog({ subject }: { subject: string }): ReactElement {
   return (
@@ -16,6 +16,20 @@ export function NotInCatalog({ subject }: { subject: string }): ReactElement {
       message="The link may be old, or cut short."
       action={{ label: 'Explore outings', onPress: () => router.dismissTo('/explore') }}
     />
+  );
+}
+
+function OutingPageBones(): ReactElement {
+  return (
+    <View className="px-4">
+      <Bones label="Loading the outing">
+        <Bone className="h-11 rounded-button" />
+        <Bone className="aspect-[16/9] rounded-card" />
+        <Bone className="h-7 w-3/5 rounded-chip" />
+        <Bone className="h-4 w-2/5 rounded-chip" />
+        <Bone className="h-24 rounded-chip" />
+      </Bones>
+    </View>
   );
 }
 
@@ -32,7 +46,7 @@ export function WithOuting({
   const isUnknown = hasStatus(error, 404) || hasStatus(error, 400);
   return (
     <Screen title="Outing">
-      {!error && <OutingBones label="Loading the outing" />}
+      {!error && <OutingPageBones />}
       {isUnknown && <NotInCatalog subject="outing" />}
       {Boolean(error) && !isUnknown && (
         <LoadFailure subject="this outing" error={error} onRetry={refetch} />

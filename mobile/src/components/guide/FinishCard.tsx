@@ -3,15 +3,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { postAbout } from '@/components/explore/actions';
-import { Button, IconDisc, Words } from '@/components/ui';
+import { Button, Icon, IconDisc, Words } from '@/components/ui';
 import { useTakenMark } from '@/hooks/useTaken';
 
 export function FinishCard({ outing }: { outing: Outing }): ReactElement {
-  const { mark } = useTakenMark(outing.id);
+  const { isTakenToday, mark } = useTakenMark(outing.id);
   return (
-    <ScrollView className="grow-0" contentContainerClassName="gap-2 p-4 pb-2">
+    <View className="gap-2 pb-2">
       <View className="mb-2 flex-row items-center gap-3">
         <IconDisc glyph={Flag} />
         <View className="flex-1">
@@ -23,13 +23,22 @@ export function FinishCard({ outing }: { outing: Outing }): ReactElement {
           </Words>
         </View>
       </View>
-      <Button glyph={Check} label="Mark as taken" onPress={mark} />
+      {isTakenToday ? (
+        <View className="min-h-12 flex-row items-center justify-center gap-2 rounded-button bg-river/10">
+          <Icon glyph={Check} tone="river" />
+          <Words kind="label" tone="river">
+            Taken today
+          </Words>
+        </View>
+      ) : (
+        <Button label="Mark as taken" onPress={mark} />
+      )}
       <Button
-        weight="outline"
+        weight={isTakenToday ? 'filled' : 'outline'}
         glyph={Camera}
         label="Post a photo"
         onPress={() => postAbout(outing)}
       />
-    </ScrollView>
+    </View>
   );
 }

@@ -10,18 +10,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shareOuting } from '@/components/explore/actions';
 import { RetiredBanner } from '@/components/explore/RetiredBanner';
 import { waypointMarks } from '@/components/map/marks';
-import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
+import { OutingMap } from '@/components/map/OutingMap';
 import { legPlaces, outingPlaces } from '@/components/map/scene';
-import { Button, IconButton, Words } from '@/components/ui';
+import { IconButton, Words } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useWalk } from '@/hooks/useWalk';
 import type { Place } from '@/lib/guide/places';
-import { SHADOWS } from '@/theme';
-import { FinishCard } from './FinishCard';
+import { GuidePanel } from './GuidePanel';
 import { PositionBanner } from './PositionBanner';
-import { WaypointCard } from './WaypointCard';
 
-/** The card's rounded corners lie over the map by this much. */
+/** The panel's rounded corners lie over the map by this much. */
 const OVERLAP = 20;
 const CONTROLS_WIDTH = 44;
 
@@ -29,7 +27,8 @@ export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
   const { waypoints } = outing;
   const insets = useSafeAreaInsets();
   const now = useNow();
-  const { shown, hasArrived, show, fix, problem } = useWalk(waypoints);
+  const walk = useWalk(waypoints);
+  const { shown, show, fix, problem } = walk;
   const waypoint = waypoints[shown];
   const [headHeight, setHeadHeight] = useState(insets.top + 56);
   // What a map control asked to see. It holds until another card is shown.
@@ -96,52 +95,7 @@ export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
         </View>
       </View>
 
-      <View
-        role="group"
-        aria-label="Current waypoint"
-        className="max-h-[66%] rounded-t-sheet border-t border-line bg-paper"
-        style={[SHADOWS.floating, { paddingBottom: insets.bottom + 8 }]}
-      >
-        {waypoint ? (
-          <WaypointCard
-            key={`${waypoint.id} ${hasArrived}`}
-            waypoint={waypoint}
-            count={waypoints.length}
-            position={fix}
-            hasArrived={hasArrived}
-          />
-        ) : (
-          <FinishCard outing={outing} />
-        )}
-        <View className="gap-2 px-4">
-          <View className="flex-row gap-2">
-            <Button
-              className="flex-1"
-              weight="outline"
-              tone="faded"
-              label="Previous"
-              disabled={shown === 0}
-              onPress={() => show(shown - 1)}
-            />
-            {waypoint ? (
-              <Button
-                className="flex-1"
-                label={shown === waypoints.length - 1 ? 'Finish' : 'Next'}
-                onPress={() => show(shown + 1)}
-              />
-            ) : (
-              <Button
-                className="flex-1"
-                weight="outline"
-                tone="faded"
-                label="Done"
-                onPress={leave}
-              />
-            )}
-          </View>
-          <RouteCredit credit={outing.credit} />
-        </View>
-      </View>
+      <GuidePanel outing={outing} walk={walk} onDone={leave} />
     </View>
   );
 }

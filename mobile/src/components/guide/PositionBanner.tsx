@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui';
 import type { PositionProblem } from '@/hooks/usePosition';
 
 const CAUSES: Record<PositionProblem, string> = {
-  refused: 'Location is not allowed, so the map cannot show where you are.',
-  unavailable: 'Location is switched off, so the map cannot show where you are.',
+  refused: 'Location is not allowed, so you are not shown on the map.',
+  unavailable: 'Location is switched off, so you are not shown on the map.',
   approximate: 'Precise location is off, so waypoints cannot open as you reach them.',
 };
 
@@ -16,7 +16,7 @@ export function PositionBanner({ problem }: { problem: PositionProblem }): React
   return (
     <Banner
       glyph={MapPinOff}
-      message={`${CAUSES[problem]} Use Next and Previous.`}
+      message={CAUSES[problem]}
       action={Platform.OS === 'web' ? undefined : SETTINGS}
     />
   );

@@ -1,7 +1,7 @@
 import type { Waypoint } from '@nature-guide/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { openWaypoint } from '@/components/explore/actions';
 import { WaypointHeading, WaypointNotes } from '@/components/explore/WaypointNotes';
 import { Badge, Tap, Words } from '@/components/ui';
@@ -32,7 +32,7 @@ export function WaypointCard({
     )
   );
   return (
-    <ScrollView className="grow-0" contentContainerClassName="gap-2 px-4 pt-4">
+    <View className="gap-2">
       <WaypointHeading waypoint={waypoint} count={count} kind="heading" status={status} />
       <View>
         {hasArrived ? (
@@ -52,6 +52,6 @@ export function WaypointCard({
           </Words>
         </Tap>
       </View>
-    </ScrollView>
+    </View>
   );
 }

@@ -66,7 +66,8 @@ export function waypointMarks(
       id,
       lat,
       lng,
-      raised: id === chosenId,
+      // Where a loop's two ends lie together, the start is the one to see.
+      raised: chosenId ? id === chosenId : order === 1,
       view: (
         <MarkButton label={`Waypoint ${order}: ${name}`} onPress={() => onPress(waypoint)}>
           <NumberDisc number={order} chosen={id === chosenId} greyed={isPastEvent(waypoint, now)} />

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { directionsUrl } from './directions';
 import { outingsThatFit } from './savedOutings';
+import { tagsInOrder } from './tags';
 import { withWaitingMarks } from './taken';
 import { awayText, durationText, eventTimeText } from './wording';
 
@@ -37,6 +38,14 @@ it("counts waiting marks once for each of the region's days", () => {
     { outing: pond, lastTakenAt: '2026-01-06T09:00:00.000Z', count: 5 },
     { outing: hill, lastTakenAt: '2026-01-06T08:30:00.000Z', count: 1 },
   ]);
+});
+
+it("puts the species that were asked for first, and otherwise keeps the author's order", () => {
+  const names = ['Mallard', 'Green Heron', 'Great Blue Heron'];
+  const outing = { species: names.map((commonName, id) => ({ id: `${id}`, commonName })) };
+  expect(tagsInOrder(outing, {})).toEqual(names);
+  expect(tagsInOrder(outing, { q: 'blue HERON ' })).toEqual([...names].reverse());
+  expect(tagsInOrder(outing, { q: 'blue', speciesTagId: '1' })[0]).toBe('Green Heron');
 });
 
 it('saves no more of a huge catalog than Android can read back', () => {
