@@ -1,10 +1,24 @@
-import { importFixture, WAYPOINTS } from '../server/src/catalog/fixtures';
-import { expect, test } from './support/fixtures';
-import { button, card, continueWithGoogle, expectAccessible, publish, tab } from './support/steps';
+import { importFixture } from '../server/src/catalog/fixtures';
+import {
+  button,
+  card,
+  continueWithGoogle,
+  DAY_MS,
+  expect,
+  expectAccessible,
+  importPondWalk,
+  publish,
+  tab,
+  test,
+  WAYPOINTS,
+} from './support';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const TWO_OUTINGS = {
-  species: [{ commonName: 'Osprey', scientificName: 'Pandion haliaetus', group: 'bird' }],
+  species: [
+    { commonName: 'Bushtit', scientificName: 'Psaltriparus minimus', group: 'bird' },
+    { commonName: 'Mallard', scientificName: 'Anas platyrhynchos', group: 'bird' },
+    { commonName: 'Osprey', scientificName: 'Pandion haliaetus', group: 'bird' },
+  ],
   outings: {
     walk: { title: 'Café walk' },
     paddle: {
@@ -12,7 +26,7 @@ const TWO_OUTINGS = {
       activities: ['paddling'],
       durationMinutes: 400,
       area: 'North',
-      species: ['Osprey'],
+      species: ['Mallard', 'Bushtit', 'Osprey'],
       route: [
         [45.6, -122.7],
         [45.61, -122.7],
@@ -33,9 +47,7 @@ async function openExplore(product, openPhone) {
 }
 
 async function openOuting(product, openPhone, who, fields = {}, options = {}) {
-  const id = (await importFixture(product.context, { outings: { pond: fields } })).outingIds.get(
-    'pond',
-  );
+  const id = await importPondWalk(product, fields);
   return { id, page: await openPhone(who, { path: `/outing/${id}`, ...options }) };
 }
 
@@ -91,7 +103,7 @@ test('the search and the species filter work offline', async ({ product, openPho
   await page.context().setOffline(true);
   await button(page, /^Osprey/).click();
   await button(page, 'Show 1 outing').click();
-  await expect(outingCards(page)).toHaveText([/Island paddle/]);
+  await expect(outingCards(page)).toHaveText([/Island paddle.*Osprey/]);
   await button(page, 'Remove filter: Osprey').click();
   await page.getByRole('textbox', { name: 'Search outings' }).fill('CAFE');
   await expect(outingCards(page)).toHaveText([/Café walk/]);
@@ -142,6 +154,15 @@ test('an outing has a stream of its own, and a link to share', async ({ product,
   );
   await tab(page, 'Stream').click();
   await expect(card(page, 'Seen')).toHaveText([/Seen here/]);
+});
+
+test("an outing's link opens without waiting for the whole catalog", async ({
+  product,
+  openPhone,
+}) => {
+  const prepare = (blank) => blank.route('**/outings', () => {});
+  const { page } = await openOuting(product, openPhone, 'guest', {}, { prepare });
+  await expect(page.getByRole('heading', { name: 'Pond walk' })).toBeVisible();
 });
 
 test("a draft's link reveals nothing", async ({ product, openPhone }) => {

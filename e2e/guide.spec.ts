@@ -1,8 +1,5 @@
 import sharp from 'sharp';
-import { importFixture, WAYPOINTS } from '../server/src/catalog/fixtures';
-import { postText } from './support/composing';
-import { expect, test } from './support/fixtures';
-import { button } from './support/steps';
+import { button, expect, importPondWalk, postText, test, WAYPOINTS } from './support';
 
 const ROUTE_COLOUR = '#1B5E8C';
 
@@ -12,9 +9,9 @@ const dot = (page) => page.getByRole('img', { name: 'Your location' });
 const southOf = ({ lat, lng }, meters) => ({ latitude: lat - meters / 111_195, longitude: lng });
 const located = (geolocation) => ({ permissions: ['geolocation'], geolocation });
 
-async function openGuide(product, openPhone, options) {
-  const { outingIds } = await importFixture(product.context, { outings: { pond: {} } });
-  return openPhone('guest', { path: `/outing/${outingIds.get('pond')}/guide`, ...options });
+async function openGuide(product, openPhone, options, changes = {}) {
+  const id = await importPondWalk(product, changes);
+  return openPhone('guest', { path: `/outing/${id}/guide`, ...options });
 }
 
 /** The colour on screen halfway between two waypoints, which the fixture's route joins straight. */
@@ -70,11 +67,25 @@ test('acceptance 5: with location refused, the map shows the route and a banner'
   await expect(waypointCard(page).getByRole('heading')).toHaveText('Heron pond');
 });
 
+test('at 200% text the map keeps some room, and the buttons stay in reach', async ({
+  product,
+  openPhone,
+}) => {
+  const credit = 'Contains data from the parks bureau and the regional government. '.repeat(2);
+  const page = await openGuide(product, openPhone, { permissions: [] }, { credit });
+  const banner = page.getByRole('status').filter({ hasText: 'Location is not allowed' });
+  await expect(banner).toBeVisible();
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const [above, below] = [await banner.boundingBox(), await waypointCard(page).boundingBox()];
+  expect(below.y - above.y - above.height).toBeGreaterThan(120);
+  await expect(button(page, 'Next')).toBeInViewport({ ratio: 1 });
+});
+
 test('a whole outing that was never opened is walked offline, and marked on its own day', async ({
   product,
   openPhone,
 }) => {
-  await importFixture(product.context, { outings: { pond: { title: 'Pond walk' } } });
+  await importPondWalk(product);
   const rin = await product.signIn('Rin');
   let mapIsLoaded;
   const page = await openPhone(rin, {
@@ -103,6 +114,7 @@ test('a whole outing that was never opened is walked offline, and marked on its 
   await button(page, 'Finish').click();
   await button(page, 'Mark as taken').click();
   await expect(page.getByText('when you are back online')).toBeVisible();
+  await expect(waypointCard(page)).toContainText('Taken today');
   const markedBy = Date.now();
   await button(page, 'Post a photo').click();
   await expect(postText(page)).toBeVisible();

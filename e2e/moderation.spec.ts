@@ -1,7 +1,17 @@
 import type { ReportReason, ReportTarget } from '@nature-guide/contract';
 import type { Locator, Page } from '@playwright/test';
-import { expect, test, type Product } from './support/fixtures';
-import { button, card, expectAccessible, publish, tab, waitUntilLive } from './support/steps';
+import {
+  button,
+  card,
+  expect,
+  expectAccessible,
+  publish,
+  tab,
+  test,
+  waitUntilLive,
+  type OpenPhone,
+  type Product,
+} from './support';
 
 /** Files each report as a different person. */
 async function reportAll(
@@ -14,6 +24,15 @@ async function reportAll(
     const reporter = await product.signIn('Reporter');
     expect((await reporter.post('/reports', { targetType, targetId, reason })).status).toBe(204);
   }
+}
+
+async function openAsModerator(
+  product: Product,
+  openPhone: OpenPhone,
+  options = {},
+): Promise<Page> {
+  const moderator = await product.signIn('Mo', { role: 'moderator' });
+  return openPhone(moderator, { path: '/moderation', ...options });
 }
 
 async function chooseFromMenu(item: Locator, action: string | RegExp): Promise<void> {
@@ -43,8 +62,7 @@ test('acceptance 10: three reports take a post off the feed and into the queue',
   }
   await expect(reader.getByText('Nothing spotted yet')).toBeVisible();
 
-  const moderator = await product.signIn('Mo', { role: 'moderator' });
-  const page = await openPhone(moderator, { path: '/profile' });
+  const page = await openAsModerator(product, openPhone, { path: '/profile' });
   await button(page, 'Moderation').click();
   const row = page.getByRole('article');
   await expect(row).toHaveText([
@@ -74,8 +92,7 @@ test('a hidden post leaves open screens, its author is told why, and Dismiss bri
   );
   await expectAccessible(author);
 
-  const moderator = await product.signIn('Mo', { role: 'moderator' });
-  const page = await openPhone(moderator, { path: '/moderation' });
+  const page = await openAsModerator(product, openPhone);
   await button(page, 'Dismiss').click();
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await expect(card(reader, 'Feeding the ducks')).toBeVisible();
@@ -91,8 +108,7 @@ test('a moderator hides a reported comment, and restores it', async ({ product, 
   const [reader, author] = await Promise.all([openPhone(rin, { path }), openPhone(sam, { path })]);
   await report(reader, 'Take it home', 'Unsafe');
 
-  const moderator = await product.signIn('Mo', { role: 'moderator' });
-  const page = await openPhone(moderator, { path: '/moderation', colorScheme: 'dark' });
+  const page = await openAsModerator(product, openPhone, { colorScheme: 'dark' });
   await expect(card(page, 'Take it home')).toContainText(/Comment.*Unsafe.*1 report /);
   await page.getByRole('link', { name: 'Open the post' }).click();
   await expect(card(page, 'My newt')).toBeVisible();
@@ -132,8 +148,7 @@ test('a decision that fails keeps its row, and one on a deleted post clears it',
   const sam = await product.signIn('Sam');
   const post = await publish(sam, { text: 'Cheap binoculars' });
   await reportAll(product, 'post', post.id, ['spam']);
-  const moderator = await product.signIn('Mo', { role: 'moderator' });
-  const page = await openPhone(moderator, { path: '/moderation' });
+  const page = await openAsModerator(product, openPhone);
   await page.route('**/reports/decisions', (route) => route.abort(), { times: 1 });
   await button(page, 'Hide').click();
   await expect(page.getByText('No connection. Check your signal and try again.')).toBeVisible();
@@ -154,8 +169,7 @@ test('the queue pages to its end', async ({ product, openPhone }) => {
     const { body } = await sam.post('/comments', { postId, text: `Advert ${number}` });
     await rin.post('/reports', { targetType: 'comment', targetId: body.id, reason: 'spam' });
   }
-  const moderator = await product.signIn('Mo', { role: 'moderator' });
-  const page = await openPhone(moderator, { path: '/moderation' });
+  const page = await openAsModerator(product, openPhone);
   await page.getByText('Advert 1', { exact: true }).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
@@ -170,8 +184,7 @@ test('people search grants and removes the badge, and leaves moderators alone', 
 }) => {
   const zoe = await product.signIn('Zoë');
   const herPhone = await openPhone(zoe, { path: '/profile' });
-  const moderator = await product.signIn('Mo', { role: 'moderator' });
-  const page = await openPhone(moderator, { path: '/moderation' });
+  const page = await openAsModerator(product, openPhone);
   await tab(page, 'People').click();
   await expect(page.getByRole('switch', { name: 'Mo, moderator' })).toBeDisabled();
   await expectAccessible(page);

@@ -1,20 +1,21 @@
 import { setRole } from '../server/src/accounts/profiles';
-import { importFixture } from '../server/src/catalog/fixtures';
 import { markTaken } from '../server/src/catalog/taken';
 import { makePhoto } from '../server/src/testing/pictures';
-import { expect, test } from './support/fixtures';
 import {
   button,
   card,
   choosePhotos,
   continueWithGoogle,
+  DAY_MS,
+  expect,
   expectAccessible,
+  holdAnswers,
+  importPondWalk,
   publish,
   tab,
+  test,
   waitUntilLive,
-} from './support/steps';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+} from './support';
 
 test('acceptance 1: a new user picks a critter and a name, and has an empty profile', async ({
   openPhone,
@@ -44,7 +45,7 @@ test('acceptance 12: an outing marked taken twice in a day counts once', async (
   product,
   openPhone,
 }) => {
-  await importFixture(product.context, { outings: { 'Pond walk': {} } });
+  await importPondWalk(product);
   const rin = await product.signIn('Rin');
   const page = await openPhone(rin, { path: '/explore' });
   await page.getByRole('link', { name: /Pond walk/ }).click();
@@ -63,8 +64,7 @@ test('Taken lists an outing once, with its latest day in the region, even when r
   product,
   openPhone,
 }) => {
-  const { outingIds } = await importFixture(product.context, { outings: { 'Pond walk': {} } });
-  const outingId = [...outingIds.values()][0] as string;
+  const outingId = await importPondWalk(product);
   const rin = await product.signIn('Rin');
   // At 03:00 UTC it is still the day before in the region, and not where this phone is.
   const latest = new Date(Date.now() - 2 * DAY_MS).setUTCHours(3);
@@ -79,7 +79,7 @@ test('Taken lists an outing once, with its latest day in the region, even when r
   const page = await openPhone(rin, { path: '/profile', timezoneId: 'Asia/Tokyo' });
   const row = page.getByRole('link', { name: /Pond walk/ });
   await expect(row).toHaveText(`Pond walk${day} · 2 times`);
-  await importFixture(product.context, { outings: { 'Pond walk': { status: 'retired' } } });
+  await importPondWalk(product, { status: 'retired' });
   await expect(row).toContainText('No longer offered');
   await expectAccessible(page);
   await row.click();
@@ -157,6 +157,27 @@ test('Edit changes the name and avatar, for other people too', async ({ product,
   const avatar = page.getByRole('img', { name: 'Your avatar: photo' });
   await expect(avatar).toHaveJSProperty('naturalWidth', 512);
   await expect(card(reader, 'My newt')).toContainText('Rin of the marsh');
+});
+
+test('a slow save does not close the screen that was opened since', async ({
+  product,
+  openPhone,
+}) => {
+  const page = await openPhone(await product.signIn('Rin'), { path: '/profile' });
+  const release = await holdAnswers(page, 'PATCH', '**/me');
+  await button(page, 'Edit profile').click();
+  await page.getByLabel('Display name').fill('Rin of the marsh');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Close').click();
+  await button(page, 'Settings').click();
+  const answered = page.waitForEvent('requestfinished', (request) => request.method() === 'PATCH');
+  release();
+  await answered;
+  await button(page, 'Blocked people').click();
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/settings');
 });
 
 test('a new moderator gets the way to Moderation without a restart', async ({

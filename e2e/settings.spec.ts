@@ -1,21 +1,34 @@
 import { SERVER_PAGES } from '@nature-guide/contract';
 import type { Page } from '@playwright/test';
 import { makePhoto } from '../server/src/testing/pictures';
-import { expect, test } from './support/fixtures';
 import {
   button,
   card,
   choosePhotos,
   continueWithGoogle,
+  draftPost,
+  expect,
   expectAccessible,
+  holdAnswers,
   publish,
   tab,
+  test,
   waitUntilLive,
-} from './support/steps';
+  writePost,
+  type OpenPhone,
+  type Product,
+} from './support';
 
 /** All that the app keeps in the browser, its photo store included, as one text. */
 async function storedOn(page: Page): Promise<string> {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
+async function openLiveAsRin(product: Product, openPhone: OpenPhone) {
+  const rin = await product.signIn('Rin');
+  const page = await openPhone(rin);
+  await waitUntilLive(page);
+  return { rin, page };
 }
 
 async function openSettings(page: Page): Promise<void> {
@@ -26,11 +39,6 @@ async function openSettings(page: Page): Promise<void> {
 async function expectGuest(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Start your field journal' })).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function startPost(page: Page, text: string): Promise<void> {
-  await button(page, 'Post').click();
-  await page.getByLabel('Post text').fill(text);
 }
 
 async function expectLinkOpens(page: Page, name: string, url: string): Promise<void> {
@@ -93,12 +101,9 @@ test('signing out offline asks about unsent items, and ends the token on reconne
   product,
   openPhone,
 }) => {
-  const rin = await product.signIn('Rin');
-  const page = await openPhone(rin);
-  await waitUntilLive(page);
+  const { rin, page } = await openLiveAsRin(product, openPhone);
   await page.context().setOffline(true);
-  await startPost(page, 'Otters by the ramp');
-  await button(page, 'Post').click();
+  await writePost(page, 'Otters by the ramp');
   await expect(card(page, 'Otters by the ramp')).toContainText('Queued');
 
   await openSettings(page);
@@ -125,10 +130,8 @@ test('after a 401 the profile says so, and signing out still asks about a draft'
   product,
   openPhone,
 }) => {
-  const rin = await product.signIn('Rin');
-  const page = await openPhone(rin);
-  await waitUntilLive(page);
-  await startPost(page, 'Half a thought');
+  const { rin, page } = await openLiveAsRin(product, openPhone);
+  await draftPost(page, 'Half a thought');
   await button(page, 'Close').click();
   await rin.post('/auth/sign-out');
   await button(page, 'Maybe later').click();
@@ -159,7 +162,7 @@ test('deleting an account clears the device and other screens, and the next one 
 
   const page = await openPhone(rin);
   await waitUntilLive(page);
-  await startPost(page, 'Half a thought');
+  await draftPost(page, 'Half a thought');
   await choosePhotos(page, [await makePhoto()]);
   await expect.poll(() => storedOn(page)).toMatch(/\d{13}-[\w-]{10}\.jpg/);
   await button(page, 'Close').click();
@@ -170,13 +173,7 @@ test('deleting an account clears the device and other screens, and the next one 
   expect((await rin.get('/me')).status).toBe(200);
 
   // The socket tells of the deletion, and is closed, well before the answer gets through.
-  let releaseAnswer = () => {};
-  const answerIsDue = new Promise<void>((resolve) => (releaseAnswer = resolve));
-  await page.route('**/me', async (route) => {
-    const response = await route.fetch();
-    if (route.request().method() === 'DELETE') await answerIsDue;
-    await route.fulfill({ response });
-  });
+  const releaseAnswer = await holdAnswers(page, 'DELETE', '**/me');
   await button(page, 'Delete account').click();
   await button(page, 'Delete my account').click();
   await expect.poll(() => storedOn(page)).not.toContain(rin.token);
@@ -226,8 +223,7 @@ test('signing out withdraws a post that arrived with its reply lost', async ({
   const publicPosts = async () => (await product.guest.get('/posts')).body.posts.length;
   await expect(page.getByText('Nothing spotted yet')).toBeVisible();
   await page.route('**/posts?*', (route) => route.abort());
-  await startPost(page, 'Otters by the ramp');
-  await button(page, 'Post').click();
+  await writePost(page, 'Otters by the ramp');
   await expect.poll(publicPosts).toBe(1);
   await openSettings(page);
   await button(page, 'Sign out').click();
@@ -240,9 +236,7 @@ test('an account deleted elsewhere is cleared from a connected device', async ({
   product,
   openPhone,
 }) => {
-  const rin = await product.signIn('Rin');
-  const page = await openPhone(rin);
-  await waitUntilLive(page);
+  const { rin, page } = await openLiveAsRin(product, openPhone);
   await rin.delete('/me');
   await tab(page, 'Profile').click();
   await expectGuest(page);

@@ -1,13 +1,14 @@
 import { makePhoto } from '../server/src/testing/pictures';
-import { expect, test } from './support/fixtures';
 import {
   button,
   card,
   choosePhotos,
   continueWithGoogle,
+  expect,
   publish,
+  test,
   waitUntilLive,
-} from './support/steps';
+} from './support';
 
 const RIN = { sub: 'sample-explorer' };
 const commentBox = (page) => page.getByRole('textbox', { name: 'Comment' });

@@ -65,3 +65,16 @@ export async function expectAccessible(page: Page): Promise<void> {
     grave.map(({ id, nodes }) => [id, nodes.map((node) => `${node.html} ${node.failureSummary}`)]),
   ).toEqual([]);
 }
+
+/** Lets requests reach the server, and keeps its answers back until the result is called. */
+export async function holdAnswers(page: Page, method: string, url: string): Promise<() => void> {
+  let release = (): void => {};
+  const isDue = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, async (route) => {
+    if (route.request().method() !== method) return route.fallback();
+    const response = await route.fetch();
+    await isDue;
+    await route.fulfill({ response });
+  });
+  return release;
+}

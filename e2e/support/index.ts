@@ -1,0 +1,5 @@
+export * from './composing';
+export * from './feeds';
+export * from './fixtures';
+export * from './outings';
+export * from './steps';
