@@ -39,7 +39,7 @@ export function useReportedItems(state: ReportState): UseInfiniteQueryResult<Rep
 }
 
 const OUTCOMES: Record<Decision, string> = {
-  hide: 'Hidden. You can restore it from Hidden.',
+  hide: 'Moved to Hidden',
   dismiss: 'Reports dismissed',
   restore: 'Restored',
 };

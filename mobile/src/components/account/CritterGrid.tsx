@@ -13,18 +13,14 @@ export function CritterGrid({
   onChoose: (critter: Critter) => void;
 }): ReactElement {
   return (
-    <View
-      role="radiogroup"
-      aria-label="Critters"
-      className="flex-row flex-wrap justify-between gap-y-2"
-    >
+    <View role="radiogroup" aria-label="Critters" className="flex-row flex-wrap gap-y-2">
       {CRITTERS.map((critter) => (
         <Tap
           key={critter}
           role="radio"
           aria-checked={critter === chosen}
           onPress={() => onChoose(critter)}
-          className="min-w-[25%] items-center gap-0.5"
+          className="min-w-[25%] grow items-center gap-0.5"
         >
           <View
             className={`rounded-full border-2 p-0.5 ${critter === chosen ? 'border-fern' : 'border-transparent'}`}

@@ -56,7 +56,7 @@ export function PeopleSearch(): ReactElement {
           onChangeText={setSearch}
         />
         <Words kind="small" tone="faded" className="px-1">
-          Turn a switch on to give the naturalist badge.
+          The switch gives the naturalist badge.
         </Words>
       </View>
       <QueryList

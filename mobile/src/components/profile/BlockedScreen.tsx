@@ -2,8 +2,8 @@ import type { Author } from '@nature-guide/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
-import { Byline } from '@/components/shared/Byline';
-import { Button, Card, Screen, type BlankProps } from '@/components/ui';
+import { Avatar } from '@/components/shared/Avatar';
+import { Button, Card, Screen, Words, type BlankProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { unblock, useBlockedPeople } from '@/hooks/useBlocks';
 import { useSession } from '@/store/session';
@@ -19,8 +19,11 @@ const NOBODY: BlankProps = {
 function BlockedCard({ person }: { person: Author }): ReactElement {
   const { run, running } = useAccountAction(unblock);
   return (
-    <Card className="flex-row items-center gap-3 p-3">
-      <Byline author={person} />
+    <Card className="flex-row flex-wrap items-center justify-end gap-3 p-3">
+      <Avatar person={person} />
+      <Words kind="label" className="min-w-[35%] flex-1">
+        {person.displayName}
+      </Words>
       <Button
         weight="outline"
         label="Unblock"
