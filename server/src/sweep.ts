@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { finishDeletions } from './accounts/deletion';
+import { unlessOutage } from './db/errors';
 import type { Context } from './http/context';
 import { DAY_MS, MINUTE_MS } from './http/limits';
 import { removeStaleUploads } from './media/receive';
@@ -10,10 +11,9 @@ const SWEEP_MS = 10 * MINUTE_MS;
 /** Removes what has outlived its use. Several servers may do so at once. */
 export async function sweep(context: Context, now = Date.now()): Promise<void> {
   const yesterday = now - DAY_MS;
-  // Files go first too, since on a full disk the writes below need their room.
+  // Files go first too, since on a full disk the write below needs their room.
   await removeStaleUploads(context.settings.dataDir, now - 60 * MINUTE_MS);
   await removeDueFiles(context);
-  await finishDeletions(context);
   await context.write(async (tx, announce) => {
     await tx
       .deleteFrom('photos')
@@ -35,20 +35,26 @@ export async function sweep(context: Context, now = Date.now()): Promise<void> {
   await removeDueFiles(context);
 }
 
-/** Sweeps as the server starts, which finishes what a crash cut short, and then on a timer. */
-export function sweepRegularly(app: FastifyInstance, context: Context): void {
-  let running = Promise.resolve();
+/** Runs work as the server starts, which finishes what a crash cut short, and then on a timer. */
+function repeat(app: FastifyInstance, everyMs: number, work: () => Promise<void>): void {
+  let running: Promise<void> | undefined;
   let timer: NodeJS.Timeout | undefined;
-  const start = (): Promise<void> =>
-    (running = running
-      .then(() => sweep(context))
-      .catch((error: unknown) => app.log.error({ err: error }, 'sweep failed')));
+  const start = (): void => {
+    running ??= work()
+      .catch((error: unknown) => app.log.error({ err: error }, 'sweep failed'))
+      .finally(() => (running = undefined));
+  };
   app.addHook('onListen', async () => {
-    void start();
-    timer = setInterval(start, SWEEP_MS);
+    start();
+    timer = setInterval(start, everyMs);
   });
   app.addHook('onClose', async () => {
     clearInterval(timer);
     await running;
   });
+}
+
+export function sweepRegularly(app: FastifyInstance, context: Context): void {
+  repeat(app, SWEEP_MS, () => sweep(context));
+  repeat(app, context.limits.deletionRetryMs, () => finishDeletions(context).catch(unlessOutage));
 }

@@ -4,6 +4,7 @@ import type { Post } from '@nature-guide/contract';
 import { describe, expect, it } from 'vitest';
 import { ConnectionLost } from '../db/errors';
 import type { Write } from '../db/writer';
+import { HOUR_MS } from '../http/limits';
 import { withPhotoFilesKept } from '../media/holds';
 import {
   ask,
@@ -111,7 +112,7 @@ describe.each(ENGINES)('deleting an account on %s', (engine) => {
 });
 
 describe.each(ENGINES)('deleting a busy account on %s', (engine) => {
-  const server = useServer(engine);
+  const server = useServer(engine, { limits: { deletionRetryMs: HOUR_MS } });
 
   /** Gives it over two rounds each of posts, comments, likes and replies. */
   async function makeBusy(leaver: Person, other: Person): Promise<Post> {
@@ -140,6 +141,13 @@ describe.each(ENGINES)('deleting a busy account on %s', (engine) => {
   const everythingStored = async (): Promise<string> =>
     JSON.stringify(await dumpTables(server.context.db));
 
+  async function deleteUntilOutage({ id }: Person): Promise<void> {
+    let writes = 0;
+    const write: Write = (work) =>
+      writes++ === 0 ? server.context.write(work) : Promise.reject(new ConnectionLost('cut'));
+    await deleteAccount({ ...server.context, write }, id);
+  }
+
   it('lets other writes in between, and answers once nothing is left', async () => {
     const [leaver, other] = [await server.signIn(), await server.signIn()];
     const touched = await makeBusy(leaver, other);
@@ -167,14 +175,13 @@ describe.each(ENGINES)('deleting a busy account on %s', (engine) => {
     const url = await uploadPhoto(leaver);
     await post(leaver, { photoUrls: [url] });
     const touched = await makeBusy(leaver, other);
-    let writes = 0;
-    const write: Write = (work) =>
-      writes++ === 0 ? server.context.write(work) : Promise.reject(new ConnectionLost('cut'));
 
-    await deleteAccount({ ...server.context, write }, leaver.id);
+    await deleteUntilOutage(leaver);
 
     expect(await everythingStored()).toContain(leaver.id);
     expect((await leaver.get('/me')).status).toBe(401);
+    const moderator = await server.signIn({ role: 'moderator' });
+    expect((await moderator.get(`/profiles?q=${leaver.id}`)).body.profiles).toEqual([]);
     const again = await server.signIn({ sub: 'cut-short' });
     expect(await feedIds(again, 'filter=mine')).toEqual([]);
 
@@ -183,5 +190,14 @@ describe.each(ENGINES)('deleting a busy account on %s', (engine) => {
     expect(await filesOf(server, url)).toEqual([]);
     expect(await reread(other, touched)).toMatchObject({ likeCount: 0, commentCount: 1 });
     expect((await again.get('/me')).status).toBe(200);
+  });
+
+  it('is finished by a running server soon after an outage', async () => {
+    const running = await startServer({ sharing: server, limits: { deletionRetryMs: 50 } });
+    const leaver = await server.signIn();
+    await makeBusy(leaver, await server.signIn());
+    await deleteUntilOutage(leaver);
+    await expect.poll(everythingStored, { timeout: 60_000 }).not.toContain(leaver.id);
+    await running.close();
   });
 });

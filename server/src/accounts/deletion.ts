@@ -80,7 +80,7 @@ async function removeRest({ write }: Storage, profileId: string): Promise<void> 
 
 /**
  * The first write closes the account for good, and is all that most accounts need. Resolves once
- * all that it had is gone. What an outage or a crash leaves, the next sweep takes.
+ * all that it had is gone. What an outage or a crash leaves, `finishDeletions` takes.
  */
 export async function deleteAccount(storage: Storage, profileId: string): Promise<Profile> {
   const { profile, isGone } = await storage.write(async (tx, announce) => {
@@ -99,5 +99,8 @@ export async function deleteAccount(storage: Storage, profileId: string): Promis
 
 export async function finishDeletions(storage: Storage): Promise<void> {
   const closed = storage.db.selectFrom('profiles').select('id').where('authUid', 'is', null);
-  for (const { id } of await closed.execute()) await removeRest(storage, id);
+  for (const { id } of await closed.execute()) {
+    await removeRest(storage, id);
+    await removeDueFiles(storage);
+  }
 }

@@ -19,6 +19,8 @@ export const DEFAULT_LIMITS = {
   socketMessagesPerBeat: 60,
   socketBacklogBytes: 1024 * 1024,
   heartbeatMs: 30_000,
+  /** How soon the deletion of an account that was cut short is taken up again. */
+  deletionRetryMs: 10_000,
   stalledRequestMs: 2 * MINUTE_MS,
   idleSessionMs: 90 * DAY_MS,
 };

@@ -25,6 +25,7 @@ export async function searchProfiles(db: Db, search: string): Promise<Author[]> 
     .selectFrom('profiles')
     .select(AUTHOR_COLUMNS)
     .where('id', 'in', found)
+    .where('authUid', 'is not', null)
     .orderBy('searchName')
     .execute();
   return rows.map(toAuthor);
