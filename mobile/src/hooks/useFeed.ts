@@ -19,7 +19,6 @@ import { useNextPage, type NextPage } from './useNextPage';
 const SAVED_FILTERS = ['all', 'questions', 'naturalists', 'mine'];
 const SAVED_LENGTH = 80_000;
 const SAVE_DELAY_MS = 1000;
-const RETRY_MS = 15_000;
 
 const feedSaver = createSaver<Feed>({
   owner: currentOwner,
@@ -60,7 +59,6 @@ export function useFeed(scope: FeedScope, isScrolledDown: () => boolean): FeedSt
     queryFn: () =>
       fetchAndReplay(() => catchUp({ fetchPage, postsBeingRead }, viewOf(scope)), apply),
     persister: isSaved ? feedSaver.persisterFn : undefined,
-    refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
     // Comparing by position would copy every post that moved down, and so render every card.
     structuralSharing: false,
   });

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { create } from 'zustand';
 import type { KeptPhoto } from '@/lib/outbox';
 import { photoPicker } from '@/lib/photos/picker';
 import { reduceAndKeep, TOO_MANY_PHOTOS } from '@/lib/photos/reduce';
@@ -6,6 +7,17 @@ import type { Original, PhotoSource } from '@/lib/photos/types';
 import { useConnectivity } from '@/store/connectivity';
 
 export const PHOTO_SOURCES: PhotoSource[] = ['camera', 'library'];
+
+interface Reducing {
+  picksUnderWay: number;
+  problems: string[];
+}
+
+// Reducing goes on when its screen closes, so a screen that opens again has to know of it.
+const useReducing = create<Reducing>(() => ({ picksUnderWay: 0, problems: [] }));
+const setProblems = (problems: string[]): void => useReducing.setState({ problems });
+const countPicks = (by: number): void =>
+  useReducing.setState(({ picksUnderWay }) => ({ picksUnderWay: picksUnderWay + by }));
 
 export interface PhotoPicking {
   /** Lets the person choose, and hands on at most `limit` reduced photos. */
@@ -30,14 +42,13 @@ export function usePhotoPicking(
   { room = 1, edgePixels }: PickingOptions = {},
 ): PhotoPicking {
   const [refused, setRefused] = useState({ camera: false, library: false });
-  const [busy, setBusy] = useState(false);
-  const [problems, setProblems] = useState<string[]>([]);
+  const { picksUnderWay, problems } = useReducing();
   const isForeground = useConnectivity((connectivity) => connectivity.isForeground);
 
   // One at a time: a decoded photo takes some 50 MB.
   async function take(originals: Original[], limit: number): Promise<void> {
     if (originals.length === 0) return;
-    setBusy(true);
+    countPicks(1);
     const met: string[] = [];
     let taken = 0;
     for (const original of originals) {
@@ -53,7 +64,7 @@ export function usePhotoPicking(
       }
     }
     setProblems([...new Set(met)]);
-    setBusy(false);
+    countPicks(-1);
   }
 
   function pick(source: PhotoSource, limit: number): void {
@@ -72,7 +83,10 @@ export function usePhotoPicking(
       () => setProblems(['The last photo was lost when the app closed. Add it again.']),
     );
   });
-  useEffect(() => recover(), []);
+  useEffect(() => {
+    recover();
+    return () => setProblems([]);
+  }, []);
 
   // Coming back from Settings may have changed either answer.
   useEffect(() => {
@@ -84,5 +98,11 @@ export function usePhotoPicking(
     }
   }, [isForeground]);
 
-  return { pick, refused, busy, problems, dismissProblems: () => setProblems([]) };
+  return {
+    pick,
+    refused,
+    busy: picksUnderWay > 0,
+    problems,
+    dismissProblems: () => setProblems([]),
+  };
 }

@@ -1,38 +1,17 @@
-import { ALREADY_TAKEN_MESSAGE, type TakenList, type TakenOuting } from '@nature-guide/contract';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { ALREADY_TAKEN_MESSAGE, type TakenOuting } from '@nature-guide/contract';
+import { useQuery } from '@tanstack/react-query';
 import { isTakenOn, withWaitingMarks } from '@/lib/guide/taken';
 import { CANNOT_SAVE } from '@/lib/outbox';
 import { useConnectivity } from '@/store/connectivity';
 import { notify } from '@/store/notices';
 import { outbox } from '@/store/outbox';
-import { accountSaver, queryClient, read } from '@/store/queries';
 import { useSession } from '@/store/session';
 import { withAccount } from '@/store/signInGate';
+import { takenQuery } from '@/store/taken';
 import { useAppConfig } from './useAppConfig';
 import { useOutings } from './useCatalog';
 import { useNow } from './useNow';
 import { usePendingTakenMarks } from './useOutbox';
-
-const takenQuery = queryOptions({
-  queryKey: ['taken'],
-  queryFn: async () => (await read<TakenList>('/taken')).taken,
-  persister: accountSaver.persisterFn,
-});
-
-outbox.onDelivered((delivery) => {
-  if (delivery.kind === 'taken') {
-    const { taken } = delivery;
-    queryClient.setQueryData(takenQuery.queryKey, (rows = []) => [
-      taken,
-      ...rows.filter(({ outing }) => outing.id !== taken.outing.id),
-    ]);
-  } else if (delivery.kind === 'refusal' && delivery.item.kind === 'taken') {
-    notify(delivery.message, delivery.code === 'already_taken' ? 'info' : 'problem');
-  } else {
-    return;
-  }
-  void queryClient.invalidateQueries({ queryKey: takenQuery.queryKey });
-});
 
 interface TakenResult {
   /** Undefined while nothing is known yet, and for a guest. */

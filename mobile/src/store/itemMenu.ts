@@ -54,6 +54,7 @@ export async function deleteItem(item: MenuItem): Promise<void> {
   });
   if (!confirmed) return;
   withAccount('expired', async () => {
+    notify('Deleting…', 'info');
     await api()
       .delete(`/${kindOf(item)}s/${item.id}`)
       .catch((error: unknown) => {

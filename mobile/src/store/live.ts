@@ -9,6 +9,7 @@ import { notify } from './notices';
 import { outbox } from './outbox';
 import { queryClient, read } from './queries';
 import { dropToken, updateOwnProfile, useSession } from './session';
+import { refetchTaken } from './taken';
 import { afterTouch } from './touch';
 import { REPLIES_KEY, setUnreadReplies } from './unreadReplies';
 
@@ -72,7 +73,7 @@ function onEvent(event: StreamEvent): void {
       return updateOwnProfile(event.author);
     case 'catalog.changed':
       void queryClient.invalidateQueries({ queryKey: [EVERYONE, 'catalog'] });
-      void queryClient.invalidateQueries({ queryKey: ['taken'] });
+      refetchTaken();
   }
 }
 

@@ -4,6 +4,10 @@ import { createSaver, EVERYONE, forgetSavedQueriesExcept } from '@/lib/api/saved
 import { useConnectivity } from './connectivity';
 import { api, GUEST, ownerOf, useSession } from './session';
 
+const RETRY_MS = 15_000;
+
+const mayPass = (error: unknown): boolean => error instanceof ApiError && error.kind !== 'refused';
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -14,10 +18,9 @@ export const queryClient = new QueryClient({
       // Offline, a query fails at once and says so, rather than wait behind a skeleton.
       networkMode: 'always',
       retry: (failures, error) =>
-        failures < 2 &&
-        useConnectivity.getState().isOnline &&
-        error instanceof ApiError &&
-        error.kind !== 'refused',
+        failures < 2 && useConnectivity.getState().isOnline && mayPass(error),
+      // A failed catch-up would otherwise leave an open screen behind until the next gap.
+      refetchInterval: ({ state }) => mayPass(state.error) && RETRY_MS,
     },
     mutations: { networkMode: 'always' },
   },

@@ -1,20 +1,20 @@
 import { withThousands } from '@nature-guide/contract';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${withThousands(count)} ${count === 1 ? one : many}`;
 }
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
-
 export function timeAgo(timestamp: string, now: number): string {
   const then = new Date(timestamp);
-  const elapsed = now - then.getTime();
-  if (elapsed < MINUTE) return 'just now';
-  if (elapsed < HOUR) return `${Math.floor(elapsed / MINUTE)} min ago`;
-  if (elapsed < DAY) return `${Math.floor(elapsed / HOUR)} h ago`;
-  if (elapsed < 14 * DAY) return `${counted(Math.floor(elapsed / DAY), 'day')} ago`;
+  const minutes = differenceInMinutes(now, then);
+  const hours = differenceInHours(now, then);
+  const days = Math.floor(hours / 24);
+  if (minutes < 1) return 'just now';
+  if (hours < 1) return `${minutes} min ago`;
+  if (days < 1) return `${hours} h ago`;
+  if (days < 14) return `${counted(days, 'day')} ago`;
   return then.toLocaleDateString('en-US', { month: 'short', day: 'numeric', year: 'numeric' });
 }
 

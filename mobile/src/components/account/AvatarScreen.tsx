@@ -2,10 +2,10 @@ import { TEXT_RULES, textProblem, type Critter, type Profile } from '@nature-gui
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { PhotoSourceButtons } from '@/components/compose/PhotoSourceButtons';
 import { Avatar } from '@/components/shared/Avatar';
-import { Button, Field, Screen, Words } from '@/components/ui';
+import { Button, Field, FormScroll, Screen, Words } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
@@ -82,10 +82,7 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
       onLeave={() => void leaveUnsaved()}
       footer={<Button label="Save" busy={isSaving} onPress={save} />}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-6 px-4 pb-6 pt-2"
-      >
+      <FormScroll contentContainerClassName="gap-6 px-4 pb-6 pt-2">
         <View className="items-center">
           <Avatar person={shown} size={112} label="Your avatar" />
         </View>
@@ -122,7 +119,7 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
             />
           )}
         </View>
-      </ScrollView>
+      </FormScroll>
     </Screen>
   );
 }

@@ -169,33 +169,33 @@ describe('a comment draft', () => {
 
   it('survives leaving the screen and the app, for its own post', async () => {
     const { result, unmount } = await open('first');
-    await act(async () => result.current[1]('A raccoon'));
+    await act(async () => result.current.change({ text: 'A raccoon' }));
     unmount();
     useDrafts.setState({}, true);
-    expect((await open('second')).result.current[0]).toBe('');
-    expect((await open('first')).result.current[0]).toBe('A raccoon');
+    expect((await open('second')).result.current.text).toBe('');
+    expect((await open('first')).result.current.text).toBe('A raccoon');
   });
 
   it('follows a guest into the account, and no further', async () => {
     await signInAs(null);
     const { result } = await open('first');
-    await act(async () => result.current[1]('A raccoon'));
+    await act(async () => result.current.change({ text: 'A raccoon' }));
     await signInAs('rin');
-    await waitFor(() => expect(result.current[0]).toBe('A raccoon'));
+    await waitFor(() => expect(result.current.text).toBe('A raccoon'));
     await signInAs('sam');
-    expect(result.current[0]).toBe('');
+    expect(result.current.text).toBe('');
   });
 
   it('is cleared by a send that waited for sign-in', async () => {
     await signInAs(null);
     const { result } = await open('first');
-    const [, setAsGuest] = result.current;
-    await act(async () => setAsGuest('A raccoon'));
+    const asGuest = result.current;
+    await act(async () => asGuest.change({ text: 'A raccoon' }));
     await act(async () => {
       useSession.setState({ profile: { id: 'rin' } as Profile });
-      setAsGuest('');
+      asGuest.clear();
     });
-    expect(result.current[0]).toBe('');
+    expect(result.current.text).toBe('');
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('draft'))).toEqual([]);
   });
 });

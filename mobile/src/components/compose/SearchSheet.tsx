@@ -7,7 +7,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListPlaceholder } from '@/components/shared/ListPlaceholder';
-import { Field, Icon, Row, Sheet } from '@/components/ui';
+import { SearchField } from '@/components/shared/SearchField';
+import { Icon, Row, Sheet } from '@/components/ui';
 
 export interface Choice {
   id: string;
@@ -47,13 +48,9 @@ export function SearchSheet({
   return (
     <Sheet tall title={words.title} onClose={onClose}>
       <View className="px-4 pb-2">
-        <Field
+        <SearchField
           label={`Search ${words.plural}`}
           placeholder={`Search ${words.plural}`}
-          glyph={Search}
-          autoCorrect={false}
-          autoCapitalize="none"
-          enterKeyHint="search"
           value={search}
           onChangeText={setSearch}
         />

@@ -24,11 +24,9 @@ export function ListEnd({ endNote, error, onRetry }: ListEndProps): ReactElement
   return (
     <View className="items-center gap-2 px-4 py-6">
       <Words kind="small" tone="faded" className="text-center">
-        {endNote ?? messageOf(error)}
+        {error ? messageOf(error) : endNote}
       </Words>
-      {endNote === null && (
-        <Button weight="outline" label="Try again" onPress={() => void onRetry()} />
-      )}
+      {error && <Button weight="outline" label="Try again" onPress={() => void onRetry()} />}
     </View>
   );
 }

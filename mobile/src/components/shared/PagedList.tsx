@@ -11,13 +11,19 @@ interface PagedListProps<Item> extends Omit<QueryListProps<Item>, 'footer' | 'on
 
 /** A list from the server that loads its next page when the reader nears the end. */
 export function PagedList<Item>({ endNote, ...list }: PagedListProps<Item>): ReactElement {
-  const { hasNextPage, fetchNextPage, error } = list.query;
+  const { hasNextPage, fetchNextPage, isFetchNextPageError, refetch, error } = list.query;
   const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
   return (
     <QueryList
       {...list}
       onEndReached={loadMore}
-      footer={<ListEnd endNote={hasNextPage ? null : endNote} error={error} onRetry={loadMore} />}
+      footer={
+        <ListEnd
+          endNote={hasNextPage ? null : endNote}
+          error={error}
+          onRetry={isFetchNextPageError ? loadMore : refetch}
+        />
+      }
     />
   );
 }

@@ -1,10 +1,4 @@
-import {
-  TEXT_RULES,
-  textLength,
-  textProblem,
-  type Post,
-  type SpeciesLabel,
-} from '@nature-guide/contract';
+import { TEXT_RULES, textLength, textProblem, type Post } from '@nature-guide/contract';
 import Leaf from 'lucide-react-native/icons/leaf';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
@@ -29,9 +23,7 @@ interface CommentBoxProps {
 }
 
 export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxProps): ReactElement {
-  const [text, setText] = useCommentDraft(post.id);
-  const [isAnswer, setIsAnswer] = useState(true);
-  const [species, setSpecies] = useState<SpeciesLabel | null>(null);
+  const { text, isAnswer, species, change, clear } = useCommentDraft(post.id);
   const [isPickingSpecies, setIsPickingSpecies] = useState(false);
   const canAnswer = useSession((session) => mayAnswer(session, post));
   const isSaving = useRef(false);
@@ -48,9 +40,7 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
         isAnswer,
         species: isAnswer ? species : null,
       });
-      setText('');
-      setSpecies(null);
-      setIsAnswer(true);
+      clear();
       onAdded();
     } catch {
       notify(CANNOT_SAVE, 'problem');
@@ -66,7 +56,7 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
           <SwitchRow
             title="This answers it"
             value={isAnswer}
-            onChange={setIsAnswer}
+            onChange={(value) => change({ isAnswer: value })}
             className="-mx-3 min-w-52 grow"
           />
           {isAnswer && (
@@ -88,7 +78,7 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
             multiline
             autoFocus={autoFocus}
             value={text}
-            onChangeText={setText}
+            onChangeText={(typed) => change({ text: typed })}
             problem={length > 0 ? problem : null}
             className="max-h-32 web:[field-sizing:content]"
             footer={
@@ -110,7 +100,7 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
       {isPickingSpecies && (
         <SpeciesPicker
           selected={species}
-          onPick={setSpecies}
+          onPick={(picked) => change({ species: picked })}
           onClose={() => setIsPickingSpecies(false)}
         />
       )}

@@ -113,7 +113,8 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     return (
       <ListEnd
         endNote={feed.isComplete ? 'You have reached the end of the trail.' : null}
-        error={nextPage.error ?? error}
+        // A failed refresh of a whole feed is told by the banner at its top.
+        error={feed.isComplete ? null : (nextPage.error ?? error)}
         onRetry={feed.nextCursor ? nextPage.load : refresh}
       />
     );

@@ -6,6 +6,7 @@ import { Blank, LoadFailure, Screen } from '@/components/ui';
 import { usePost } from '@/hooks/usePost';
 import { PostBones } from './PostBones';
 import { PostThread } from './PostThread';
+import { StrandedDraft } from './StrandedDraft';
 
 interface PostScreenProps {
   postId: string;
@@ -31,6 +32,7 @@ export function PostScreen({ postId, startsWriting }: PostScreenProps): ReactEle
         ) : (
           <PostBones count={1} />
         )}
+        {post === null && <StrandedDraft postId={postId} />}
       </ScrollView>
     </Screen>
   );

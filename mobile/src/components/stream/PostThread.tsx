@@ -2,6 +2,7 @@ import type { Comment, Post } from '@nature-guide/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
+import { ListEnd } from '@/components/shared/ListEnd';
 import { Bones, Button, LoadFailure, RowBones, Screen, Words } from '@/components/ui';
 import { useDiscardedKeys, usePendingComments } from '@/hooks/useOutbox';
 import { useMarkRepliesRead } from '@/hooks/useReplies';
@@ -76,6 +77,7 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
         </Bones>
       );
     }
+    if (error) return <ListEnd endNote={null} error={error} onRetry={refresh} />;
     const emptyNote = post.isQuestion
       ? 'No comments yet. Local naturalists can see this question.'
       : 'No comments yet. Be the first.';

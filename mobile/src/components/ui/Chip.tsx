@@ -41,7 +41,7 @@ export function Chip({
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={spokenLabel}
-      className="min-h-11 min-w-11 max-w-full justify-center"
+      className="min-h-11 min-w-11 max-w-full justify-center py-1"
     >
       {face}
     </Tap>

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 
 interface OverlayProps {
   label: string;
@@ -11,6 +12,7 @@ interface OverlayProps {
 
 /** A layer above the screen that keeps focus, and closes on Escape or Back. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  useBrowserBack(onClose);
   useEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);

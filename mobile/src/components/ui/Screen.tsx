@@ -77,7 +77,7 @@ export function Screen({
             tone="ink"
             onPress={onLeave ?? goBack}
           />
-          <Words role="heading" kind="heading" numberOfLines={1} className="flex-1">
+          <Words role="heading" kind="heading" numberOfLines={1} className="flex-1 pr-2.5">
             {title}
           </Words>
           {actions}

@@ -1,4 +1,5 @@
 import type { Waypoint } from '@nature-guide/contract';
+import { isBefore } from 'date-fns/isBefore';
 
 const METERS_PER_MILE = 1609.344;
 
@@ -18,7 +19,7 @@ export function awayText(meters: number): string {
 }
 
 export function isPastEvent({ eventEnd }: Pick<Waypoint, 'eventEnd'>, now: number): boolean {
-  return eventEnd !== null && Date.parse(eventEnd) < now;
+  return eventEnd !== null && isBefore(eventEnd, now);
 }
 
 /** On the region's clocks, wherever the phone is. */
