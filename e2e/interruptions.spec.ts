@@ -152,3 +152,15 @@ test('a queued mark that is refused after a restart on the stream says why', asy
   await phone.goto('/', { waitUntil: 'commit' });
   await expect(phone.getByText(json.message)).toBeVisible();
 });
+
+test('a start with a token that has ended asks to sign in, over the stream', async ({
+  product,
+  openPhone,
+}) => {
+  const rin = await product.signIn('Rin');
+  await publish(rin, { text: 'Otters!' });
+  await rin.post('/auth/sign-out');
+  const phone = await openPhone(rin);
+  await button(phone, 'Maybe later').click();
+  await expect(card(phone, 'Otters!')).toBeVisible();
+});

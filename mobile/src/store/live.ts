@@ -2,6 +2,7 @@ import type { Post, Profile, StreamEvent } from '@nature-guide/contract';
 import { API_ORIGIN } from '@/lib/api/origin';
 import { EVERYONE } from '@/lib/api/savedQueries';
 import { keepStreamOpen } from '@/lib/live/socket';
+import { afterDrawing } from '@/utils/frames';
 import { forgetDeletedAccount } from './account';
 import { useConnectivity } from './connectivity';
 import { applyChange, copiesInFeeds, feedKey, postKey } from './liveCache';
@@ -18,8 +19,9 @@ const leaveToResync = (): void => undefined;
 
 async function resync(): Promise<void> {
   // A request already under way is left to finish, since it brings the first posts soonest. It
-  // may predate the gap, so everything is asked for again afterwards.
+  // may predate the gap, so everything is asked for again once those are on screen.
   await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await afterDrawing();
   void queryClient.invalidateQueries();
   if (useSession.getState().token) read<Profile>('/me').then(updateOwnProfile, leaveToResync);
 }

@@ -48,7 +48,9 @@ export function closeSignInGate(): void {
   useSignInGate.setState({ prompt: null, held: null });
 }
 
-useSession.subscribe((session, before) => {
-  const metA401 = before.token && !session.token && session.profile;
-  if (metA401) useSignInGate.setState({ prompt: 'expired' });
-});
+export function promptWhenSignedOut(): void {
+  useSession.subscribe((session, before) => {
+    const metA401 = before.token && !session.token && session.profile;
+    if (metA401) useSignInGate.setState({ prompt: 'expired' });
+  });
+}

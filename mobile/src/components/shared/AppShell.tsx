@@ -8,8 +8,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAppReady } from '@/hooks/useAppReady';
 import { useLive } from '@/hooks/useLive';
+import { prefetchStream } from '@/store/feeds';
 import { usePhotoViewer } from '@/store/photoViewer';
 import { queryClient } from '@/store/queries';
+import { promptWhenSignedOut } from '@/store/signInGate';
 import { TOUCH_WATCHERS } from '@/store/touch';
 import { usePalette } from '@/theme';
 import { ConfirmationDialog } from './ConfirmationDialog';
@@ -19,6 +21,11 @@ import { PhotoViewer } from './PhotoViewer';
 
 // On the web, sign-in returns to the app in a pop-up, which hands the answer over and is closed.
 const isSignInWindow = maybeCompleteAuthSession().type === 'success';
+if (!isSignInWindow) {
+  // In this order, since the first request may be the one that meets a 401.
+  promptWhenSignedOut();
+  prefetchStream();
+}
 
 // The web stack takes a covered screen out of the layout, which loses a list's place, unless the
 // screen above is transparent. So all are, and StackLayer hides the covered ones instead.

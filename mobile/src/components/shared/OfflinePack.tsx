@@ -1,10 +1,11 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
 import { useConnectivity } from '@/store/connectivity';
 import { useSession } from '@/store/session';
+import { afterDrawing } from '@/utils/frames';
 import { Avatar } from './Avatar';
 
 function Pack(): ReactElement | null {
@@ -31,6 +32,8 @@ export function OfflinePack(): ReactElement | null {
   const awaitsFirstPosts =
     useIsFetching({ queryKey: ['feed'], predicate: ({ state }) => !state.data }) > 0;
   const [hasStarted, setHasStarted] = useState(false);
-  if (!hasStarted && hasTried && !awaitsFirstPosts) setHasStarted(true);
+  useEffect(() => {
+    if (hasTried && !awaitsFirstPosts) void afterDrawing().then(() => setHasStarted(true));
+  }, [hasTried, awaitsFirstPosts]);
   return hasStarted ? <Pack /> : null;
 }
