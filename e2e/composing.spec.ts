@@ -3,9 +3,21 @@ import type { Photo } from '@nature-guide/contract';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { makePhoto } from '../server/src/testing/pictures';
-import { draftPost, localPhotoWidths, postsOf, postText, writePost } from './support/composing';
-import { expect, test, type Person } from './support/fixtures';
-import { button, card, expectAccessible, publish } from './support/steps';
+import {
+  button,
+  card,
+  commentBox,
+  draftPost,
+  expect,
+  expectAccessible,
+  localPhotoWidths,
+  postsOf,
+  postText,
+  publish,
+  test,
+  writePost,
+  type Person,
+} from './support';
 
 async function chooseFiles(page: Page, files: Record<string, Buffer>) {
   const choosing = page.waitForEvent('filechooser');
@@ -86,10 +98,10 @@ test('a comment draft survives leaving the post', async ({ product, openPhone })
   const rin = await product.signIn('Rin');
   const post = await publish(rin, { text: 'Who made these tracks?' });
   const page = await openPhone(rin, { path: `/post/${post.id}` });
-  await page.getByRole('textbox', { name: 'Comment' }).fill('Maybe a racc');
+  await commentBox(page).fill('Maybe a racc');
   await page.goto('/');
   await page.goto(`/post/${post.id}`);
-  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Maybe a racc');
+  await expect(commentBox(page)).toHaveValue('Maybe a racc');
 });
 
 test('a link fills the outing in, and it can be taken out again', async ({

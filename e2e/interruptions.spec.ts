@@ -3,6 +3,7 @@ import {
   button,
   card,
   choosePhotos,
+  commentBox,
   draftPost,
   expect,
   importPondWalk,
@@ -12,7 +13,6 @@ import {
   waitUntilLive,
 } from './support';
 
-const commentBox = (page) => page.getByRole('textbox', { name: 'Comment' });
 const NO_CONNECTION = 'No connection. Check your signal and try again.';
 
 test('an open thread whose catch-up failed says so, and mends itself', async ({

@@ -1,6 +1,16 @@
-import { fillStream, fingers, scrollBy, sightingsOnScreen } from './support/feeds';
-import { expect, test } from './support/fixtures';
-import { button, card, publish, tab, waitUntilLive } from './support/steps';
+import {
+  button,
+  card,
+  expect,
+  fillStream,
+  fingers,
+  publish,
+  scrollBy,
+  sightingsOnScreen,
+  tab,
+  test,
+  waitUntilLive,
+} from './support';
 
 const topNumbers = async (page, count) =>
   (await sightingsOnScreen(page)).slice(0, count).map(([number]) => number);

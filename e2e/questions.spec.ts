@@ -1,9 +1,18 @@
 import { makePhoto } from '../server/src/testing/pictures';
-import { fillStream, scrollBy, sightingsOnScreen } from './support/feeds';
-import { expect, test } from './support/fixtures';
-import { button, card, choosePhotos, publish, tab, waitUntilLive } from './support/steps';
-
-const commentBox = (page) => page.getByRole('textbox', { name: 'Comment' });
+import {
+  button,
+  card,
+  choosePhotos,
+  commentBox,
+  expect,
+  fillStream,
+  publish,
+  scrollBy,
+  sightingsOnScreen,
+  tab,
+  test,
+  waitUntilLive,
+} from './support';
 
 async function openNeedsAnAnswer(page) {
   await tab(page, 'Questions').click();

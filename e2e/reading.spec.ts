@@ -1,7 +1,16 @@
 import { makePhoto } from '../server/src/testing/pictures';
-import { fingers } from './support/feeds';
-import { expect, test } from './support/fixtures';
-import { button, card, expectAccessible, publish, tab, waitUntilLive } from './support/steps';
+import {
+  button,
+  card,
+  commentBox,
+  expect,
+  expectAccessible,
+  fingers,
+  publish,
+  tab,
+  test,
+  waitUntilLive,
+} from './support';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 
@@ -106,7 +115,7 @@ test('a long thread pages, and a new comment shows beyond the pages not yet read
     await rin.post('/comments', { postId: id, text: `Note ${number}.` });
   const phone = await openPhone(rin, { path: `/post/${id}` });
   await expect(card(phone, 'Note 1.')).toBeVisible();
-  await phone.getByRole('textbox', { name: 'Comment' }).fill('The last word.');
+  await commentBox(phone).fill('The last word.');
   await button(phone, 'Send comment').click();
   await expect(card(phone, 'The last word.')).toBeInViewport();
   await expect(card(phone, 'Note 51.')).toHaveCount(0);

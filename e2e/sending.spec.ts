@@ -1,15 +1,21 @@
 import type { Page, Route } from '@playwright/test';
 import { makePhoto } from '../server/src/testing/pictures';
 import {
+  button,
+  card,
+  commentBox,
   draftPost,
+  expect,
+  expectAccessible,
   localPhotoWidths,
   postsOf,
   postText,
+  publish,
+  test,
   unsentPost,
+  waitUntilLive,
   writePost,
-} from './support/composing';
-import { expect, test } from './support/fixtures';
-import { button, card, expectAccessible, publish, waitUntilLive } from './support/steps';
+} from './support';
 
 const NOT_SENT = 'Not sent – tap to retry';
 const twoPhotos = () => Promise.all([makePhoto({ width: 300 }), makePhoto({ width: 400 })]);
@@ -121,7 +127,7 @@ test('a refused comment says why and keeps its text', async ({ product, openPhon
         await route.continue();
       }),
   });
-  await page.getByRole('textbox', { name: 'Comment' }).fill('A raccoon');
+  await commentBox(page).fill('A raccoon');
   const refusal = page.waitForResponse('**/comments');
   await button(page, 'Send comment').click();
   const { message } = await (await refusal).json();

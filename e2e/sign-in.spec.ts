@@ -3,6 +3,7 @@ import {
   button,
   card,
   choosePhotos,
+  commentBox,
   continueWithGoogle,
   expect,
   publish,
@@ -11,7 +12,6 @@ import {
 } from './support';
 
 const RIN = { sub: 'sample-explorer' };
-const commentBox = (page) => page.getByRole('textbox', { name: 'Comment' });
 
 test('a refused sign-in returns to Welcome with a message, and a known account goes to Explore', async ({
   product,

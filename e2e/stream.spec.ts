@@ -1,7 +1,17 @@
 import { makePhoto } from '../server/src/testing/pictures';
-import { fillStream, fingers } from './support/feeds';
-import { expect, test } from './support/fixtures';
-import { button, card, choosePhotos, publish, tab, waitUntilLive } from './support/steps';
+import {
+  button,
+  card,
+  choosePhotos,
+  commentBox,
+  expect,
+  fillStream,
+  fingers,
+  publish,
+  tab,
+  test,
+  waitUntilLive,
+} from './support';
 
 test('acceptance 6: a question with two photos reaches the top of a second device', async ({
   product,
@@ -66,7 +76,7 @@ test('acceptance 8: a naturalist’s comment has the badge, and puts the questio
 
   const guide = await openPhone(await product.signIn('Sample guide', { role: 'naturalist' }));
   await button(guide, /^Comment,/).click();
-  await guide.getByRole('textbox', { name: 'Comment' }).fill('Yes, a great blue.');
+  await commentBox(guide).fill('Yes, a great blue.');
   await button(guide, 'Send comment').click();
 
   await card(asker, 'Is this a heron?').getByRole('link').click();

@@ -5,6 +5,8 @@ import { button, choosePhotos } from './steps';
 
 export const postText = (page: Page): Locator => page.getByRole('textbox', { name: 'Post text' });
 
+export const commentBox = (page: Page): Locator => page.getByRole('textbox', { name: 'Comment' });
+
 export const unsentPost = (page: Page): Locator =>
   page.getByRole('article', { name: 'Unsent post' });
 

@@ -10,7 +10,7 @@ const QUALITIES = [0.85, 0.65, 0.45];
 export const TOO_MANY_PHOTOS = `A post can have at most ${LIMITS.photosPerPost} photos.`;
 
 /** Why a picked file was left out, in words fit to show. */
-export class PhotoProblem extends Error {
+class PhotoProblem extends Error {
   constructor({ fileName }: Original, cause: string) {
     super(`${fileName ? `“${fileName}”` : 'That photo'} ${cause}`);
   }

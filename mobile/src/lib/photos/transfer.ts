@@ -3,9 +3,9 @@ import type { AxiosInstance } from 'axios';
 import { ApiError } from '../api/client';
 import { systemClock, type Clock, type UploadOptions } from '../outbox/ports';
 
-export const STALL_MS = 25_000;
+const STALL_MS = 25_000;
 /** Bytes count as sent once the system has them, and on a slow link its buffer drains for long. */
-export const DRAIN_MS = 90_000;
+const DRAIN_MS = 90_000;
 
 /** Browsers send a Blob. React Native sends the file that such an object names. */
 export type PhotoPart = Blob | { uri: string; name: string; type: string };

@@ -48,7 +48,7 @@ export class Phone {
   }
 }
 
-export class RunningApp {
+class RunningApp {
   readonly process: Process;
   readonly outbox: Outbox;
   readonly deliveries: Delivery[] = [];
