@@ -97,8 +97,8 @@ export function followStream(token: string | null): () => void {
 }
 
 /** Shows what the queue has sent, without waiting for the stream to say so. */
-export function followOutbox(): () => void {
-  return outbox.onDelivered((delivery) => {
+export function followOutbox(): void {
+  outbox.onDelivered((delivery) => {
     switch (delivery.kind) {
       case 'post':
         return applyChange({ type: 'post.read', post: delivery.post });

@@ -14,9 +14,9 @@ export function refetchTaken(): void {
   void queryClient.invalidateQueries({ queryKey: takenQuery.queryKey });
 }
 
-/** Shows what became of the marks that the queue has sent, until the returned function is called. */
-export function followTakenMarks(): () => void {
-  return outbox.onDelivered((delivery) => {
+/** Shows what became of the marks that the queue has sent. */
+export function followTakenMarks(): void {
+  outbox.onDelivered((delivery) => {
     if (delivery.kind === 'taken') {
       const { taken } = delivery;
       // With no list yet, one row must not pass for the whole of it.

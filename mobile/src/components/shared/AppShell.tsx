@@ -9,9 +9,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAppReady } from '@/hooks/useAppReady';
 import { useLive } from '@/hooks/useLive';
 import { prefetchStream } from '@/store/feeds';
+import { followOutbox } from '@/store/live';
 import { usePhotoViewer } from '@/store/photoViewer';
 import { queryClient } from '@/store/queries';
 import { promptWhenSignedOut } from '@/store/signInGate';
+import { followTakenMarks } from '@/store/taken';
 import { TOUCH_WATCHERS } from '@/store/touch';
 import { usePalette } from '@/theme';
 import { ConfirmationDialog } from './ConfirmationDialog';
@@ -22,8 +24,10 @@ import { PhotoViewer } from './PhotoViewer';
 // On the web, sign-in returns to the app in a pop-up, which hands the answer over and is closed.
 const isSignInWindow = maybeCompleteAuthSession().type === 'success';
 if (!isSignInWindow) {
-  // In this order, since the first request may be the one that meets a 401.
+  // The listeners come first: the queue and the stream may be answered before anything is drawn.
   promptWhenSignedOut();
+  followOutbox();
+  followTakenMarks();
   prefetchStream();
 }
 
