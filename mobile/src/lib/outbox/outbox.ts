@@ -68,9 +68,8 @@ export class Outbox {
   }
 
   /** The listener hears of an item before it leaves the queue, so that nothing flickers. */
-  onDelivered(listener: (delivery: Delivery) => void): () => void {
+  onDelivered(listener: (delivery: Delivery) => void): void {
     this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
   }
 
   /** Adding one key twice gives one post. */
