@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
-import { Blank, Screen } from '@/components/ui';
+import { EmptyState, Screen } from '@/components/ui';
 
 export default function NotFoundRoute(): ReactElement {
   return (
     <Screen title="Off the trail">
-      <Blank
+      <EmptyState
         glyph={Footprints}
         tone="faded"
         title="There is no page at this address"

@@ -1,6 +1,6 @@
 import type { Author, ProfileList } from '@nature-guide/contract';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { notify } from '@/store/notices';
+import { showToast } from '@/store/toast';
 import { queryClient, read } from '@/store/queries';
 import { api } from '@/store/session';
 
@@ -20,5 +20,5 @@ export async function unblock({ id, displayName }: Author): Promise<void> {
   queryClient.setQueryData(blocksQuery.queryKey, (people) =>
     people?.filter((person) => person.id !== id),
   );
-  notify(`${displayName} is unblocked`);
+  showToast(`${displayName} is unblocked`);
 }

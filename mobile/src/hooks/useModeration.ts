@@ -15,7 +15,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { hasStatus } from '@/lib/api/client';
-import { notify } from '@/store/notices';
+import { showToast } from '@/store/toast';
 import { queryClient, read } from '@/store/queries';
 import { api } from '@/store/session';
 
@@ -47,10 +47,10 @@ const OUTCOMES: Record<Decision, string> = {
 export async function decide(decision: NewDecision): Promise<void> {
   try {
     await api().post('/reports/decisions', decision);
-    notify(OUTCOMES[decision.decision]);
+    showToast(OUTCOMES[decision.decision]);
   } catch (error) {
     if (!hasStatus(error, 404)) throw error;
-    notify(`That ${decision.targetType} has been deleted`, 'info');
+    showToast(`That ${decision.targetType} has been deleted`, 'info');
   }
   const withoutItem = (page: ReportPage): ReportPage => ({
     ...page,
@@ -86,5 +86,5 @@ export async function setBadge({
   );
   // A search that is under way may predate the change.
   void queryClient.invalidateQueries({ queryKey: [PEOPLE] });
-  notify(`${changed.displayName} is ${naturalist ? 'now' : 'no longer'} a naturalist`);
+  showToast(`${changed.displayName} is ${naturalist ? 'now' : 'no longer'} a naturalist`);
 }

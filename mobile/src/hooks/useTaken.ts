@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isTakenOn, withWaitingMarks } from '@/lib/guide/taken';
 import { CANNOT_SAVE } from '@/lib/outbox';
 import { useConnectivity } from '@/store/connectivity';
-import { notify } from '@/store/notices';
+import { showToast } from '@/store/toast';
 import { outbox } from '@/store/outbox';
 import { useSession } from '@/store/session';
 import { withAccount } from '@/store/signInGate';
@@ -50,14 +50,14 @@ export function useTakenMark(outingId: string): {
 
   const mark = (): void =>
     withAccount('taken', async () => {
-      if (isTakenAt(Date.now())) return notify(ALREADY_TAKEN_MESSAGE, 'info');
+      if (isTakenAt(Date.now())) return showToast(ALREADY_TAKEN_MESSAGE, 'info');
       const { isOnline } = useConnectivity.getState();
       await outbox.addTakenMark(outingId).then(
         () =>
-          notify(
+          showToast(
             isOnline ? 'Marked as taken' : 'Marked as taken. It is sent when you are back online.',
           ),
-        () => notify(CANNOT_SAVE, 'problem'),
+        () => showToast(CANNOT_SAVE, 'problem'),
       );
     });
   return { record, isTakenToday, mark };

@@ -6,7 +6,7 @@ import { askToConfirm } from './confirmation';
 import { device } from './device';
 import { draftKey } from './drafts';
 import { endToken } from './endedTokens';
-import { notify } from './notices';
+import { showToast } from './toast';
 import { outbox, usePending } from './outbox';
 import { api, useSession } from './session';
 import { closeSignInGate, useSignInGate } from './signInGate';
@@ -20,8 +20,8 @@ async function forgetAccount(profileId: string, notice: string): Promise<void> {
     router.dismissTo('/profile');
   }
   await outbox.forgetAccount(profileId).then(
-    () => notify(notice),
-    () => notify(`${notice}, but some drafts could not be removed from this device.`, 'problem'),
+    () => showToast(notice),
+    () => showToast(`${notice}, but some drafts could not be removed from this device.`, 'problem'),
   );
 }
 

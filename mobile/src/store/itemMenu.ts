@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { hasStatus } from '@/lib/api/client';
 import { askToConfirm } from './confirmation';
 import { applyChange } from './liveCache';
-import { notify } from './notices';
+import { showToast } from './toast';
 import { queryClient } from './queries';
 import { api } from './session';
 import { withAccount } from './signInGate';
@@ -38,7 +38,7 @@ export function sendReport(item: MenuItem, reason: ReportReason): void {
   const report: NewReport = { targetType: kindOf(item), targetId: item.id, reason };
   withAccount('report', async () => {
     await api().post('/reports', report);
-    notify('Reported. A moderator will take a look.');
+    showToast('Reported. A moderator will take a look.');
   });
 }
 
@@ -54,7 +54,7 @@ export async function deleteItem(item: MenuItem): Promise<void> {
   });
   if (!confirmed) return;
   withAccount('expired', async () => {
-    notify('Deleting…', 'info');
+    showToast('Deleting…', 'info');
     await api()
       .delete(`/${kindOf(item)}s/${item.id}`)
       .catch((error: unknown) => {
@@ -66,7 +66,7 @@ export async function deleteItem(item: MenuItem): Promise<void> {
         ? { type: 'comment.removed', postId: item.postId, commentId: item.id }
         : { type: 'post.removed', postId: item.id },
     );
-    notify(isComment ? 'Comment deleted' : 'Post deleted');
+    showToast(isComment ? 'Comment deleted' : 'Post deleted');
   });
 }
 
@@ -83,6 +83,6 @@ export function blockAuthor({ author }: MenuItem): void {
     await api().put(`/blocks/${author.id}`);
     applyChange({ type: 'profile.removed', profileId: author.id });
     void queryClient.invalidateQueries({ queryKey: ['blocks'] });
-    notify(`${author.displayName} is blocked`);
+    showToast(`${author.displayName} is blocked`);
   });
 }

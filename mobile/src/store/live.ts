@@ -6,7 +6,7 @@ import { afterDrawing } from '@/utils/frames';
 import { forgetDeletedAccount } from './account';
 import { useConnectivity } from './connectivity';
 import { applyChange, copiesInFeeds, feedKey, postKey } from './liveCache';
-import { notify } from './notices';
+import { showToast } from './toast';
 import { outbox } from './outbox';
 import { queryClient, read } from './queries';
 import { dropToken, updateOwnProfile, useSession } from './session';
@@ -114,7 +114,7 @@ export function followOutbox(): void {
       case 'withdrawal':
         return applyChange({ type: 'submission.withdrawn', key: delivery.key });
       case 'refusal':
-        if (delivery.item.kind === 'like') notify(delivery.message, 'problem');
+        if (delivery.item.kind === 'like') showToast(delivery.message, 'problem');
     }
   });
 }

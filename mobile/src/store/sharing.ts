@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
 import { serverUrl } from '@/lib/api/serverUrl';
-import { notify } from './notices';
+import { showToast } from './toast';
 
 /** Opens the system's share sheet with a text and a link. Without a sheet, copies the link. */
 export async function shareLink(text: string, path: string): Promise<void> {
@@ -14,7 +14,7 @@ export async function shareLink(text: string, path: string): Promise<void> {
   } catch (error) {
     const wasCancelled = error instanceof Error && error.name === 'AbortError';
     if (wasCancelled) return;
-    if (await setStringAsync(url)) notify('Link copied');
-    else notify(`Copy this link: ${url}`, 'info');
+    if (await setStringAsync(url)) showToast('Link copied');
+    else showToast(`Copy this link: ${url}`, 'info');
   }
 }

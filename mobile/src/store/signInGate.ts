@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { hasStatus } from '@/lib/api/client';
-import { notifyFailure } from './notices';
+import { showErrorToast } from './toast';
 import { useSession } from './session';
 
 export type SignInReason =
@@ -33,7 +33,7 @@ export function withAccount(reason: SignInReason, run: () => unknown): void {
     });
   if (!token) return hold();
   new Promise((resolve) => resolve(run())).catch((error: unknown) =>
-    hasStatus(error, 401) ? hold() : notifyFailure(error),
+    hasStatus(error, 401) ? hold() : showErrorToast(error),
   );
 }
 

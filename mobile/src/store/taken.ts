@@ -1,6 +1,6 @@
 import type { TakenList } from '@nature-guide/contract';
 import { queryOptions } from '@tanstack/react-query';
-import { notify } from './notices';
+import { showToast } from './toast';
 import { outbox } from './outbox';
 import { accountSaver, queryClient, read } from './queries';
 
@@ -26,7 +26,7 @@ export function followTakenMarks(): void {
       );
       refetchTaken();
     } else if (delivery.kind === 'refusal' && delivery.item.kind === 'taken') {
-      notify(delivery.message, delivery.code === 'already_taken' ? 'info' : 'problem');
+      showToast(delivery.message, delivery.code === 'already_taken' ? 'info' : 'problem');
       refetchTaken();
     }
   });

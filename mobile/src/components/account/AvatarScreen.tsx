@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PhotoSourceButtons } from '@/components/compose/PhotoSourceButtons';
 import { Avatar } from '@/components/shared/Avatar';
-import { Button, Field, FormScroll, Screen, Words } from '@/components/ui';
+import { Button, Field, FormScroll, Screen, AppText } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
@@ -87,7 +87,7 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
           <Avatar person={shown} size={112} label="Your avatar" />
         </View>
         <View className="gap-2">
-          <Words kind="label">Display name</Words>
+          <AppText kind="label">Display name</AppText>
           <Field
             label="Display name"
             placeholder="What should people call you?"
@@ -98,12 +98,12 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
             onChangeText={setName}
             problem={hasTriedToSave ? problem : null}
           />
-          <Words kind="small" tone="faded">
+          <AppText kind="small" tone="faded">
             Everyone can see it. A nickname is fine.
-          </Words>
+          </AppText>
         </View>
         <View className="gap-3">
-          <Words kind="label">Pick a critter</Words>
+          <AppText kind="label">Pick a critter</AppText>
           <CritterGrid
             chosen={shown.avatarKind === 'preset' ? shown.avatarPresetId : null}
             onChoose={(critter) => setChoice({ critter })}

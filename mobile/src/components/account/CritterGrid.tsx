@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { CRITTER_PORTRAITS } from '@/components/shared/critters';
-import { Tap, Words } from '@/components/ui';
+import { Touchable, AppText } from '@/components/ui';
 
 export function CritterGrid({
   chosen,
@@ -15,7 +15,7 @@ export function CritterGrid({
   return (
     <View role="radiogroup" aria-label="Critters" className="flex-row flex-wrap gap-y-2">
       {CRITTERS.map((critter) => (
-        <Tap
+        <Touchable
           key={critter}
           role="radio"
           aria-checked={critter === chosen}
@@ -30,13 +30,13 @@ export function CritterGrid({
               size={64}
             />
           </View>
-          <Words
+          <AppText
             kind={critter === chosen ? 'smallLabel' : 'small'}
             tone={critter === chosen ? 'fern' : 'faded'}
           >
             {CRITTER_PORTRAITS[critter].name}
-          </Words>
-        </Tap>
+          </AppText>
+        </Touchable>
       ))}
     </View>
   );

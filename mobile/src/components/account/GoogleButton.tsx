@@ -1,6 +1,6 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useEffect, type ReactElement } from 'react';
-import { Button, Words } from '@/components/ui';
+import { Button, AppText } from '@/components/ui';
 import { signIn, useSignInProgress, type SignInOrigin } from '@/store/signIn';
 
 /** Starts sign-in, and says why when the last try failed. */
@@ -10,9 +10,9 @@ export function GoogleButton({ origin }: { origin: SignInOrigin }): ReactElement
   return (
     <>
       {problem && (
-        <Words role="alert" kind="small" tone="berry" className="text-center">
+        <AppText role="alert" kind="small" tone="berry" className="text-center">
           {problem}
-        </Words>
+        </AppText>
       )}
       <Button
         glyph={LogIn}

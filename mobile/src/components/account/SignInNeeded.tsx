@@ -1,7 +1,7 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Blank } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
 import { useSession } from '@/store/session';
 import { GoogleButton } from './GoogleButton';
 
@@ -10,7 +10,7 @@ export function SignInNeeded({ subject }: { subject: string }): ReactElement {
   const wasSignedOut = useSession(({ profile }) => profile !== null);
   return (
     <ScrollView contentContainerClassName="gap-2 px-4 pb-6">
-      <Blank
+      <EmptyState
         glyph={LogIn}
         title={wasSignedOut ? 'You were signed out' : 'You are browsing as a guest'}
         message={`Sign in to see ${subject}.`}

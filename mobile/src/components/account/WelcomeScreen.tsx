@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Tap, Words } from '@/components/ui';
+import { Button, Touchable, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';
@@ -35,30 +35,30 @@ export function WelcomeScreen(): ReactElement {
         style={{ paddingBottom: bottom + 8 }}
       >
         <View className="mb-3 gap-2">
-          <Words kind="smallFigure" tone="fern">
+          <AppText kind="smallFigure" tone="fern">
             {config ? `${config.region.name}${config.isDemo ? ' · demo' : ''}` : ' '}
-          </Words>
-          <Words role="heading" kind="display">
+          </AppText>
+          <AppText role="heading" kind="display">
             {APP_NAME}
-          </Words>
-          <Words kind="lead" tone="faded">
+          </AppText>
+          <AppText kind="lead" tone="faded">
             Find an outing that fits your day, share what you saw, and ask a local naturalist.
-          </Words>
+          </AppText>
         </View>
         <GoogleButton origin="welcome" />
         <Button weight="outline" label="Browse as guest" onPress={browseAsGuest} />
         <View className="flex-row flex-wrap justify-center">
           {LINKS.map(({ label, page }) => (
-            <Tap
+            <Touchable
               key={page}
               role="link"
               onPress={() => openPage(page)}
               className="min-h-11 justify-center px-2"
             >
-              <Words kind="small" tone="faded" className="underline">
+              <AppText kind="small" tone="faded" className="underline">
                 {label}
-              </Words>
-            </Tap>
+              </AppText>
+            </Touchable>
           ))}
         </View>
       </View>

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { Blank, Screen } from '@/components/ui';
+import { EmptyState, Screen } from '@/components/ui';
 import { useEditDraft, useInterruptedEdit, useNewPostDraft } from '@/hooks/usePostDraft';
 import { useSession } from '@/store/session';
 import { withAccount } from '@/store/signInGate';
@@ -19,7 +19,7 @@ export function ComposeScreen({ outingId, editKey }: ComposeScreenProps): ReactE
   if (!profileId) {
     return (
       <Screen title="New post" leave="close">
-        <Blank
+        <EmptyState
           glyph={Camera}
           title="Share what you saw"
           message="Sign in to post photos and ask local naturalists."
@@ -63,7 +63,7 @@ function EditPost({ profileId, editKey }: { profileId: string; editKey: string }
   return (
     <Screen title="Edit post" leave="close">
       {draft === 'gone' && (
-        <Blank
+        <EmptyState
           glyph={Send}
           title="Nothing to edit"
           message="This post is no longer waiting to be sent."

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Icon, Tap, Words } from '@/components/ui';
+import { Icon, Touchable, AppText } from '@/components/ui';
 import type { PhotoPicking } from '@/hooks/usePhotoPicking';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import type { PostDrafting } from '@/hooks/usePostDraft';
@@ -62,18 +62,18 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
       )}
       {room > 0 && !picker.busy && !picker.refused[openSource] && (
         <Slot>
-          <Tap
+          <Touchable
             aria-label="Add a photo"
             onPress={() => picker.pick(openSource, room)}
             className={OPEN_TILE}
           >
             <Icon glyph={Plus} />
-          </Tap>
+          </Touchable>
         </Slot>
       )}
-      <Words kind="smallFigure" tone="faded" className="ml-auto p-1">
+      <AppText kind="smallFigure" tone="faded" className="ml-auto p-1">
         {photos.length} of {LIMITS.photosPerPost}
-      </Words>
+      </AppText>
       {described && (
         <DescribeDialog
           photo={described}
@@ -102,7 +102,7 @@ function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): Rea
   const { description } = photo;
   return (
     <Slot>
-      <Tap
+      <Touchable
         aria-label={
           description
             ? `Photo ${number}: ${description}. Edit description`
@@ -114,12 +114,12 @@ function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): Rea
         <Image source={uri} accessibilityLabel="" style={{ flex: 1 }} />
         <View className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-0.5 bg-black/70 py-0.5">
           {description ? <Icon glyph={Check} tone="white" size={12} /> : null}
-          <Words kind="caption" tone="white" numberOfLines={1} className="shrink">
+          <AppText kind="caption" tone="white" numberOfLines={1} className="shrink">
             {description ? 'Described' : 'Describe'}
-          </Words>
+          </AppText>
         </View>
-      </Tap>
-      <Tap
+      </Touchable>
+      <Touchable
         aria-label={`Remove photo ${number}`}
         onPress={onRemove}
         className="absolute -right-0.5 -top-0.5 size-11 items-center justify-center"
@@ -127,7 +127,7 @@ function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): Rea
         <View className="size-6 items-center justify-center rounded-full bg-black/80">
           <Icon glyph={X} tone="white" size={14} />
         </View>
-      </Tap>
+      </Touchable>
     </Slot>
   );
 }

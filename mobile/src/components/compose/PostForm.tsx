@@ -2,7 +2,7 @@ import { TEXT_RULES, textLength, textProblem } from '@nature-guide/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, type TextInput } from 'react-native';
-import { Banner, Button, Field, FormScroll, LengthCounter, Screen, Words } from '@/components/ui';
+import { Banner, Button, Field, FormScroll, LengthCounter, Screen, AppText } from '@/components/ui';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import type { PostDrafting } from '@/hooks/usePostDraft';
 import { CANNOT_SAVE } from '@/lib/outbox';
@@ -54,9 +54,13 @@ export function PostForm({ draft }: { draft: PostDrafting }): ReactElement {
       onLeave={() => void leave()}
       actions={
         hasChanges && (
-          <Words kind="smallFigure" tone={isUnsaved ? 'berry' : 'faded'} className="shrink pr-2.5">
+          <AppText
+            kind="smallFigure"
+            tone={isUnsaved ? 'berry' : 'faded'}
+            className="shrink pr-2.5"
+          >
             {isUnsaved ? 'Draft not saved' : 'Draft saved'}
-          </Words>
+          </AppText>
         )
       }
       footer={
@@ -92,9 +96,9 @@ export function PostForm({ draft }: { draft: PostDrafting }): ReactElement {
           footer={<LengthCounter text={content.text} rule={rule} />}
         />
         <PostOptions content={content} change={change} />
-        <Words kind="caption" tone="faded">
+        <AppText kind="caption" tone="faded">
           Anyone can see this post. Photos lose their location data.
-        </Words>
+        </AppText>
         {hasChanges && !isEdit && (
           <Button weight="text" tone="faded" label="Clear draft" onPress={() => void startOver()} />
         )}

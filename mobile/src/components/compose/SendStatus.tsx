@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tap, Words, type TextTone } from '@/components/ui';
+import { Touchable, AppText, type TextTone } from '@/components/ui';
 import {
   CANNOT_SAVE,
   isNotSent,
@@ -9,7 +9,7 @@ import {
   type SendState,
 } from '@/lib/outbox';
 import { askToConfirm } from '@/store/confirmation';
-import { notify } from '@/store/notices';
+import { showToast } from '@/store/toast';
 import { outbox } from '@/store/outbox';
 import { withAccount } from '@/store/signInGate';
 
@@ -57,16 +57,16 @@ export function SendStatus({ pending: { item, status }, onEdit }: SendStatusProp
       message: 'It will not be sent, and cannot be brought back.',
       action: 'Discard',
     });
-    if (isSure) await outbox.discard(item.key).catch(() => notify(CANNOT_SAVE, 'problem'));
+    if (isSure) await outbox.discard(item.key).catch(() => showToast(CANNOT_SAVE, 'problem'));
   }
 
   return (
     <View className="gap-1">
       {status.state === 'sending' && status.progress > 0 && <Progress fraction={status.progress} />}
       {status.state === 'refused' && (
-        <Words role="alert" kind="small" tone="berry">
+        <AppText role="alert" kind="small" tone="berry">
           {status.message}
-        </Words>
+        </AppText>
       )}
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <View role="status" className="shrink grow items-start">
@@ -77,9 +77,9 @@ export function SendStatus({ pending: { item, status }, onEdit }: SendStatusProp
               onPress={() => withAccount(noun, () => outbox.retry(item.key))}
             />
           ) : (
-            <Words kind="small" tone={status.state === 'limited' ? 'amber' : 'faded'}>
+            <AppText kind="small" tone={status.state === 'limited' ? 'amber' : 'faded'}>
               {sentence}
-            </Words>
+            </AppText>
           )}
         </View>
         <View className="flex-row gap-1">
@@ -105,15 +105,15 @@ interface ActionProps {
 
 function Action({ label, spoken, tone, onPress }: ActionProps): ReactElement {
   return (
-    <Tap
+    <Touchable
       aria-label={spoken}
       onPress={onPress}
       className="min-h-11 min-w-11 max-w-full items-end justify-center"
     >
-      <Words kind="smallLabel" tone={tone}>
+      <AppText kind="smallLabel" tone={tone}>
         {label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 

@@ -6,7 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { prepareMap } from '@/components/map/MapCanvas';
-import { Blank, IconButton, LoadFailure, TabScreen, Words } from '@/components/ui';
+import { EmptyState, IconButton, LoadFailure, TabScreen, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings } from '@/hooks/useCatalog';
 import { openPage } from '@/lib/api/openPage';
@@ -14,7 +14,7 @@ import { counted } from '@/utils/wording';
 import { ExploreMap } from './ExploreMap';
 import { FilterBar } from './FilterBar';
 import { FilterSheet } from './FilterSheet';
-import { OutingBones } from './OutingCard';
+import { OutingSkeleton } from './OutingCard';
 import { OutingList } from './OutingList';
 
 export function ExploreScreen(): ReactElement {
@@ -37,11 +37,11 @@ export function ExploreScreen(): ReactElement {
   const isLoading = !catalog && !error;
 
   function nothingToList(): ReactElement {
-    if (isLoading) return <OutingBones />;
+    if (isLoading) return <OutingSkeleton />;
     if (!catalog) return <LoadFailure subject="outings" error={error} onRetry={refetch} />;
     if (!hasOutings) {
       return (
-        <Blank
+        <EmptyState
           glyph={Compass}
           title="No outings published yet"
           message="Know a good place? Write the first one."
@@ -50,7 +50,7 @@ export function ExploreScreen(): ReactElement {
       );
     }
     return (
-      <Blank
+      <EmptyState
         glyph={SearchX}
         tone="faded"
         title="No matches"
@@ -71,11 +71,11 @@ export function ExploreScreen(): ReactElement {
     <TabScreen
       title="Explore"
       subtitle={
-        <Words kind="smallFigure" tone="faded" aria-live="polite">
+        <AppText kind="smallFigure" tone="faded" aria-live="polite">
           {[hasOutings && counted(outings.length, 'outing'), config?.region.name]
             .filter(Boolean)
             .join(' · ')}
-        </Words>
+        </AppText>
       }
       actions={
         hasOutings && (

@@ -9,7 +9,7 @@ import { ScrollView, View } from 'react-native';
 import { waypointMarks } from '@/components/map/marks';
 import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
 import { outingPlaces } from '@/components/map/scene';
-import { Badge, Card, Chip, Icon, Words, type Glyph } from '@/components/ui';
+import { Badge, Card, Chip, Icon, AppText, type Glyph } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { durationText, lengthText } from '@/lib/guide/wording';
 import { counted } from '@/utils/wording';
@@ -24,9 +24,9 @@ function Fact({ glyph, label }: { glyph: Glyph; label: string }): ReactElement {
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
       <Icon glyph={glyph} tone="river" size={16} />
-      <Words kind="figure" className="shrink">
+      <AppText kind="figure" className="shrink">
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -47,13 +47,13 @@ export function OutingAbout({
         {outing.status === 'retired' && <RetiredBanner />}
         <Cover url={outing.coverUrl} className="aspect-[16/9] rounded-card" />
         <View className="gap-1">
-          <Words role="heading" aria-level={2} kind="title">
+          <AppText role="heading" aria-level={2} kind="title">
             {outing.title}
-          </Words>
+          </AppText>
           <View className="flex-row flex-wrap items-center gap-2">
-            <Words kind="small" tone="faded" className="shrink">
+            <AppText kind="small" tone="faded" className="shrink">
               By {outing.authorName}
-            </Words>
+            </AppText>
             {record && (
               <Badge glyph={Check} tone="river" label={`Taken ${counted(record.count, 'time')}`} />
             )}
@@ -67,7 +67,7 @@ export function OutingAbout({
             <Fact key={activity} {...ACTIVITY_LOOKS[activity]} />
           ))}
         </View>
-        <Words>{outing.summary}</Words>
+        <AppText>{outing.summary}</AppText>
       </View>
 
       <Section title="Route">

@@ -2,7 +2,7 @@ import { outingPath, type Outing, type OutingFilter } from '@nature-guide/contra
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Bone, Bones, Card, Icon, Tap, Words } from '@/components/ui';
+import { Badge, SkeletonShape, Skeleton, Card, Icon, Touchable, AppText } from '@/components/ui';
 import { tagsInOrder } from '@/lib/guide/tags';
 import { durationText } from '@/lib/guide/wording';
 import { SHADOWS } from '@/theme';
@@ -23,24 +23,24 @@ function OutingLink({
 }): ReactElement {
   const { id, title, durationMinutes, area, activities } = outing;
   return (
-    <Tap
+    <Touchable
       role="link"
       aria-label={[title, durationText(durationMinutes), area, ...activities, ...tags].join(', ')}
       onPress={() => router.push(outingPath(id))}
     >
       {children}
-    </Tap>
+    </Touchable>
   );
 }
 
 function Essentials({ outing }: { outing: Outing }): ReactElement {
   return (
     <>
-      <Words kind="subheading">{outing.title}</Words>
+      <AppText kind="subheading">{outing.title}</AppText>
       <View className="flex-row items-center gap-2">
-        <Words kind="figure" tone="faded" className="flex-1">
+        <AppText kind="figure" tone="faded" className="flex-1">
           {durationText(outing.durationMinutes)} · {outing.area}
-        </Words>
+        </AppText>
         {outing.activities.map((activity) => (
           <Icon key={activity} glyph={ACTIVITY_LOOKS[activity].glyph} tone="river" />
         ))}
@@ -92,18 +92,18 @@ export function OutingPreview({ outing }: { outing: Outing }): ReactElement {
   );
 }
 
-export function OutingBones(): ReactElement {
+export function OutingSkeleton(): ReactElement {
   return (
     <View className="px-4">
-      <Bones label="Loading outings">
+      <Skeleton label="Loading outings">
         {[0, 1].map((key) => (
           <Card key={key} className="gap-3 p-3">
-            <Bone className="aspect-[2/1] rounded-chip" />
-            <Bone className="h-5 w-3/5 rounded-chip" />
-            <Bone className="h-4 w-2/5 rounded-chip" />
+            <SkeletonShape className="aspect-[2/1] rounded-chip" />
+            <SkeletonShape className="h-5 w-3/5 rounded-chip" />
+            <SkeletonShape className="h-4 w-2/5 rounded-chip" />
           </Card>
         ))}
-      </Bones>
+      </Skeleton>
     </View>
   );
 }

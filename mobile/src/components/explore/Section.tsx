@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View role="group" aria-label={title} className="gap-1">
-      <Words role="heading" aria-level={3} kind="label">
+      <AppText role="heading" aria-level={3} kind="label">
         {title}
-      </Words>
+      </AppText>
       {children}
     </View>
   );

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NumberDisc } from '@/components/map/marks';
-import { Badge, Card, Icon, Tap, Words } from '@/components/ui';
+import { Badge, Card, Icon, Touchable, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { eventTimeText, isPastEvent } from '@/lib/guide/wording';
 import { openWaypoint } from './actions';
@@ -13,25 +13,25 @@ import { Section } from './Section';
 function WaypointRow({ waypoint, isPast }: { waypoint: Waypoint; isPast: boolean }): ReactElement {
   const timeZone = useAppConfig()?.region.timeZone;
   return (
-    <Tap
+    <Touchable
       role="link"
       onPress={() => openWaypoint(waypoint)}
       className="min-h-14 flex-row items-center gap-3 px-3 py-2"
     >
       <NumberDisc number={waypoint.order} greyed={isPast} />
       <View className="flex-1 items-start gap-1">
-        <Words tone={isPast ? 'faded' : 'ink'} className="max-w-full">
+        <AppText tone={isPast ? 'faded' : 'ink'} className="max-w-full">
           {waypoint.name}
-        </Words>
+        </AppText>
         {isPast && <Badge label="Past event" tone="faded" />}
         {!isPast && waypoint.eventStart && timeZone && (
-          <Words kind="smallFigure" tone="faded">
+          <AppText kind="smallFigure" tone="faded">
             {eventTimeText(waypoint.eventStart, timeZone)}
-          </Words>
+          </AppText>
         )}
       </View>
       <Icon glyph={ChevronRight} />
-    </Tap>
+    </Touchable>
   );
 }
 

@@ -2,7 +2,7 @@ import type { Waypoint } from '@nature-guide/contract';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Icon, Words } from '@/components/ui';
+import { Badge, Icon, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useNow } from '@/hooks/useNow';
 import { eventTimeText, isPastEvent } from '@/lib/guide/wording';
@@ -32,14 +32,14 @@ export function WaypointHeading({
           label={isPast ? 'Past event' : label}
           tone={isPast ? 'faded' : 'river'}
         />
-        <Words kind="smallFigure" tone="faded" className="grow">
+        <AppText kind="smallFigure" tone="faded" className="grow">
           {waypoint.order} of {count}
-        </Words>
+        </AppText>
         {status}
       </View>
-      <Words role="heading" aria-level={2} kind={kind} tone={isPast ? 'faded' : 'ink'}>
+      <AppText role="heading" aria-level={2} kind={kind} tone={isPast ? 'faded' : 'ink'}>
         {waypoint.name}
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -57,26 +57,26 @@ export function WaypointNotes({ waypoint }: { waypoint: Waypoint }): ReactElemen
             ['Ends', eventEnd],
           ].map(([label, time = '']) => (
             <View key={label} className="flex-row flex-wrap gap-x-2">
-              <Words kind="smallLabel" className="min-w-12">
+              <AppText kind="smallLabel" className="min-w-12">
                 {label}
-              </Words>
-              <Words kind="figure" tone="faded" className="shrink">
+              </AppText>
+              <AppText kind="figure" tone="faded" className="shrink">
                 {eventTimeText(time, timeZone)}
-              </Words>
+              </AppText>
             </View>
           ))}
         </View>
       )}
-      <Words>{description}</Words>
+      <AppText>{description}</AppText>
       {tips && (
         <View className="gap-1 rounded-chip bg-well p-3">
           <View className="flex-row items-center gap-1.5">
             <Icon glyph={Lightbulb} tone="amber" size={16} />
-            <Words kind="smallLabel" tone="amber">
+            <AppText kind="smallLabel" tone="amber">
               Insider tip
-            </Words>
+            </AppText>
           </View>
-          <Words kind="small">{tips}</Words>
+          <AppText kind="small">{tips}</AppText>
         </View>
       )}
     </View>

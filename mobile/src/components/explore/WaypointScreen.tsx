@@ -6,7 +6,7 @@ import { Picture } from '@/components/shared/Picture';
 import { Button, Screen } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { directionsUrl } from '@/lib/guide/directions';
-import { notify } from '@/store/notices';
+import { showToast } from '@/store/toast';
 import { RetiredBanner } from './RetiredBanner';
 import { WaypointHeading, WaypointNotes } from './WaypointNotes';
 import { NotInCatalog } from './WithOuting';
@@ -45,7 +45,7 @@ export function WaypointScreen({
   }
   const openDirections = (): void =>
     void Linking.openURL(directionsUrl(waypoint, Platform.OS)).catch(() =>
-      notify('This device has no map app to give directions.', 'problem'),
+      showToast('This device has no map app to give directions.', 'problem'),
     );
   return (
     <Screen

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Blank, Bone, Bones, LoadFailure, Screen } from '@/components/ui';
+import { EmptyState, SkeletonShape, Skeleton, LoadFailure, Screen } from '@/components/ui';
 import { useOuting } from '@/hooks/useCatalog';
 import { hasStatus } from '@/lib/api/client';
 
 export function NotInCatalog({ subject }: { subject: string }): ReactElement {
   return (
-    <Blank
+    <EmptyState
       glyph={MapPinOff}
       tone="faded"
       title={`This ${subject} is not in the guide`}
@@ -19,16 +19,16 @@ export function NotInCatalog({ subject }: { subject: string }): ReactElement {
   );
 }
 
-function OutingPageBones(): ReactElement {
+function OutingPageSkeleton(): ReactElement {
   return (
     <View className="px-4">
-      <Bones label="Loading the outing">
-        <Bone className="h-11 rounded-button" />
-        <Bone className="aspect-[16/9] rounded-card" />
-        <Bone className="h-7 w-3/5 rounded-chip" />
-        <Bone className="h-4 w-2/5 rounded-chip" />
-        <Bone className="h-24 rounded-chip" />
-      </Bones>
+      <Skeleton label="Loading the outing">
+        <SkeletonShape className="h-11 rounded-button" />
+        <SkeletonShape className="aspect-[16/9] rounded-card" />
+        <SkeletonShape className="h-7 w-3/5 rounded-chip" />
+        <SkeletonShape className="h-4 w-2/5 rounded-chip" />
+        <SkeletonShape className="h-24 rounded-chip" />
+      </Skeleton>
     </View>
   );
 }
@@ -46,7 +46,7 @@ export function WithOuting({
   const isUnknown = hasStatus(error, 404) || hasStatus(error, 400);
   return (
     <Screen title="Outing">
-      {!error && <OutingPageBones />}
+      {!error && <OutingPageSkeleton />}
       {isUnknown && <NotInCatalog subject="outing" />}
       {Boolean(error) && !isUnknown && (
         <LoadFailure subject="this outing" error={error} onRetry={refetch} />

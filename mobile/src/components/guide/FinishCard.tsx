@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { postAbout } from '@/components/explore/actions';
-import { Button, Icon, IconDisc, Words } from '@/components/ui';
+import { Button, Icon, IconDisc, AppText } from '@/components/ui';
 import { useTakenMark } from '@/hooks/useTaken';
 
 export function FinishCard({ outing }: { outing: Outing }): ReactElement {
@@ -15,20 +15,20 @@ export function FinishCard({ outing }: { outing: Outing }): ReactElement {
       <View className="mb-2 flex-row items-center gap-3">
         <IconDisc glyph={Flag} />
         <View className="flex-1">
-          <Words role="heading" aria-level={2} kind="heading">
+          <AppText role="heading" aria-level={2} kind="heading">
             Outing finished
-          </Words>
-          <Words kind="small" tone="faded">
+          </AppText>
+          <AppText kind="small" tone="faded">
             What did you see out there?
-          </Words>
+          </AppText>
         </View>
       </View>
       {isTakenToday ? (
         <View className="min-h-12 flex-row items-center justify-center gap-2 rounded-button bg-river/10">
           <Icon glyph={Check} tone="river" />
-          <Words kind="label" tone="river">
+          <AppText kind="label" tone="river">
             Taken today
-          </Words>
+          </AppText>
         </View>
       ) : (
         <Button label="Mark as taken" onPress={mark} />

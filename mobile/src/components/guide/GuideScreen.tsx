@@ -12,7 +12,7 @@ import { RetiredBanner } from '@/components/explore/RetiredBanner';
 import { waypointMarks } from '@/components/map/marks';
 import { OutingMap } from '@/components/map/OutingMap';
 import { legPlaces, outingPlaces } from '@/components/map/scene';
-import { IconButton, Words } from '@/components/ui';
+import { IconButton, AppText } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useWalk } from '@/hooks/useWalk';
 import type { Place } from '@/lib/guide/places';
@@ -63,9 +63,9 @@ export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
           <View className="flex-row items-center gap-2">
             <IconButton raised glyph={X} label="Leave Guided Mode" onPress={leave} />
             <View className="min-h-11 flex-1 justify-center rounded-full border border-line bg-paper px-4">
-              <Words role="heading" kind="label" numberOfLines={1} className="text-center">
+              <AppText role="heading" kind="label" numberOfLines={1} className="text-center">
                 {outing.title}
-              </Words>
+              </AppText>
             </View>
             <IconButton
               raised

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openWaypoint } from '@/components/explore/actions';
 import { WaypointHeading, WaypointNotes } from '@/components/explore/WaypointNotes';
-import { Badge, Tap, Words } from '@/components/ui';
+import { Badge, Touchable, AppText } from '@/components/ui';
 import { metersBetween, type Place } from '@/lib/guide/places';
 import { awayText } from '@/lib/guide/wording';
 
@@ -26,9 +26,9 @@ export function WaypointCard({
     <Badge glyph={MapPin} label="You are here" tone="fern" />
   ) : (
     position && (
-      <Words kind="smallFigure" tone="faded">
+      <AppText kind="smallFigure" tone="faded">
         {awayText(metersBetween(position, waypoint))}
-      </Words>
+      </AppText>
     )
   );
   return (
@@ -38,19 +38,19 @@ export function WaypointCard({
         {hasArrived ? (
           <WaypointNotes waypoint={waypoint} />
         ) : (
-          <Words kind="small" tone="faded" numberOfLines={2}>
+          <AppText kind="small" tone="faded" numberOfLines={2}>
             {waypoint.description}
-          </Words>
+          </AppText>
         )}
-        <Tap
+        <Touchable
           role="link"
           onPress={() => openWaypoint(waypoint)}
           className="min-h-11 justify-center self-start"
         >
-          <Words kind="smallLabel" tone="fern">
+          <AppText kind="smallLabel" tone="fern">
             Details and directions
-          </Words>
-        </Tap>
+          </AppText>
+        </Touchable>
       </View>
     </View>
   );

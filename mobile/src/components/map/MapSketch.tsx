@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { longitudeScale } from '@/lib/guide/places';
 import { usePalette } from '@/theme';
 import { toPosition, type CanvasProps } from './scene';
@@ -88,14 +88,14 @@ export function MapSketch({
           </View>
         );
       })}
-      <Words
+      <AppText
         kind="caption"
         tone="faded"
         className="absolute left-4 right-4"
         style={{ bottom: coveredBottom + 4 }}
       >
         The full map cannot be drawn here, so this is a sketch.
-      </Words>
+      </AppText>
     </View>
   );
 }

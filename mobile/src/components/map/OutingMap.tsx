@@ -1,7 +1,7 @@
 import type { Outing, Region } from '@nature-guide/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import type { Place } from '@/lib/guide/places';
 import { MapCanvas } from './MapCanvas';
@@ -94,8 +94,8 @@ export function OutingMap({
 export function RouteCredit({ credit }: { credit: string | null }): ReactElement | null {
   if (!credit) return null;
   return (
-    <Words kind="caption" tone="faded" maxFontSizeMultiplier={1.2}>
+    <AppText kind="caption" tone="faded" maxFontSizeMultiplier={1.2}>
       {credit}
-    </Words>
+    </AppText>
   );
 }

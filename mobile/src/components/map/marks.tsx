@@ -1,7 +1,7 @@
 import type { Waypoint } from '@nature-guide/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Tap, Words } from '@/components/ui';
+import { Touchable, AppText } from '@/components/ui';
 import { isPastEvent } from '@/lib/guide/wording';
 import type { Mark } from './scene';
 
@@ -29,9 +29,9 @@ export function NumberDisc({
 }: Omit<DiscProps, 'children'> & { number: number }): ReactElement {
   return (
     <Disc {...disc}>
-      <Words kind="smallLabel" tone="onFill" maxFontSizeMultiplier={1.2}>
+      <AppText kind="smallLabel" tone="onFill" maxFontSizeMultiplier={1.2}>
         {number}
-      </Words>
+      </AppText>
     </Disc>
   );
 }
@@ -42,13 +42,13 @@ export function MarkButton(props: {
   children: ReactNode;
 }): ReactElement {
   return (
-    <Tap
+    <Touchable
       aria-label={props.label}
       onPress={props.onPress}
       className="size-11 items-center justify-center rounded-full"
     >
       {props.children}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -79,7 +79,7 @@ export function waypointMarks(
 
 export function DistrictName({ name }: { name: string }): ReactElement {
   return (
-    <Words
+    <AppText
       aria-hidden
       kind="smallFigure"
       tone="faded"
@@ -87,7 +87,7 @@ export function DistrictName({ name }: { name: string }): ReactElement {
       maxFontSizeMultiplier={1.2}
     >
       {name}
-    </Words>
+    </AppText>
   );
 }
 

@@ -3,7 +3,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
-import { Blank, Screen, Segments } from '@/components/ui';
+import { EmptyState, Screen, Segments } from '@/components/ui';
 import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';
 import { PeopleSearch } from './PeopleSearch';
@@ -21,7 +21,7 @@ function Tools(): ReactElement {
   if (!token) return <SignInNeeded subject="the queue, if you are a moderator" />;
   if (profile?.role !== 'moderator') {
     return (
-      <Blank
+      <EmptyState
         glyph={Shield}
         tone="faded"
         title="For moderators only"

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { QueryList } from '@/components/shared/QueryList';
 import { Avatar } from '@/components/shared/Avatar';
 import { SearchField } from '@/components/shared/SearchField';
-import { Card, SwitchRow, Words, type BlankProps } from '@/components/ui';
+import { Card, SwitchRow, AppText, type EmptyStateProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { setBadge, usePeopleSearch } from '@/hooks/useModeration';
 
-const NOBODY: BlankProps = {
+const NOBODY: EmptyStateProps = {
   glyph: SearchX,
   tone: 'faded',
   title: 'Nobody found',
@@ -55,9 +55,9 @@ export function PeopleSearch(): ReactElement {
           value={search}
           onChangeText={setSearch}
         />
-        <Words kind="small" tone="faded" className="px-1">
+        <AppText kind="small" tone="faded" className="px-1">
           The switch gives the naturalist badge.
-        </Words>
+        </AppText>
       </View>
       <QueryList
         subject="people"
@@ -67,9 +67,9 @@ export function PeopleSearch(): ReactElement {
         empty={NOBODY}
         footer={
           isCutShort ? (
-            <Words kind="small" tone="faded" className="px-4 pb-6 text-center">
+            <AppText kind="small" tone="faded" className="px-4 pb-6 text-center">
               These are the first {LIMITS.maxPageSize}. Type more to narrow them down.
-            </Words>
+            </AppText>
           ) : undefined
         }
       />

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
-import { Badge, Button, Card, IconButton, Words } from '@/components/ui';
+import { Badge, Button, Card, IconButton, AppText } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { useNow } from '@/hooks/useNow';
 import { decide } from '@/hooks/useModeration';
@@ -57,9 +57,9 @@ export function ReportedCard({ item, decisions }: ReportedCardProps): ReactEleme
           <Badge key={reason} glyph={Flag} label={REASON_WORDS[reason].title} tone="amber" />
         ))}
       </View>
-      <Words kind="smallFigure" tone="faded">
+      <AppText kind="smallFigure" tone="faded">
         {counted(item.reportCount, 'report')} · first reported {timeAgo(item.firstReportedAt, now)}
-      </Words>
+      </AppText>
       <View className="flex-row gap-2">
         {decisions.map((decision) => (
           <Button

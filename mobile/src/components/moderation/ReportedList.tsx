@@ -3,11 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { PagedList } from '@/components/shared/PagedList';
-import type { BlankProps } from '@/components/ui';
+import type { EmptyStateProps } from '@/components/ui';
 import { useReportedItems, type ReportState } from '@/hooks/useModeration';
 import { ReportedCard } from './ReportedCard';
 
-const LISTS: Record<ReportState, { decisions: Decision[]; endNote: string; empty: BlankProps }> = {
+const LISTS: Record<
+  ReportState,
+  { decisions: Decision[]; endNote: string; empty: EmptyStateProps }
+> = {
   open: {
     decisions: ['dismiss', 'hide'],
     endNote: 'That is the whole queue.',

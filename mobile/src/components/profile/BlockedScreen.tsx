@@ -3,13 +3,13 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
 import { Avatar } from '@/components/shared/Avatar';
-import { Button, Card, Screen, Words, type BlankProps } from '@/components/ui';
+import { Button, Card, Screen, AppText, type EmptyStateProps } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { unblock, useBlockedPeople } from '@/hooks/useBlocks';
 import { useSession } from '@/store/session';
 import { QueryList } from '@/components/shared/QueryList';
 
-const NOBODY: BlankProps = {
+const NOBODY: EmptyStateProps = {
   glyph: Ban,
   tone: 'faded',
   title: 'Nobody is blocked',
@@ -21,9 +21,9 @@ function BlockedCard({ person }: { person: Author }): ReactElement {
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-3 p-3">
       <Avatar person={person} />
-      <Words kind="label" className="min-w-[35%] flex-1">
+      <AppText kind="label" className="min-w-[35%] flex-1">
         {person.displayName}
-      </Words>
+      </AppText>
       <Button
         weight="outline"
         label="Unblock"

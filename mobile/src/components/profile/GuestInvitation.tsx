@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GoogleButton } from '@/components/account/GoogleButton';
 import { Avatar } from '@/components/shared/Avatar';
-import { Card, Icon, Words } from '@/components/ui';
+import { Card, Icon, AppText } from '@/components/ui';
 
 const GREETERS: Critter[] = ['heron', 'otter', 'owl'];
 
@@ -29,21 +29,21 @@ export function GuestInvitation(): ReactElement {
             />
           ))}
         </View>
-        <Words role="heading" aria-level={2} kind="title" className="text-center">
+        <AppText role="heading" aria-level={2} kind="title" className="text-center">
           Start your field journal
-        </Words>
+        </AppText>
         <View className="mb-2 gap-3">
           {REASONS_TO_JOIN.map(({ glyph, tone, text }) => (
             <View key={text} className="flex-row items-center gap-3">
               <Icon glyph={glyph} tone={tone} size={22} />
-              <Words className="flex-1">{text}</Words>
+              <AppText className="flex-1">{text}</AppText>
             </View>
           ))}
         </View>
         <GoogleButton origin="prompt" />
-        <Words kind="small" tone="faded" className="text-center">
+        <AppText kind="small" tone="faded" className="text-center">
           You pick your own name and critter. Your email address is not kept.
-        </Words>
+        </AppText>
       </Card>
     </ScrollView>
   );

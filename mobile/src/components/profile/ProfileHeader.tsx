@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { NaturalistBadge } from '@/components/shared/Byline';
 import { CRITTER_PORTRAITS } from '@/components/shared/critters';
-import { Badge, Button, Words } from '@/components/ui';
+import { Badge, Button, AppText } from '@/components/ui';
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { avatarKind, avatarPresetId, displayName, role, createdAt } = profile;
@@ -16,7 +16,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
     <View className="flex-row items-center gap-3">
       <Avatar person={profile} size={72} label={`Your avatar: ${pictured}`} />
       <View className="flex-1 items-start gap-1">
-        <Words
+        <AppText
           role="heading"
           aria-level={2}
           kind="heading"
@@ -25,14 +25,14 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
           className="max-w-full"
         >
           {displayName}
-        </Words>
+        </AppText>
         {role === 'naturalist' && <NaturalistBadge />}
         {role === 'moderator' && <Badge glyph={Shield} label="Moderator" tone="river" />}
         {role === 'explorer' && (
-          <Words kind="smallFigure" tone="faded" maxFontSizeMultiplier={1.4}>
+          <AppText kind="smallFigure" tone="faded" maxFontSizeMultiplier={1.4}>
             Joined{' '}
             {new Date(createdAt).toLocaleDateString('en-US', { month: 'short', year: 'numeric' })}
-          </Words>
+          </AppText>
         )}
       </View>
       <Button

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
 import { PostFeed } from '@/components/stream/PostFeed';
-import { IconButton, Segments, TabScreen, type BlankProps } from '@/components/ui';
+import { IconButton, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
 import { useSession } from '@/store/session';
 import { GuestInvitation } from './GuestInvitation';
 import { ProfileHeader } from './ProfileHeader';
@@ -20,7 +20,7 @@ const SEGMENTS = [
   { value: 'liked', label: 'Liked' },
 ] as const;
 
-const EMPTY_FEEDS: Record<'mine' | 'liked', BlankProps> = {
+const EMPTY_FEEDS: Record<'mine' | 'liked', EmptyStateProps> = {
   mine: {
     glyph: Camera,
     title: 'No posts yet',

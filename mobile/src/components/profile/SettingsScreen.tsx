@@ -13,22 +13,22 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GoogleButton } from '@/components/account/GoogleButton';
-import { Button, Card, Icon, Row, Screen, Words, type Glyph } from '@/components/ui';
+import { Button, Card, Icon, Row, Screen, AppText, type Glyph } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useUnsentCount } from '@/hooks/useOutbox';
 import { deleteAccount, signOut } from '@/store/account';
 import { askToConfirm } from '@/store/confirmation';
-import { notify } from '@/store/notices';
+import { showToast } from '@/store/toast';
 import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View className="gap-2">
-      <Words role="heading" aria-level={2} kind="smallLabel" tone="faded" className="px-1">
+      <AppText role="heading" aria-level={2} kind="smallLabel" tone="faded" className="px-1">
         {title}
-      </Words>
+      </AppText>
       <Card className="py-1">{children}</Card>
     </View>
   );
@@ -47,17 +47,17 @@ function LinkRow({ page, ...row }: { page: string; glyph: Glyph; title: string }
 
 function ProfileId({ id }: { id: string }): ReactElement {
   const copy = async (): Promise<void> => {
-    if (await setStringAsync(id)) notify('Profile ID copied');
-    else notify('Could not copy. Select the ID instead.', 'problem');
+    if (await setStringAsync(id)) showToast('Profile ID copied');
+    else showToast('Could not copy. Select the ID instead.', 'problem');
   };
   return (
     <View className="flex-row items-center gap-3 py-2 pl-3">
       <Icon glyph={User} size={22} />
       <View className="flex-1">
-        <Words kind="label">Profile ID</Words>
-        <Words selectable kind="smallFigure" tone="faded">
+        <AppText kind="label">Profile ID</AppText>
+        <AppText selectable kind="smallFigure" tone="faded">
           {id}
-        </Words>
+        </AppText>
       </View>
       <Button weight="text" label="Copy" aria-label="Copy profile ID" onPress={() => void copy()} />
     </View>
@@ -117,9 +117,9 @@ export function SettingsScreen(): ReactElement {
             </>
           ) : (
             <View className="gap-3 px-3 py-2">
-              <Words tone="faded">
+              <AppText tone="faded">
                 You are browsing as a guest. Sign in to manage or delete your account.
-              </Words>
+              </AppText>
               <GoogleButton origin="prompt" />
             </View>
           )}

@@ -6,13 +6,13 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Cover } from '@/components/explore/Cover';
-import { Badge, Card, Icon, Tap, Words, type BlankProps } from '@/components/ui';
+import { Badge, Card, Icon, Touchable, AppText, type EmptyStateProps } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useTaken } from '@/hooks/useTaken';
 import { counted } from '@/utils/wording';
 import { QueryList } from '@/components/shared/QueryList';
 
-const NONE_TAKEN: BlankProps = {
+const NONE_TAKEN: EmptyStateProps = {
   glyph: Footprints,
   tone: 'river',
   title: 'No outings taken yet',
@@ -30,7 +30,7 @@ function TakenCard({ outing, lastTakenAt, count }: TakenOuting): ReactElement {
     year: 'numeric',
   });
   return (
-    <Tap
+    <Touchable
       role="link"
       onPress={() => router.navigate(outingPath(outing.id))}
       className="rounded-card"
@@ -38,19 +38,19 @@ function TakenCard({ outing, lastTakenAt, count }: TakenOuting): ReactElement {
       <Card className="flex-row items-center gap-3 p-3">
         <Cover url={outing.coverUrl} className="size-16 rounded-chip" />
         <View className="flex-1 items-start gap-1">
-          <Words kind="label" className="max-w-full">
+          <AppText kind="label" className="max-w-full">
             {outing.title}
-          </Words>
-          <Words kind="smallFigure" tone="faded">
+          </AppText>
+          <AppText kind="smallFigure" tone="faded">
             {day} · {counted(count, 'time')}
-          </Words>
+          </AppText>
           {outing.status !== 'published' && (
             <Badge glyph={Archive} label="No longer offered" tone="faded" />
           )}
         </View>
         <Icon glyph={ChevronRight} />
       </Card>
-    </Tap>
+    </Touchable>
   );
 }
 

@@ -17,7 +17,7 @@ import { followTakenMarks } from '@/store/taken';
 import { TOUCH_WATCHERS } from '@/store/touch';
 import { usePalette } from '@/theme';
 import { ConfirmationDialog } from './ConfirmationDialog';
-import { NoticeToast } from './NoticeToast';
+import { ToastHost } from './ToastHost';
 import { OfflinePack } from './OfflinePack';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -71,7 +71,7 @@ function App({ children }: AppShellProps): ReactElement {
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="compose" options={{ animation: 'slide_from_bottom' }} />
           </Stack>
-          <NoticeToast />
+          <ToastHost />
         </View>
       </View>
       <OfflinePack />

@@ -2,7 +2,7 @@ import type { Author } from '@nature-guide/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Words } from '@/components/ui';
+import { Badge, AppText } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { timeAgo } from '@/utils/wording';
 import { Avatar } from './Avatar';
@@ -33,9 +33,9 @@ export function Byline({ author, time, writtenAt, badges, compact }: BylineProps
       <Avatar person={author} size={compact ? 24 : 40} />
       <View className="flex-1 gap-px">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Words kind={compact ? 'smallLabel' : 'label'} numberOfLines={1} className="max-w-full">
+          <AppText kind={compact ? 'smallLabel' : 'label'} numberOfLines={1} className="max-w-full">
             {author.displayName}
-          </Words>
+          </AppText>
           {isNaturalist && <NaturalistBadge />}
           {hasRoomByName && badges}
         </View>
@@ -51,9 +51,9 @@ export function Byline({ author, time, writtenAt, badges, compact }: BylineProps
 function Age({ time, writtenAt }: { time: string; writtenAt?: string | null }): ReactElement {
   const now = useNow();
   return (
-    <Words kind="smallFigure" tone="faded" className="max-w-full">
+    <AppText kind="smallFigure" tone="faded" className="max-w-full">
       {timeAgo(time, now)}
       {writtenAt ? ` · written ${timeAgo(writtenAt, now)}` : ''}
-    </Words>
+    </AppText>
   );
 }

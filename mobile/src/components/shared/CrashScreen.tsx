@@ -2,12 +2,12 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Blank } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <View className="flex-1 justify-center bg-page">
-      <Blank
+      <EmptyState
         glyph={CircleAlert}
         tone="berry"
         title="Something went wrong"

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tap, Words } from '@/components/ui';
+import { Touchable, AppText } from '@/components/ui';
 
 const FOLDED_LINES = 6;
 // A rough count of lines, made without measuring so that a card has its height on first layout.
@@ -26,7 +26,7 @@ export function FoldedText({ text, onPress }: FoldedTextProps): ReactElement {
   const folds = isLong(text);
   return (
     <View>
-      <Words
+      <AppText
         numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined}
         className="overflow-hidden"
         onPress={onPress}
@@ -34,17 +34,17 @@ export function FoldedText({ text, onPress }: FoldedTextProps): ReactElement {
         suppressHighlighting
       >
         {text}
-      </Words>
+      </AppText>
       {folds && (
-        <Tap
+        <Touchable
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
           className="-mb-2 min-h-11 justify-center self-start"
         >
-          <Words kind="smallLabel" tone="fern">
+          <AppText kind="smallLabel" tone="fern">
             {unfolded ? 'Show less' : 'Show more'}
-          </Words>
-        </Tap>
+          </AppText>
+        </Touchable>
       )}
     </View>
   );

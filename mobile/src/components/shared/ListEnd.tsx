@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Bones, Button, RowBones, Words } from '@/components/ui';
+import { Skeleton, Button, RowSkeleton, AppText } from '@/components/ui';
 import { messageOf } from '@/lib/api/client';
 
 interface ListEndProps {
@@ -15,17 +15,17 @@ export function ListEnd({ endNote, error, onRetry }: ListEndProps): ReactElement
   if (endNote === null && !error) {
     return (
       <View className="p-4">
-        <Bones label="Loading more">
-          <RowBones />
-        </Bones>
+        <Skeleton label="Loading more">
+          <RowSkeleton />
+        </Skeleton>
       </View>
     );
   }
   return (
     <View className="items-center gap-2 px-4 py-6">
-      <Words kind="small" tone="faded" className="text-center">
+      <AppText kind="small" tone="faded" className="text-center">
         {error ? messageOf(error) : endNote}
-      </Words>
+      </AppText>
       {error && <Button weight="outline" label="Try again" onPress={() => void onRetry()} />}
     </View>
   );

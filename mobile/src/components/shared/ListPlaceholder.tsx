@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Blank, Bones, LoadFailure, RowBones, type BlankProps } from '@/components/ui';
+import {
+  EmptyState,
+  Skeleton,
+  LoadFailure,
+  RowSkeleton,
+  type EmptyStateProps,
+} from '@/components/ui';
 
 export interface ListPlaceholderProps<Data = unknown> {
   /** Completes "Loading …" and "Could not load …". */
   subject: string;
   query: { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> };
-  empty: BlankProps;
+  empty: EmptyStateProps;
 }
 
 /** What a list shows while it has no rows: that it is loading, has failed, or is empty. */
@@ -15,15 +21,15 @@ export function ListPlaceholder({
   query: { data, error, refetch },
   empty,
 }: ListPlaceholderProps): ReactElement {
-  if (data) return <Blank {...empty} />;
+  if (data) return <EmptyState {...empty} />;
   if (error) return <LoadFailure subject={subject} error={error} onRetry={refetch} />;
   return (
     <View className="p-4">
-      <Bones label={`Loading ${subject}`}>
-        <RowBones />
-        <RowBones />
-        <RowBones />
-      </Bones>
+      <Skeleton label={`Loading ${subject}`}>
+        <RowSkeleton />
+        <RowSkeleton />
+        <RowSkeleton />
+      </Skeleton>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tap } from '@/components/ui';
+import { Touchable } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { photoLabel, viewPhotos, type ViewablePhoto } from '@/store/photoViewer';
 import { Picture } from './Picture';
@@ -61,7 +61,7 @@ function Tile({
   const photo = photos[index] as ViewablePhoto;
   const source = serverUrl((large ? photo.cardUrl : photo.thumbUrl) ?? photo.url);
   return (
-    <Tap
+    <Touchable
       aria-label={photoLabel(photos, index)}
       onPress={() => viewPhotos(photos, index)}
       className="flex-1 bg-well"
@@ -69,6 +69,6 @@ function Tile({
       <View className="flex-1" style={{ backgroundColor: photo.color }}>
         <Picture source={source} transition={200} style={{ flex: 1 }} />
       </View>
-    </Tap>
+    </Touchable>
   );
 }

@@ -13,7 +13,7 @@ import {
   type PanGestureEvent,
   type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
-import { IconButton, Overlay, Words } from '@/components/ui';
+import { IconButton, Overlay, AppText } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
 import {
   closePhotoViewer,
@@ -90,9 +90,9 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
           className={`absolute self-center rounded-full px-3 py-1 ${CONTROL}`}
           style={{ top: insets.top + 16 }}
         >
-          <Words kind="figure" tone="white" aria-live="polite">
+          <AppText kind="figure" tone="white" aria-live="polite">
             {index + 1} / {photos.length}
-          </Words>
+          </AppText>
         </View>
         {(description || photos.length > 1) && (
           <View
@@ -108,9 +108,9 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
               />
             )}
             <ScrollView className="max-h-32 flex-1">
-              <Words tone="white" className="text-center">
+              <AppText tone="white" className="text-center">
                 {description}
-              </Words>
+              </AppText>
             </ScrollView>
             {photos.length > 1 && (
               <IconButton

@@ -11,7 +11,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { Icon, Tap, Words, type Glyph } from '@/components/ui';
+import { Icon, Touchable, AppText, type Glyph } from '@/components/ui';
 import { useUnreadReplies } from '@/store/unreadReplies';
 import { SPRING } from '@/theme';
 import { UnreadDot } from './UnreadDot';
@@ -53,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           if (!isChosen) navigation.navigate(name);
         };
         return (
-          <Tap
+          <Touchable
             key={name}
             role="tab"
             aria-selected={isChosen}
@@ -65,14 +65,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <BouncingIcon glyph={glyph} isChosen={isChosen} />
               <UnreadDot count={unread} className="-top-1.5 left-4" />
             </View>
-            <Words
+            <AppText
               kind="captionLabel"
               tone={isChosen ? 'fern' : 'faded'}
               maxFontSizeMultiplier={1.5}
             >
               {label}
-            </Words>
-          </Tap>
+            </AppText>
+          </Touchable>
         );
       })}
     </View>

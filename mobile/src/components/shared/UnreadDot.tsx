@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 
 /** A count on the corner of an icon. The icon's own label speaks it. */
 export function UnreadDot({
@@ -16,9 +16,9 @@ export function UnreadDot({
       aria-hidden
       className={`pointer-events-none absolute min-h-5 min-w-5 items-center justify-center rounded-full bg-berry px-1 ${className}`}
     >
-      <Words kind="smallFigure" tone="onFill" maxFontSizeMultiplier={1.3}>
+      <AppText kind="smallFigure" tone="onFill" maxFontSizeMultiplier={1.3}>
         {count > 99 ? '99+' : count}
-      </Words>
+      </AppText>
     </View>
   );
 }

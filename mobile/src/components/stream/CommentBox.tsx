@@ -4,10 +4,10 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { SpeciesPicker } from '@/components/compose/SpeciesPicker';
-import { Chip, Field, Icon, LengthCounter, SwitchRow, Tap } from '@/components/ui';
+import { Chip, Field, Icon, LengthCounter, SwitchRow, Touchable } from '@/components/ui';
 import { useCommentDraft } from '@/hooks/useCommentDraft';
 import { CANNOT_SAVE } from '@/lib/outbox';
-import { notify } from '@/store/notices';
+import { showToast } from '@/store/toast';
 import { outbox } from '@/store/outbox';
 import { useSession } from '@/store/session';
 import { withAccount } from '@/store/signInGate';
@@ -43,7 +43,7 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
       clear();
       onAdded();
     } catch {
-      notify(CANNOT_SAVE, 'problem');
+      showToast(CANNOT_SAVE, 'problem');
     } finally {
       isSaving.current = false;
     }
@@ -88,14 +88,14 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
             }
           />
         </View>
-        <Tap
+        <Touchable
           aria-label="Send comment"
           disabled={problem !== null}
           onPress={() => withAccount('comment', send)}
           className={`size-11.5 items-center justify-center rounded-full ${problem ? 'bg-well' : 'bg-fern'}`}
         >
           <Icon glyph={SendHorizontal} tone={problem ? 'faded' : 'onFill'} />
-        </Tap>
+        </Touchable>
       </View>
       {isPickingSpecies && (
         <SpeciesPicker

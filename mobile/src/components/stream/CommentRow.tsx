@@ -7,7 +7,7 @@ import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { Badge, IconButton } from '@/components/ui';
 import { openItemMenu } from '@/store/itemMenu';
-import { HiddenNotice } from './HiddenNotice';
+import { HiddenBanner } from './HiddenBanner';
 import { PostTags } from './PostTags';
 
 export function AnswerBadge(): ReactElement {
@@ -37,7 +37,7 @@ export const CommentRow = memo(function CommentRow({
           onPress={() => openItemMenu(comment)}
         />
       </View>
-      <HiddenNotice hidden={comment.hidden} />
+      <HiddenBanner hidden={comment.hidden} />
       <View className="gap-2.5 pl-13">
         <FoldedText text={comment.text} />
         <PostTags species={comment.species} />

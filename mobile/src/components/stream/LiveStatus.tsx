@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { appConfigQuery } from '@/hooks/useAppConfig';
 import { useConnectivity } from '@/store/connectivity';
 
@@ -12,9 +12,9 @@ export function LiveStatus(): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       {isLive && <View className="size-2 rounded-full bg-fern" />}
-      <Words kind="smallFigure" tone="faded" numberOfLines={1} className="shrink">
+      <AppText kind="smallFigure" tone="faded" numberOfLines={1} className="shrink">
         {[isLive && 'Live', config?.region.name].filter(Boolean).join(' · ') || ' '}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { Icon, Tap, Words } from '@/components/ui';
+import { Icon, Touchable, AppText } from '@/components/ui';
 import { SHADOWS } from '@/theme';
 import { counted } from '@/utils/wording';
 
@@ -20,17 +20,17 @@ export function NewPostsPill({
   return (
     <View aria-live="polite" className="absolute top-2 z-10 self-center">
       {label && (
-        <Tap onPress={onPress} className="rounded-full">
+        <Touchable onPress={onPress} className="rounded-full">
           <View
             style={SHADOWS.floating}
             className="min-h-11 flex-row items-center gap-2 rounded-full bg-fern px-4"
           >
             <Icon glyph={ArrowUp} tone="onFill" size={18} />
-            <Words kind="smallLabel" tone="onFill">
+            <AppText kind="smallLabel" tone="onFill">
               {label}
-            </Words>
+            </AppText>
           </View>
-        </Tap>
+        </Touchable>
       )}
     </View>
   );

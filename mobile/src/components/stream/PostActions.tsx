@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, IconButton, Tap, Words } from '@/components/ui';
+import { Icon, IconButton, Touchable, AppText } from '@/components/ui';
 import { useLikeWish } from '@/hooks/useOutbox';
 import { outbox } from '@/store/outbox';
 import { shareLink } from '@/store/sharing';
@@ -19,7 +19,7 @@ function LikeButton({ post }: { post: Post }): ReactElement {
   const count = post.likeCount + Number(liked) - Number(post.liked);
   const tone = liked ? 'berry' : 'faded';
   return (
-    <Tap
+    <Touchable
       aria-label={`Like, ${counted(count, 'like')}`}
       aria-pressed={liked}
       accessibilityState={{ selected: liked }}
@@ -27,10 +27,10 @@ function LikeButton({ post }: { post: Post }): ReactElement {
       className={TARGET}
     >
       <Icon glyph={Heart} tone={tone} filled={liked} size={22} />
-      <Words kind="figure" tone={tone}>
+      <AppText kind="figure" tone={tone}>
         {withThousands(count)}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -47,23 +47,23 @@ export function PostActions({ post, onComment, onAnswer }: PostActionsProps): Re
   return (
     <View className="-mx-2 -mb-2.5 -mt-1.5 flex-row flex-wrap items-center gap-x-1">
       <LikeButton post={post} />
-      <Tap
+      <Touchable
         aria-label={`Comment, ${counted(post.commentCount, 'comment')}`}
         onPress={onComment}
         className={TARGET}
       >
         <Icon glyph={MessageCircle} size={22} />
-        <Words kind="figure" tone="faded">
+        <AppText kind="figure" tone="faded">
           {withThousands(post.commentCount)}
-        </Words>
-      </Tap>
+        </AppText>
+      </Touchable>
       <View className="flex-1" />
       {onAnswer && (
-        <Tap onPress={onAnswer} className={TARGET}>
-          <Words kind="label" tone="fern">
+        <Touchable onPress={onAnswer} className={TARGET}>
+          <AppText kind="label" tone="fern">
             Answer
-          </Words>
-        </Tap>
+          </AppText>
+        </Touchable>
       )}
       <IconButton glyph={Share2} label="Share" onPress={share} />
     </View>

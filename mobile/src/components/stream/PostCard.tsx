@@ -8,11 +8,11 @@ import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
-import { Badge, Card, IconButton, Tap, Words } from '@/components/ui';
+import { Badge, Card, IconButton, Touchable, AppText } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { openItemMenu } from '@/store/itemMenu';
 import { useSession, type Session } from '@/store/session';
-import { HiddenNotice } from './HiddenNotice';
+import { HiddenBanner } from './HiddenBanner';
 import { PostActions } from './PostActions';
 import { postSummary } from './postSummary';
 import { PostTags } from './PostTags';
@@ -56,14 +56,14 @@ export const PostCard = memo(function PostCard({ post, onComment }: PostCardProp
     >
       <View className="-mb-1 flex-row items-center">
         {isInFeed ? (
-          <Tap
+          <Touchable
             role="link"
             aria-label={postSummary(post, now)}
             onPress={open}
             className="min-h-11 flex-1 flex-row"
           >
             {byline}
-          </Tap>
+          </Touchable>
         ) : (
           byline
         )}
@@ -74,12 +74,12 @@ export const PostCard = memo(function PostCard({ post, onComment }: PostCardProp
           onPress={() => openItemMenu(post)}
         />
       </View>
-      <HiddenNotice hidden={post.hidden} />
+      <HiddenBanner hidden={post.hidden} />
       <FoldedText text={post.text} onPress={isInFeed ? open : undefined} />
       {!post.hidden && <PhotoGrid photos={post.photos} />}
       <PostTags outing={post.outing} species={post.species} />
       {isInFeed && post.answer && (
-        <Tap
+        <Touchable
           aria-hidden
           tabIndex={-1}
           onPress={open}
@@ -88,10 +88,10 @@ export const PostCard = memo(function PostCard({ post, onComment }: PostCardProp
           <View className="flex-row">
             <Byline author={post.answer.author} compact />
           </View>
-          <Words kind="small" numberOfLines={4}>
+          <AppText kind="small" numberOfLines={4}>
             {post.answer.text}
-          </Words>
-        </Tap>
+          </AppText>
+        </Touchable>
       )}
       {!post.hidden && (
         <PostActions

@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { PendingPostCard } from '@/components/compose/PendingPostCard';
 import { ListEnd } from '@/components/shared/ListEnd';
 import { PullToRefresh } from '@/components/shared/PullToRefresh';
-import { Blank, LoadFailure, type BlankProps } from '@/components/ui';
+import { EmptyState, LoadFailure, type EmptyStateProps } from '@/components/ui';
 import { useFeed } from '@/hooks/useFeed';
 import { useDiscardedKeys, usePendingPosts, useStuckComments } from '@/hooks/useOutbox';
 import { useIsCutOff } from '@/store/connectivity';
@@ -16,7 +16,7 @@ import { feedRows, type FeedRow } from './feedRows';
 import { NewPostsPill } from './NewPostsPill';
 import { OfflineBanner } from './OfflineBanner';
 import { PendingCommentRow } from './PendingCommentRow';
-import { PostBones } from './PostBones';
+import { PostSkeleton } from './PostSkeleton';
 import { PostCard } from './PostCard';
 
 const TOP_TOLERANCE = 8;
@@ -42,7 +42,7 @@ const typeOf = (row: FeedRow): string => row.type;
 
 interface PostFeedProps {
   scope: FeedScope;
-  empty: BlankProps;
+  empty: EmptyStateProps;
   /** Scrolls with the posts. */
   header?: ReactElement;
   /** False while it is kept out of sight to hold its place. */
@@ -106,10 +106,10 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     if (!feed)
       return (
         <View className="px-4">
-          <PostBones count={2} />
+          <PostSkeleton count={2} />
         </View>
       );
-    if (rows.length === 0 && feed.isComplete) return <Blank {...empty} />;
+    if (rows.length === 0 && feed.isComplete) return <EmptyState {...empty} />;
     return (
       <ListEnd
         endNote={feed.isComplete ? 'You have reached the end of the trail.' : null}

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Blank, LoadFailure, Screen } from '@/components/ui';
+import { EmptyState, LoadFailure, Screen } from '@/components/ui';
 import { usePost } from '@/hooks/usePost';
-import { PostBones } from './PostBones';
+import { PostSkeleton } from './PostSkeleton';
 import { PostThread } from './PostThread';
 import { StrandedDraft } from './StrandedDraft';
 
@@ -20,7 +20,7 @@ export function PostScreen({ postId, startsWriting }: PostScreenProps): ReactEle
     <Screen title="Post">
       <ScrollView contentContainerClassName="gap-2 px-4 pb-4">
         {post === null ? (
-          <Blank
+          <EmptyState
             glyph={Footprints}
             tone="faded"
             title="This post is no longer here"
@@ -30,7 +30,7 @@ export function PostScreen({ postId, startsWriting }: PostScreenProps): ReactEle
         ) : error ? (
           <LoadFailure subject="this post" error={error} onRetry={refetch} />
         ) : (
-          <PostBones count={1} />
+          <PostSkeleton count={1} />
         )}
         {post === null && <StrandedDraft postId={postId} />}
       </ScrollView>

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { ListEnd } from '@/components/shared/ListEnd';
-import { Bones, Button, LoadFailure, RowBones, Screen, Words } from '@/components/ui';
+import { Skeleton, Button, LoadFailure, RowSkeleton, Screen, AppText } from '@/components/ui';
 import { useDiscardedKeys, usePendingComments } from '@/hooks/useOutbox';
 import { useMarkRepliesRead } from '@/hooks/useReplies';
 import { useThread } from '@/hooks/useThread';
@@ -58,9 +58,9 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
             onPress={nextPage.load}
           />
           {nextPage.error && (
-            <Words role="alert" kind="small" tone="berry" className="pt-2 text-center">
+            <AppText role="alert" kind="small" tone="berry" className="pt-2 text-center">
               {messageOf(nextPage.error)}
-            </Words>
+            </AppText>
           )}
         </>
       )}
@@ -71,10 +71,10 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
     if (!thread && error) return <LoadFailure subject="comments" error={error} onRetry={refresh} />;
     if (!thread) {
       return (
-        <Bones label="Loading comments">
-          <RowBones />
-          <RowBones />
-        </Bones>
+        <Skeleton label="Loading comments">
+          <RowSkeleton />
+          <RowSkeleton />
+        </Skeleton>
       );
     }
     if (error) return <ListEnd endNote={null} error={error} onRetry={refresh} />;
@@ -82,9 +82,9 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
       ? 'No comments yet. Local naturalists can see this question.'
       : 'No comments yet. Be the first.';
     return (
-      <Words kind="small" tone="faded" className="text-center">
+      <AppText kind="small" tone="faded" className="text-center">
         {thread.nextCursor ? '' : rows.length === 0 ? emptyNote : 'That is every comment so far.'}
-      </Words>
+      </AppText>
     );
   };
 
@@ -115,9 +115,9 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
         ListHeaderComponent={
           <View className="gap-4 px-4 pb-2">
             <PostCard post={post} onComment={() => input.current?.focus()} />
-            <Words role="heading" aria-level={2} kind="subheading">
+            <AppText role="heading" aria-level={2} kind="subheading">
               Comments
-            </Words>
+            </AppText>
           </View>
         }
         ListFooterComponent={<View className="px-4 pb-6 pt-2">{footer()}</View>}

@@ -6,7 +6,14 @@ import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { PagedList } from '@/components/shared/PagedList';
 import { Picture } from '@/components/shared/Picture';
-import { Blank, Card, Screen, Tap, Words, type BlankProps } from '@/components/ui';
+import {
+  EmptyState,
+  Card,
+  Screen,
+  Touchable,
+  AppText,
+  type EmptyStateProps,
+} from '@/components/ui';
 import { useReplies } from '@/hooks/useReplies';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { useSession } from '@/store/session';
@@ -16,7 +23,11 @@ import { AnswerBadge } from './CommentRow';
 
 function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): ReactElement {
   return (
-    <Tap role="link" onPress={() => router.navigate(postPath(post.id))} className="rounded-card">
+    <Touchable
+      role="link"
+      onPress={() => router.navigate(postPath(post.id))}
+      className="rounded-card"
+    >
       <Card edge={unread ? 'highlighted' : 'plain'} className="gap-2 p-3">
         <View className="flex-row items-start gap-2">
           <Byline
@@ -33,7 +44,7 @@ function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): Reac
             />
           )}
         </View>
-        <Words numberOfLines={4}>{comment.text}</Words>
+        <AppText numberOfLines={4}>{comment.text}</AppText>
         <View className="flex-row items-center gap-2 rounded-chip bg-page p-2">
           {post.thumbUrl && (
             <Picture
@@ -41,16 +52,16 @@ function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): Reac
               style={{ width: 40, height: 40, borderRadius: 6 }}
             />
           )}
-          <Words kind="small" tone="faded" numberOfLines={2} className="flex-1">
+          <AppText kind="small" tone="faded" numberOfLines={2} className="flex-1">
             {post.isMine ? 'On your post' : 'On a post you commented on'}: {excerpt(post.text, 120)}
-          </Words>
+          </AppText>
         </View>
       </Card>
-    </Tap>
+    </Touchable>
   );
 }
 
-const NO_REPLIES: BlankProps = {
+const NO_REPLIES: EmptyStateProps = {
   glyph: Bell,
   title: 'No replies yet',
   message: 'Answers and comments on your posts will gather here.',
@@ -77,7 +88,7 @@ export function RepliesScreen(): ReactElement {
       {isSignedIn ? (
         <ReplyList />
       ) : (
-        <Blank
+        <EmptyState
           glyph={Bell}
           title="Your replies gather here"
           message="Sign in to see answers and comments on your posts."

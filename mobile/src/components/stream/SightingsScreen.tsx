@@ -1,6 +1,6 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactElement } from 'react';
-import { Screen, Words } from '@/components/ui';
+import { Screen, AppText } from '@/components/ui';
 import { useSpecies } from '@/hooks/useCatalog';
 import { PostFeed } from './PostFeed';
 
@@ -12,9 +12,9 @@ export function SightingsScreen({ speciesTagId }: { speciesTagId: string }): Rea
       <PostFeed
         scope={{ filter: 'all', speciesTagId }}
         header={
-          <Words kind="small" tone="faded" className="px-4 pb-3">
+          <AppText kind="small" tone="faded" className="px-4 pb-3">
             {species ? `${species.scientificName} · ` : ''}Latest sightings
-          </Words>
+          </AppText>
         }
         empty={{
           glyph: Leaf,

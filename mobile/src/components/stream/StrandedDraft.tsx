@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Card, Words } from '@/components/ui';
+import { Button, Card, AppText } from '@/components/ui';
 import { useCommentDraft } from '@/hooks/useCommentDraft';
 
 /** What the reader was writing on a post that has gone. It is kept, since the post may be restored. */
@@ -8,10 +8,10 @@ export function StrandedDraft({ postId }: { postId: string }): ReactElement | nu
   if (!text) return null;
   return (
     <Card edge="waiting" className="gap-1 px-3 pt-3">
-      <Words kind="smallLabel" tone="faded">
+      <AppText kind="smallLabel" tone="faded">
         Your unsent comment
-      </Words>
-      <Words selectable>{text}</Words>
+      </AppText>
+      <AppText selectable>{text}</AppText>
       <Button weight="text" tone="faded" label="Discard" onPress={clear} />
     </Card>
   );

@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip, Segments, TabScreen, type BlankProps } from '@/components/ui';
+import { Chip, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
 import { usePendingPosts } from '@/hooks/useOutbox';
 import { withAccount } from '@/store/signInGate';
 import { LiveStatus } from './LiveStatus';
@@ -23,7 +23,7 @@ type StreamFilter = (typeof SEGMENTS)[number]['value'] | 'unanswered';
 
 const compose = (): void => withAccount('post', () => router.navigate('/compose'));
 
-const EMPTY_STATES: Record<StreamFilter, BlankProps> = {
+const EMPTY_STATES: Record<StreamFilter, EmptyStateProps> = {
   all: {
     glyph: Binoculars,
     title: 'Nothing spotted yet',

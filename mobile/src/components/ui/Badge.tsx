@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export const TINTS = {
   fern: 'bg-fern/10',
@@ -25,9 +25,9 @@ export function Badge({ label, tone, glyph }: BadgeProps): ReactElement {
       className={`max-w-full flex-row items-center gap-1 rounded-chip px-2 py-0.5 ${TINTS[tone]}`}
     >
       {glyph && <Icon glyph={glyph} tone={tone} size={13} />}
-      <Words kind="captionLabel" tone={tone} className="shrink">
+      <AppText kind="captionLabel" tone={tone} className="shrink">
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Tap } from './Tap';
-import { Words, type TextTone } from './Words';
+import { Touchable } from './Touchable';
+import { AppText, type TextTone } from './AppText';
 
 interface BannerProps {
   glyph: Glyph;
@@ -18,15 +18,15 @@ export function Banner({ glyph, message, tone = 'amber', action }: BannerProps):
       className="min-h-10 flex-row items-center gap-2 rounded-button bg-well px-3"
     >
       <Icon glyph={glyph} tone={tone} size={18} />
-      <Words kind="small" tone={tone} className="flex-1 py-2">
+      <AppText kind="small" tone={tone} className="flex-1 py-2">
         {message}
-      </Words>
+      </AppText>
       {action && (
-        <Tap onPress={action.onPress} className="min-h-11 min-w-11 items-end justify-center">
-          <Words kind="smallLabel" tone="fern">
+        <Touchable onPress={action.onPress} className="min-h-11 min-w-11 items-end justify-center">
+          <AppText kind="smallLabel" tone="fern">
             {action.label}
-          </Words>
-        </Tap>
+          </AppText>
+        </Touchable>
       )}
     </View>
   );

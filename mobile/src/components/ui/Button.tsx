@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/theme';
 import { Icon, type Glyph } from './Icon';
-import { Tap, type TapProps } from './Tap';
-import { Words } from './Words';
+import { Touchable, type TouchableProps } from './Touchable';
+import { AppText } from './AppText';
 
 const FILLS = { fern: 'bg-fern', berry: 'bg-berry', river: 'bg-river', faded: 'bg-faded' };
 const OUTLINES = {
@@ -13,7 +13,7 @@ const OUTLINES = {
   faded: 'border border-line',
 };
 
-interface ButtonProps extends Omit<TapProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   glyph?: Glyph;
   /** `text` is for the way out beside a button, such as "Maybe later". */
@@ -36,7 +36,7 @@ export function Button({
   const ink = weight === 'filled' ? 'onFill' : tone;
   const surface = { filled: FILLS[tone], outline: OUTLINES[tone], text: '' }[weight];
   return (
-    <Tap
+    <Touchable
       {...tap}
       disabled={disabled || busy}
       aria-busy={busy}
@@ -47,9 +47,9 @@ export function Button({
       ) : (
         glyph && <Icon glyph={glyph} tone={ink} />
       )}
-      <Words kind="label" tone={ink} className="shrink text-center">
+      <AppText kind="label" tone={ink} className="shrink text-center">
         {label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }

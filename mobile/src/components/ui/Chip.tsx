@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Tap } from './Tap';
-import { Words, type TextTone } from './Words';
+import { Touchable } from './Touchable';
+import { AppText, type TextTone } from './AppText';
 
 interface ChipProps {
   label: string;
@@ -29,14 +29,14 @@ export function Chip({
       className={`min-h-7 max-w-full flex-row items-center gap-1.5 rounded-chip px-2.5 py-1 ${selected ? 'bg-fern' : 'bg-well'}`}
     >
       {glyph && <Icon glyph={glyph} tone={ink} size={14} />}
-      <Words kind="small" tone={ink} numberOfLines={1} className="shrink">
+      <AppText kind="small" tone={ink} numberOfLines={1} className="shrink">
         {label}
-      </Words>
+      </AppText>
     </View>
   );
   if (!onPress) return face;
   return (
-    <Tap
+    <Touchable
       onPress={onPress}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
@@ -44,6 +44,6 @@ export function Chip({
       className="min-h-11 min-w-11 max-w-full justify-center py-1"
     >
       {face}
-    </Tap>
+    </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ComponentProps, type ReactElement, type ReactNode, type 
 import { Platform, TextInput, View } from 'react-native';
 import { usePalette } from '@/theme';
 import { Icon, type Glyph } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface FieldProps extends Omit<ComponentProps<typeof TextInput>, 'ref'> {
   /** Its name for screen readers. */
@@ -59,9 +59,9 @@ export function Field({
         {footer}
       </View>
       {problem ? (
-        <Words role="alert" kind="small" tone="berry">
+        <AppText role="alert" kind="small" tone="berry">
           {problem}
-        </Words>
+        </AppText>
       ) : null}
     </View>
   );

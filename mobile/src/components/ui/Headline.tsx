@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Tint } from './Badge';
 import type { Glyph } from './Icon';
 import { IconDisc } from './IconDisc';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface HeadlineProps {
   glyph?: Glyph;
@@ -17,13 +17,13 @@ export function Headline({ glyph, tone, title, message }: HeadlineProps): ReactE
   return (
     <View className="items-center gap-2 self-stretch">
       {glyph && <IconDisc glyph={glyph} tone={tone} />}
-      <Words role="heading" aria-level={2} kind="heading" className="mt-2 text-center">
+      <AppText role="heading" aria-level={2} kind="heading" className="mt-2 text-center">
         {title}
-      </Words>
+      </AppText>
       {message ? (
-        <Words tone="faded" className="text-center">
+        <AppText tone="faded" className="text-center">
           {message}
-        </Words>
+        </AppText>
       ) : null}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { usePalette } from '@/theme';
-import type { TextTone } from './Words';
+import type { TextTone } from './AppText';
 
 export type Glyph = LucideIcon;
 

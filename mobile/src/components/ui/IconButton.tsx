@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Icon, type Glyph } from './Icon';
-import { Tap, type TapProps } from './Tap';
-import type { TextTone } from './Words';
+import { Touchable, type TouchableProps } from './Touchable';
+import type { TextTone } from './AppText';
 
-interface IconButtonProps extends Omit<TapProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   glyph: Glyph;
   label: string;
   tone?: TextTone;
@@ -20,12 +20,12 @@ export function IconButton({
   ...tap
 }: IconButtonProps): ReactElement {
   return (
-    <Tap
+    <Touchable
       {...tap}
       aria-label={label}
       className={`size-11 items-center justify-center rounded-full ${raised ? 'border border-line bg-paper' : ''} ${className}`}
     >
       <Icon glyph={glyph} tone={tone ?? (raised ? 'ink' : 'faded')} size={22} />
-    </Tap>
+    </Touchable>
   );
 }

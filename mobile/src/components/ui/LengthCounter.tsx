@@ -1,16 +1,16 @@
 import { textLength, withThousands, type TextRule } from '@nature-guide/contract';
 import type { ReactElement } from 'react';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function LengthCounter({ text, rule }: { text: string; rule: TextRule }): ReactElement {
   const length = textLength(text);
   return (
-    <Words
+    <AppText
       kind="smallFigure"
       tone={length > rule.max ? 'berry' : 'faded'}
       className="self-end px-3 pb-2"
     >
       {withThousands(length)} / {withThousands(rule.max)}
-    </Words>
+    </AppText>
   );
 }

@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Tap, type TapProps } from './Tap';
-import { Words, type TextTone } from './Words';
+import { Touchable, type TouchableProps } from './Touchable';
+import { AppText, type TextTone } from './AppText';
 
-interface RowProps extends Omit<TapProps, 'children'> {
+interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   detail?: string;
   glyph?: Glyph;
@@ -25,20 +25,20 @@ export function Row({
   ...tap
 }: RowProps): ReactElement {
   return (
-    <Tap {...tap} className={`min-h-14 flex-row items-center gap-3 px-3 py-2 ${className}`}>
+    <Touchable {...tap} className={`min-h-14 flex-row items-center gap-3 px-3 py-2 ${className}`}>
       {glyph && <Icon glyph={glyph} tone={tone} size={22} />}
       <View className="flex-1">
-        <Words kind="label" tone={tone === 'berry' ? 'berry' : 'ink'}>
+        <AppText kind="label" tone={tone === 'berry' ? 'berry' : 'ink'}>
           {title}
-        </Words>
+        </AppText>
         {detail ? (
-          <Words kind="small" tone="faded">
+          <AppText kind="small" tone="faded">
             {detail}
-          </Words>
+          </AppText>
         ) : null}
       </View>
       {trailing}
-    </Tap>
+    </Touchable>
   );
 }
 

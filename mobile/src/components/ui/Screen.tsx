@@ -9,7 +9,7 @@ import { goBack } from '@/utils/navigation';
 import { Contours } from './Contours';
 import { IconButton } from './IconButton';
 import { useSystemBack } from './useSystemBack';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface TabScreenProps {
   title: string;
@@ -28,9 +28,9 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
       <Contours />
       <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
         <View className="flex-1">
-          <Words role="heading" kind="display" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" kind="display" maxFontSizeMultiplier={1.4}>
             {title}
-          </Words>
+          </AppText>
           {subtitle}
         </View>
         {actions}
@@ -77,9 +77,9 @@ export function Screen({
             tone="ink"
             onPress={onLeave ?? goBack}
           />
-          <Words role="heading" kind="heading" numberOfLines={1} className="flex-1 pr-2.5">
+          <AppText role="heading" kind="heading" numberOfLines={1} className="flex-1 pr-2.5">
             {title}
-          </Words>
+          </AppText>
           {actions}
         </View>
         <View className="flex-1">{children}</View>

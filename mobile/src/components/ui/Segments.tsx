@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '@/theme';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 interface SegmentsProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -20,7 +20,7 @@ export function Segments<Value extends string>({
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tap
+          <Touchable
             key={option.value}
             role="tab"
             aria-selected={chosen}
@@ -31,11 +31,11 @@ export function Segments<Value extends string>({
               className={`grow items-center justify-center rounded-chip px-2 py-1 ${chosen ? 'bg-paper' : 'bg-transparent'}`}
               style={chosen && SHADOWS.resting}
             >
-              <Words kind="smallLabel" tone={chosen ? 'fern' : 'faded'}>
+              <AppText kind="smallLabel" tone={chosen ? 'fern' : 'faded'}>
                 {option.label}
-              </Words>
+              </AppText>
             </View>
-          </Tap>
+          </Touchable>
         );
       })}
     </View>

@@ -8,7 +8,7 @@ import { usePalette } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const COLUMN_WIDTH = 560;
 const TALL = ['100%'];
@@ -34,9 +34,9 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
   const content = (
     <View className={tall ? 'flex-1' : ''} style={{ paddingBottom: covered + 12 }}>
       <View className="flex-row items-center pb-1 pl-4 pr-1">
-        <Words role="heading" aria-level={2} kind="heading" className="flex-1">
+        <AppText role="heading" aria-level={2} kind="heading" className="flex-1">
           {title}
-        </Words>
+        </AppText>
         <IconButton glyph={X} label="Close" onPress={onClose} />
       </View>
       {children}

@@ -1,7 +1,7 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
-export { Blank, LoadFailure, type BlankProps } from './Blank';
-export { Bone, Bones, RowBones } from './Bones';
+export { EmptyState, LoadFailure, type EmptyStateProps } from './EmptyState';
+export { SkeletonShape, Skeleton, RowSkeleton } from './Skeleton';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
@@ -18,5 +18,5 @@ export { Row, SwitchRow } from './Row';
 export { Screen, TabScreen } from './Screen';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
-export { Tap } from './Tap';
-export { Words, type TextTone } from './Words';
+export { Touchable } from './Touchable';
+export { AppText, type TextTone } from './AppText';

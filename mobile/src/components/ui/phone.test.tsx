@@ -6,7 +6,7 @@ import { colorScheme } from 'nativewind';
 import { AccessibilityInfo, Platform, processColor, StyleSheet, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { PALETTES } from '@/theme';
-import { Badge, Button, Field, FormScroll, Sheet, Tap, Words } from '.';
+import { Badge, Button, Field, FormScroll, Sheet, Touchable, AppText } from '.';
 
 const isIos = Platform.OS === 'ios';
 const styleOf = (element) => StyleSheet.flatten(element.props.style);
@@ -53,7 +53,7 @@ it("answers a tap with the system's own touch feedback", () => {
 });
 
 it("gives a tab a role that the phone's screen reader knows", () => {
-  render(<Tap role="tab" aria-label="Stream" aria-selected onPress={jest.fn()} />);
+  render(<Touchable role="tab" aria-label="Stream" aria-selected onPress={jest.fn()} />);
   expect(screen.getByRole(isIos ? 'button' : 'tab', { selected: true })).toBeOnTheScreen();
 });
 
@@ -68,7 +68,7 @@ it('ends a tall sheet above the keyboard', () => {
   useKeyboardState.mockImplementation((select) => select({ height: 300 }));
   render(
     <Sheet tall title="Choose" onClose={jest.fn()}>
-      <Words>Heron</Words>
+      <AppText>Heron</AppText>
     </Sheet>,
   );
   expect(styledWith(screen.getByText('Heron'), 'paddingBottom')).toBe(312);

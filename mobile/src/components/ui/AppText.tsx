@@ -30,7 +30,7 @@ const TONES = {
 
 export type TextTone = keyof typeof TONES;
 
-export interface WordsProps extends ComponentProps<typeof Text> {
+export interface AppTextProps extends ComponentProps<typeof Text> {
   kind?: keyof typeof STYLES;
   tone?: TextTone;
 }
@@ -43,12 +43,12 @@ function SpokenText(text: ComponentProps<typeof Text>): ReactElement {
 }
 
 /** The app's one text component. */
-export function Words({
+export function AppText({
   kind = 'body',
   tone = 'ink',
   className = '',
   ...text
-}: WordsProps): ReactElement {
+}: AppTextProps): ReactElement {
   const Shown = text.role === 'alert' ? SpokenText : Text;
   return <Shown className={`${STYLES[kind]} ${TONES[tone]} ${className}`} {...text} />;
 }

@@ -4,8 +4,8 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Icon, Words } from '@/components/ui';
-import { useNotice } from '@/store/notices';
+import { Card, Icon, AppText } from '@/components/ui';
+import { useToast } from '@/store/toast';
 import { SHADOWS } from '@/theme';
 
 const LOOKS = {
@@ -14,32 +14,29 @@ const LOOKS = {
   problem: { glyph: CircleAlert, tone: 'berry', shownMs: 5000 },
 } as const;
 
-export function NoticeToast(): ReactElement {
-  const notice = useNotice((state) => state.notice);
+export function ToastHost(): ReactElement {
+  const toast = useToast((state) => state.toast);
   const { top } = useSafeAreaInsets();
   useEffect(() => {
-    if (!notice) return;
+    if (!toast) return;
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message);
-    const timer = setTimeout(
-      () => useNotice.setState({ notice: null }),
-      LOOKS[notice.kind].shownMs,
-    );
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => useToast.setState({ toast: null }), LOOKS[toast.kind].shownMs);
     return () => clearTimeout(timer);
-  }, [notice]);
+  }, [toast]);
   return (
     <View
       aria-live="polite"
       className="pointer-events-none absolute inset-x-4"
       style={{ top: top + 8 }}
     >
-      {notice && (
+      {toast && (
         <Card
           style={SHADOWS.floating}
           className="flex-row items-center gap-3 px-4 py-3 web:motion-safe:animate-arrive"
         >
-          <Icon glyph={LOOKS[notice.kind].glyph} tone={LOOKS[notice.kind].tone} />
-          <Words className="flex-1">{notice.message}</Words>
+          <Icon glyph={LOOKS[toast.kind].glyph} tone={LOOKS[toast.kind].tone} />
+          <AppText className="flex-1">{toast.message}</AppText>
         </Card>
       )}
     </View>

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui';
 import { REASON_WORDS } from '@/utils/reportReasons';
 
 /** Tells an author that their post or comment is hidden, and why. */
-export function HiddenNotice({ hidden }: Pick<Post, 'hidden'>): ReactElement | null {
+export function HiddenBanner({ hidden }: Pick<Post, 'hidden'>): ReactElement | null {
   if (!hidden) return null;
   const reasons = hidden.reasons
     .map((reason) => REASON_WORDS[reason].title.toLowerCase())

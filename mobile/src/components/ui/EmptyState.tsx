@@ -6,13 +6,13 @@ import { Button } from './Button';
 import { Headline, type HeadlineProps } from './Headline';
 import type { Glyph } from './Icon';
 
-export interface BlankProps extends HeadlineProps {
+export interface EmptyStateProps extends HeadlineProps {
   glyph: Glyph;
   action?: { label: string; onPress: () => void };
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Blank({ action, ...headline }: BlankProps): ReactElement {
+export function EmptyState({ action, ...headline }: EmptyStateProps): ReactElement {
   return (
     <View className="items-center gap-2 px-6 py-8">
       <Headline {...headline} />
@@ -30,7 +30,7 @@ interface LoadFailureProps {
 
 export function LoadFailure({ subject, error, onRetry }: LoadFailureProps): ReactElement {
   return (
-    <Blank
+    <EmptyState
       glyph={CloudOff}
       tone="amber"
       title={`Could not load ${subject}`}

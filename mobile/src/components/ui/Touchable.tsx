@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
-export interface TapProps extends Omit<SpringPressableProps, 'onPress'> {
+export interface TouchableProps extends Omit<SpringPressableProps, 'onPress'> {
   onPress: () => void;
 }
 
@@ -19,12 +19,12 @@ function tick(): void {
 }
 
 /** Everything that can be pressed is built on this. */
-export function Tap({
+export function Touchable({
   onPress,
   role = 'button',
   className = '',
   ...pressable
-}: TapProps): ReactElement {
+}: TouchableProps): ReactElement {
   const press = (): void => {
     tick();
     onPress();

@@ -2,17 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** One grey shape of a skeleton. */
-export function Bone({ className }: { className: string }): ReactElement {
+export function SkeletonShape({ className }: { className: string }): ReactElement {
   return <View className={`bg-well ${className}`} />;
 }
 
-interface BonesProps {
+interface SkeletonProps {
   /** What is loading, for screen readers. */
   label: string;
   children: ReactNode;
 }
 
-export function Bones({ label, children }: BonesProps): ReactElement {
+export function Skeleton({ label, children }: SkeletonProps): ReactElement {
   return (
     <View
       accessible
@@ -26,13 +26,13 @@ export function Bones({ label, children }: BonesProps): ReactElement {
 }
 
 /** The skeleton of an avatar beside two lines of text. */
-export function RowBones(): ReactElement {
+export function RowSkeleton(): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
-      <Bone className="size-10 rounded-full" />
+      <SkeletonShape className="size-10 rounded-full" />
       <View className="flex-1 gap-2">
-        <Bone className="h-3.5 w-2/5 rounded-chip" />
-        <Bone className="h-3 w-4/5 rounded-chip" />
+        <SkeletonShape className="h-3.5 w-2/5 rounded-chip" />
+        <SkeletonShape className="h-3 w-4/5 rounded-chip" />
       </View>
     </View>
   );
