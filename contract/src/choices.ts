@@ -45,6 +45,9 @@ export type Activity = (typeof ACTIVITIES)[number];
 export const OUTING_STATUSES = ['draft', 'published', 'retired'] as const;
 export type OutingStatus = (typeof OUTING_STATUSES)[number];
 
+export const PROPOSAL_STATES = ['draft', 'submitted', 'returned', 'published'] as const;
+export type ProposalState = (typeof PROPOSAL_STATES)[number];
+
 export const WAYPOINT_KINDS = ['nature', 'food_drink', 'landmark', 'event'] as const;
 export type WaypointKind = (typeof WAYPOINT_KINDS)[number];
 

@@ -1,4 +1,4 @@
-import type { Author, Comment, LikeResult, Post } from './schemas';
+import type { Author, Comment, LikeResult, Post, PostCounts } from './schemas';
 
 /**
  * What the server sends on /stream. Posts come whole, so that no phone has to refetch, and as a
@@ -10,8 +10,10 @@ export type StreamEvent =
   | { type: 'ready'; unreadCount: number | null }
   | { type: 'pong' }
   | { type: 'post.new'; postId: string; post: Post }
-  /** Counts, answer, tag, text or status changed, or the post was restored. Coalesced. */
+  /** Its answer, species, content or status changed, or it was restored. Coalesced. */
   | { type: 'post.changed'; postId: string; post: Post }
+  /** The likes and comments of all posts, about once a second. */
+  | { type: 'post.counts'; counts: PostCounts[] }
   | { type: 'post.removed'; postId: string }
   /** A comment was added, edited or restored. */
   | { type: 'comment.changed'; postId: string; comment: Comment }
@@ -30,3 +32,6 @@ export type StreamMessage = { type: 'auth'; token: string } | { type: 'ping' };
 
 /** The close code for a token that is unknown or has ended. */
 export const CLOSE_SIGNED_OUT = 4401;
+
+/** The code of the 401, and the reason of the close, for a token whose account was deleted. */
+export const ACCOUNT_DELETED = 'account_deleted';

@@ -1,6 +1,8 @@
 // The app imports this file, so it takes only types from the schemas: zod stays out of its bundle.
 export type * from './schemas';
 export * from './choices';
+export * from './comments';
+export * from './eating';
 export * from './events';
 export * from './limits';
 export * from './links';

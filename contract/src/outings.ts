@@ -37,11 +37,18 @@ export function durationBucketOf(minutes: number): DurationBucket {
   return minutes <= 300 ? 'half' : 'full';
 }
 
+// Making a format takes far longer than using one.
+const dayFormats: Record<string, Intl.DateTimeFormat> = {};
+
 /** The calendar day in a time zone, as YYYY-MM-DD. "Today" is always the region's day. */
 export function calendarDay(moment: Date, timeZone: string): string {
   // Hermes and Node agree on the American order, where other locales' patterns vary.
-  const [month, day, year] = moment
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
-    .split('/');
+  dayFormats[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  const [month, day, year] = dayFormats[timeZone].format(moment).split('/');
   return `${year}-${month}-${day}`;
 }

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { accountRoutes } from './accounts/routes';
-import { digest, resumeSession } from './accounts/sessions';
+import { requireAccount } from './accounts/sessions';
 import { catalogRoutes } from './catalog/routes';
 import type { Settings } from './config/settings';
 import { openStorage } from './db/storage';
@@ -46,7 +46,7 @@ async function assemble(app: FastifyInstance, context: Context): Promise<void> {
   drainOnClose(app);
   sweepRegularly(app, context);
   await acceptSockets(app, context);
-  guardRoutes(app, (token) => resumeSession(context, digest(token)));
+  guardRoutes(app, (token) => requireAccount(context, token));
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await describeRoutes(app, context.settings);
   for (const routes of ROUTES) await app.register(routes, { context });

@@ -5,8 +5,10 @@ import type { Context } from './http/context';
 import { DAY_MS, MINUTE_MS } from './http/limits';
 import { removeStaleUploads } from './media/receive';
 import { removeDueFiles } from './media/removal';
+import { removeUnusedPhotos } from './media/uses';
 
 const SWEEP_MS = 10 * MINUTE_MS;
+const EXPIRING = ['spentNonces', 'photoHolds', 'deletedSessions', 'suspensions'] as const;
 
 /** Removes what has outlived its use. Several servers may do so at once. */
 export async function sweep(context: Context, now = Date.now()): Promise<void> {
@@ -15,16 +17,10 @@ export async function sweep(context: Context, now = Date.now()): Promise<void> {
   await removeStaleUploads(context.settings.dataDir, now - 60 * MINUTE_MS);
   await removeDueFiles(context);
   await context.write(async (tx, announce) => {
-    await tx
-      .deleteFrom('photos')
-      .where('postId', 'is', null)
-      .where('isAvatar', '=', false)
-      .where('createdAt', '<', yesterday)
-      .execute();
+    await removeUnusedPhotos(tx, yesterday);
     await tx.deleteFrom('likeTaps').where('tappedAt', '<', yesterday).execute();
-    await tx.deleteFrom('spentNonces').where('expiresAt', '<', now).execute();
     await tx.deleteFrom('allowances').where('resetsAt', '<', now).execute();
-    await tx.deleteFrom('photoHolds').where('expiresAt', '<', now).execute();
+    for (const table of EXPIRING) await tx.deleteFrom(table).where('expiresAt', '<', now).execute();
     const idle = await tx
       .deleteFrom('sessions')
       .where('lastUsedAt', '<', now - context.limits.idleSessionMs)

@@ -30,13 +30,15 @@ export const appConfigSchema = z.object({
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;
 
-const speciesTagSchema = z.object({
+export const speciesTagSchema = z.object({
   id: idSchema,
   commonName: z.string(),
   scientificName: z.string(),
   group: z.enum(SPECIES_GROUPS),
   externalId: z.string().nullable(),
   imageUrl: z.string().nullable(),
+  alsoCalled: z.array(z.string()).describe('Other names, and kind words such as "duck".'),
+  sensitive: z.boolean().describe('Crowds harm it, so its posts keep their place private.'),
 });
 export type SpeciesTag = z.infer<typeof speciesTagSchema>;
 

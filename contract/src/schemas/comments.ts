@@ -1,17 +1,24 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { TEXT_RULES } from '../text';
-import { editionSchema, idSchema, textSchema } from './common';
-import { contributionSchema } from './posts';
+import { editSchema, idSchema, textSchema } from './common';
+import { contributionSchema, newPostSchema } from './posts';
 
 export const commentSchema = contributionSchema.extend({ postId: idSchema, isAnswer: z.boolean() });
 export type Comment = z.infer<typeof commentSchema>;
 
-export const newCommentSchema = z.object({
+export const newCommentSchema = editSchema.extend({
   postId: idSchema,
   text: textSchema(TEXT_RULES.comment),
+  photoUrls: z
+    .array(z.string().max(300))
+    .max(LIMITS.photosPerComment, `A comment can have at most ${LIMITS.photosPerComment} photos.`)
+    .default([]),
+  photoDescriptions: newPostSchema.shape.photoDescriptions,
   isAnswer: z.boolean().default(true).describe("Counts for a naturalist, on another's question."),
-  speciesTagId: idSchema.nullish().describe('With an answer: tags a post that has no tag yet.'),
-  edition: editionSchema.default(0),
+  speciesTagId: idSchema
+    .nullish()
+    .describe("A naturalist's naming: with an answer, or on another's plain post."),
 });
 export type NewComment = z.input<typeof newCommentSchema>;
 

@@ -26,11 +26,20 @@ export const submissionKeySchema = z
   .string()
   .regex(/^[!-~]{1,200}$/, 'An Idempotency-Key is 1 to 200 visible ASCII characters.');
 
-export const editionSchema = z
-  .int()
-  .min(0)
-  .max(1_000_000)
-  .describe('A repeat of a key with a higher edition replaces the content in place. Default 0.');
+export const deviceIdSchema = z.string().regex(/^[\w-]{1,40}$/);
+
+const editionSchema = z.int().min(0).max(1_000_000);
+
+/** What makes a post or a comment, sent again with its key, an edit. */
+export const editSchema = z.object({
+  edition: editionSchema
+    .default(0)
+    .describe('A repeat of a key with a higher edition replaces the content in place.'),
+  baseEdition: editionSchema
+    .optional()
+    .describe('The edition that the edit began from. A change since then is 409 `edit_conflict`.'),
+  device: deviceIdSchema.optional().describe("A device's own earlier edits are no conflict."),
+});
 
 export const errorBodySchema = z.object({
   code: z.string(),

@@ -4,3 +4,4 @@ export * from './comments';
 export * from './common';
 export * from './moderation';
 export * from './posts';
+export * from './proposals';

@@ -1,9 +1,22 @@
 import { z } from 'zod';
-import { CONTENT_STATUSES, FEED_FILTERS, OUTING_STATUSES, REPORT_REASONS } from '../choices';
+import {
+  CONTENT_STATUSES,
+  FEED_FILTERS,
+  OUTING_STATUSES,
+  REPORT_REASONS,
+  SPECIES_GROUPS,
+} from '../choices';
 import { LIMITS } from '../limits';
 import { TEXT_RULES } from '../text';
 import { authorSchema } from './accounts';
-import { editionSchema, idSchema, pageQuerySchema, textSchema, timestampSchema } from './common';
+import {
+  deviceIdSchema,
+  editSchema,
+  idSchema,
+  pageQuerySchema,
+  textSchema,
+  timestampSchema,
+} from './common';
 
 export const photoSchema = z.object({
   url: z.string().describe("Like every URL of a picture, a path from the server's root."),
@@ -19,7 +32,11 @@ export type Photo = z.infer<typeof photoSchema>;
 export const uploadResultSchema = z.object({ urls: z.array(z.string()) });
 export type UploadResult = z.infer<typeof uploadResultSchema>;
 
-const speciesLabelSchema = z.object({ id: idSchema, commonName: z.string() });
+export const speciesLabelSchema = z.object({
+  id: idSchema,
+  commonName: z.string(),
+  group: z.enum(SPECIES_GROUPS),
+});
 export type SpeciesLabel = z.infer<typeof speciesLabelSchema>;
 
 /** The fields that posts and comments share. */
@@ -29,25 +46,47 @@ export const contributionSchema = z.object({
   profileId: idSchema,
   author: authorSchema,
   text: z.string(),
+  photoUrls: z.array(z.string()),
+  photos: z.array(photoSchema),
   speciesTagId: idSchema.nullable(),
   species: speciesLabelSchema.nullable(),
   status: z.enum(CONTENT_STATUSES).describe('Only its author is sent a hidden one.'),
   hidden: z
-    .object({ by: z.enum(['reports', 'moderator']), reasons: z.array(z.enum(REPORT_REASONS)) })
+    .object({
+      by: z.enum(['reports', 'moderator', 'suspension']),
+      reasons: z.array(z.enum(REPORT_REASONS)),
+    })
     .nullable(),
   submissionKey: z.string().nullable().describe('Its Idempotency-Key, for its author only.'),
   edition: z.int(),
   createdAt: timestampSchema,
+  editedAt: timestampSchema.nullable(),
 });
+
+const answerSchema = z.object({ commentId: idSchema, author: authorSchema, text: z.string() });
+export type PostAnswer = z.infer<typeof answerSchema>;
 
 export const postSchema = contributionSchema.extend({
   revision: z.int().describe('Rises with every change, so that a late copy can be told apart.'),
   outingId: idSchema.nullable(),
   outing: z.object({ id: idSchema, title: z.string(), status: z.enum(OUTING_STATUSES) }).nullable(),
-  photoUrls: z.array(z.string()),
-  photos: z.array(photoSchema),
+  hidePlace: z.boolean().describe('Only its author is sent its outing.'),
+  seenOn: z.iso.date().describe("The region's day of the sighting."),
   isQuestion: z.boolean(),
-  answer: z.object({ commentId: idSchema, author: authorSchema, text: z.string() }).nullable(),
+  isAnswered: z.boolean().describe('The same for every reader, whoever they have blocked.'),
+  answer: answerSchema.nullable(),
+  latestAnswer: answerSchema.nullable().describe('The newest later answer that names no species.'),
+  answerCount: z.int().describe('All its visible answers.'),
+  authorSpecies: speciesLabelSchema.nullable().describe("Its author's tag, which namings outrank."),
+  namingCount: z.int().describe('The naturalists who name a species.'),
+  agreeCount: z.int().describe('Those of them who name `species`.'),
+  isDisputed: z.boolean().describe('The namings differ. In a tie, `species` is null.'),
+  answeredEarlierPhotos: z
+    .boolean()
+    .describe('A photo that was answered or named has been removed.'),
+  needsEatingCaution: z
+    .boolean()
+    .describe('It has an answer or a naming, and is about a fungus, a plant or eating.'),
   hasNaturalist: z.boolean().describe('Its author, or that of a visible comment, has the badge.'),
   likeCount: z.int(),
   commentCount: z.int(),
@@ -56,7 +95,25 @@ export const postSchema = contributionSchema.extend({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const newPostSchema = z.object({
+export type PostCounts = { postId: string } & Pick<Post, 'likeCount' | 'commentCount' | 'revision'>;
+
+export const namingListSchema = z.object({
+  namings: z
+    .array(
+      z.object({
+        species: speciesLabelSchema,
+        commentId: idSchema,
+        author: authorSchema.nullable().describe('Null for someone whom the reader has blocked.'),
+      }),
+    )
+    .describe("Each naturalist's latest, oldest first."),
+});
+export type NamingList = z.infer<typeof namingListSchema>;
+
+export const openQuestionsSchema = z.object({ count: z.int() });
+export type OpenQuestions = z.infer<typeof openQuestionsSchema>;
+
+export const newPostSchema = editSchema.extend({
   text: textSchema(TEXT_RULES.post),
   photoUrls: z
     .array(z.string().max(300))
@@ -71,7 +128,17 @@ export const newPostSchema = z.object({
   outingId: idSchema.nullish(),
   speciesTagId: idSchema.nullish(),
   writtenAt: timestampSchema.optional(),
-  edition: editionSchema.default(0),
+  seenOn: z.iso
+    .date()
+    .refine((day) => day >= '1900', 'That day is too long ago.')
+    .optional()
+    .describe(
+      'By default the day of writing. A day in the future becomes today. An edit that omits it keeps it.',
+    ),
+  hidePlace: z
+    .boolean()
+    .optional()
+    .describe('A sensitive species sets it. An edit that omits it keeps it.'),
 });
 export type NewPost = z.input<typeof newPostSchema>;
 
@@ -79,6 +146,7 @@ export const feedQuerySchema = pageQuerySchema.extend({
   filter: z.enum(FEED_FILTERS).default('all'),
   outingId: idSchema.optional(),
   speciesTagId: idSchema.optional(),
+  profileId: idSchema.optional(),
 });
 /** Which posts a feed holds. */
 export type FeedScope = Omit<z.infer<typeof feedQuerySchema>, 'cursor' | 'limit'>;
@@ -92,7 +160,7 @@ export type FeedPage = z.infer<typeof feedPageSchema>;
 export const likeWishSchema = z.object({
   liked: z.boolean(),
   tap: z
-    .object({ device: z.string().regex(/^[\w-]{1,40}$/), number: z.int().min(0) })
+    .object({ device: deviceIdSchema, number: z.int().min(0) })
     .optional()
     .describe('A tap numbered no higher than the last from the same device changes nothing.'),
 });

@@ -1,4 +1,4 @@
-import type { Author, Comment, Post } from '@nature-guide/contract';
+import { calendarDay, type Author, type Comment, type Post } from '@nature-guide/contract';
 
 export const AUTHOR: Author = {
   id: 'author',
@@ -16,6 +16,8 @@ function contribution(id: string, sequence: number): Omit<Comment, 'postId' | 'i
     profileId: AUTHOR.id,
     author: AUTHOR,
     text: `Text ${sequence}`,
+    photoUrls: [],
+    photos: [],
     speciesTagId: null,
     species: null,
     status: 'visible',
@@ -23,6 +25,7 @@ function contribution(id: string, sequence: number): Omit<Comment, 'postId' | 'i
     submissionKey: null,
     edition: 0,
     createdAt: new Date().toISOString(),
+    editedAt: null,
   };
 }
 
@@ -32,10 +35,19 @@ export function samplePost(sequence: number, changes: Partial<Post> = {}): Post 
     revision: 1,
     outingId: null,
     outing: null,
-    photoUrls: [],
-    photos: [],
+    hidePlace: false,
+    seenOn: calendarDay(new Date(), 'America/Los_Angeles'),
     isQuestion: false,
+    isAnswered: false,
     answer: null,
+    latestAnswer: null,
+    answerCount: 0,
+    authorSpecies: null,
+    namingCount: 0,
+    agreeCount: 0,
+    isDisputed: false,
+    answeredEarlierPhotos: false,
+    needsEatingCaution: false,
     hasNaturalist: false,
     likeCount: 0,
     commentCount: 0,

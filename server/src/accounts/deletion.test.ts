@@ -116,8 +116,8 @@ describe.each(ENGINES)('deleting a busy account on %s', (engine) => {
 
   /** Gives it over two rounds each of posts, comments, likes and replies. */
   async function makeBusy(leaver: Person, other: Person): Promise<Post> {
-    const own = { profileId: leaver.id, text: 'Mine', createdAt: 1 };
-    const others = { profileId: other.id, text: 'Theirs', createdAt: 1 };
+    const own = { profileId: leaver.id, text: 'Mine', photos: '[]', createdAt: 1 };
+    const others = { profileId: other.id, text: 'Theirs', photos: '[]', createdAt: 1 };
     const postIds = Array.from({ length: 2 * ROWS_PER_ROUND + 1 }, () => randomUUID());
     await server.context.write(async (tx) => {
       const posts = postIds.flatMap((id) => [
@@ -130,7 +130,7 @@ describe.each(ENGINES)('deleting a busy account on %s', (engine) => {
       const likes = postIds.map((postId) => ({ postId, profileId: leaver.id, createdAt: 1 }));
       await tx
         .insertInto('posts')
-        .values(posts.map((row) => ({ ...row, photos: '[]' })))
+        .values(posts.map((row) => ({ ...row, seenOn: '1969-12-31' })))
         .execute();
       await tx.insertInto('comments').values(comments).execute();
       await tx.insertInto('likes').values(likes).execute();

@@ -6,6 +6,7 @@ import type { Db } from '../db/tables';
 import { removeDueFiles } from '../media/removal';
 import { closeCasesWithoutReports } from '../moderation/cases';
 import { requireProfile } from './profiles';
+import { endSessionsOfDeleted } from './sessions';
 
 // An account's rows lie all over the file, about two pages each. Removing a few to a write lets
 // other requests in between.
@@ -36,12 +37,12 @@ async function removeReactions(
   return removed.map(({ postId }) => postId);
 }
 
-function removeReplies(tx: Db, profileId: string): Promise<unknown[]> {
-  const own = tx.selectFrom('replies').select('commentSequence');
+function removeReadMarks(tx: Db, profileId: string): Promise<unknown[]> {
+  const own = tx.selectFrom('readMarks').select('postId').where('profileId', '=', profileId);
   return tx
-    .deleteFrom('replies')
-    .where('recipientId', '=', profileId)
-    .where('commentSequence', 'in', own.where('recipientId', '=', profileId).limit(ROWS_PER_ROUND))
+    .deleteFrom('readMarks')
+    .where('profileId', '=', profileId)
+    .where('postId', 'in', own.limit(ROWS_PER_ROUND))
     .returning('postId')
     .execute();
 }
@@ -58,7 +59,7 @@ async function removeRound(tx: Db, profileId: string): Promise<string[] | null> 
   if (commented.length === ROWS_PER_ROUND) return null;
   const liked = await removeReactions(tx, 'likes', profileId);
   if (liked.length === ROWS_PER_ROUND) return null;
-  if ((await removeReplies(tx, profileId)).length === ROWS_PER_ROUND) return null;
+  if ((await removeReadMarks(tx, profileId)).length === ROWS_PER_ROUND) return null;
 
   await tx.deleteFrom('allowances').where('holder', '=', profileId).execute();
   await tx.deleteFrom('profiles').where('id', '=', profileId).execute();
@@ -86,7 +87,7 @@ export async function deleteAccount(storage: Storage, profileId: string): Promis
   const { profile, isGone } = await storage.write(async (tx, announce) => {
     const profile = await requireProfile(tx, profileId);
     await tx.updateTable('profiles').set({ authUid: null }).where('id', '=', profileId).execute();
-    await tx.deleteFrom('sessions').where('profileId', '=', profileId).execute();
+    await endSessionsOfDeleted(tx, profileId);
     announce({ kind: 'profile', profileId });
     const changedPostIds = await removeRound(tx, profileId);
     for (const postId of changedPostIds ?? []) announce({ kind: 'post', postId });

@@ -1,10 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { ACCOUNT_DELETED } from '@nature-guide/contract';
 import { prepared } from '../db/prepared';
 import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
 import type { Account } from '../http/access';
 import type { Context } from '../http/context';
+import { ApiError, signedOut } from '../http/errors';
 import { DAY_MS } from '../http/limits';
+
+const DELETED_SESSION_MS = 365 * DAY_MS;
 
 export const newSecret = (): string => randomBytes(32).toString('base64url');
 
@@ -55,4 +59,35 @@ export function endSession({ write }: Storage, tokenHash: string): Promise<void>
     await tx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
     announce({ kind: 'session', tokenHash });
   });
+}
+
+/** Keeps the tokens' hashes, tied to nobody, so that a device which was off can learn why they ended. */
+export async function endSessionsOfDeleted(tx: Db, profileId: string): Promise<void> {
+  const ended = await tx
+    .deleteFrom('sessions')
+    .where('profileId', '=', profileId)
+    .returning('tokenHash')
+    .execute();
+  const expiresAt = Date.now() + DELETED_SESSION_MS;
+  for (const { tokenHash } of ended) {
+    await tx.insertInto('deletedSessions').values({ tokenHash, expiresAt }).execute();
+  }
+}
+
+export async function wasAccountDeleted(db: Db, tokenHash: string): Promise<boolean> {
+  const known = db
+    .selectFrom('deletedSessions')
+    .select('expiresAt')
+    .where('tokenHash', '=', tokenHash);
+  return (await known.executeTakeFirst()) !== undefined;
+}
+
+/** The token's account, or a 401 that says whether it has been deleted. */
+export async function requireAccount(context: Context, token: string): Promise<Account> {
+  const tokenHash = digest(token);
+  const account = await resumeSession(context, tokenHash);
+  if (account) return account;
+  throw (await wasAccountDeleted(context.db, tokenHash))
+    ? new ApiError(401, ACCOUNT_DELETED, 'This account has been deleted.')
+    : signedOut();
 }

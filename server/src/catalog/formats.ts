@@ -20,8 +20,12 @@ import {
   text,
 } from './fields';
 
+type KeptIfOmitted = 'alsoCalled' | 'sensitive';
+export type SpeciesContent = Omit<SpeciesTag, 'id' | KeptIfOmitted> &
+  Partial<Pick<SpeciesTag, KeptIfOmitted>>;
+
 // In these, a picture is a path from the file that names it.
-export type SpeciesEntry = Omit<SpeciesTag, 'id' | 'imageUrl'> & { image: string | null };
+export type SpeciesEntry = Omit<SpeciesContent, 'imageUrl'> & { image: string | null };
 
 export type WaypointEntry = Omit<Waypoint, 'id' | 'outingId' | 'order' | 'photoUrls'> & {
   photos: string[];
@@ -57,6 +61,8 @@ export const speciesFormat: z.ZodType<SpeciesEntry[]> = z
       group: choice(SPECIES_GROUPS),
       externalId: optional(z.preprocess((id) => (typeof id === 'number' ? String(id) : id), name)),
       image: optional(picture),
+      alsoCalled: z.array(name).max(20).optional(),
+      sensitive: z.boolean().optional(),
     }),
   )
   .max(5000)

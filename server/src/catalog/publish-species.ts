@@ -3,13 +3,14 @@ import { isDeepStrictEqual } from 'node:util';
 import type { SpeciesTag } from '@nature-guide/contract';
 import type { Db } from '../db/tables';
 import { nameKey } from './fields';
+import type { SpeciesContent } from './formats';
 import { readSpecies } from './queries';
 
 export type Change = 'added' | 'updated' | 'unchanged';
 
 export interface SpeciesDraft {
   file: string;
-  tag: Omit<SpeciesTag, 'id'>;
+  tag: SpeciesContent;
 }
 
 /** A species keeps its id, and so its posts, as long as one of its two names stays the same. */
@@ -34,16 +35,18 @@ export async function publishSpecies(
       continue;
     }
     const before = matches[index] ?? namesake;
+    const { alsoCalled = before?.alsoCalled ?? [], sensitive = before?.sensitive ?? false } = tag;
+    const row = { ...tag, alsoCalled: JSON.stringify(alsoCalled), sensitive };
     if (!before) {
       await tx
         .insertInto('speciesTags')
-        .values({ ...tag, id: randomUUID() })
+        .values({ ...row, id: randomUUID() })
         .execute();
       changes.push('added');
-    } else if (isDeepStrictEqual({ ...before }, { ...tag, id: before.id })) {
+    } else if (isDeepStrictEqual(before, { ...tag, alsoCalled, sensitive, id: before.id })) {
       changes.push('unchanged');
     } else {
-      await tx.updateTable('speciesTags').set(tag).where('id', '=', before.id).execute();
+      await tx.updateTable('speciesTags').set(row).where('id', '=', before.id).execute();
       changes.push('updated');
     }
   }

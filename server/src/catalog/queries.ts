@@ -7,7 +7,12 @@ const alphabetical = new Intl.Collator('en').compare;
 const toTimestamp = (time: number): string => new Date(time).toISOString();
 
 export async function readSpecies(db: Db): Promise<SpeciesTag[]> {
-  const species = await db.selectFrom('speciesTags').selectAll().execute();
+  const rows = await db.selectFrom('speciesTags').selectAll().execute();
+  const species = rows.map((row) => ({
+    ...row,
+    alsoCalled: JSON.parse(row.alsoCalled),
+    sensitive: Boolean(row.sensitive),
+  }));
   return species.sort((a, b) => alphabetical(a.commonName, b.commonName));
 }
 

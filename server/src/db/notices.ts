@@ -8,7 +8,7 @@ export type Notice =
   | { kind: 'post.new'; postId: string }
   | { kind: 'post'; postId: string }
   | { kind: 'like'; postId: string; profileId: string; result: LikeResult }
-  | { kind: 'comment'; postId: string; commentId: string }
+  | { kind: 'comment'; postId: string; commentId: string; isNew?: boolean }
   /** The unread counts of those who take part in this post's thread may have changed. */
   | { kind: 'thread'; postId: string }
   | { kind: 'unread'; profileId: string }

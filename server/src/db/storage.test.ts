@@ -40,7 +40,7 @@ describe.each(ENGINES)('storage on %s', (engine) => {
     const open = await scratch();
     const [{ db }] = await Promise.all([open(), open(), open()]);
     const { migrations, secrets } = await dumpTables(db);
-    expect([migrations.length, secrets.length]).toEqual([SCHEMA_VERSION, 1]);
+    expect([migrations.length, secrets.length]).toEqual([SCHEMA_VERSION, 2]);
   });
 
   it('undoes a failed write and its notices, and keeps the others that shared its commit', async () => {

@@ -37,7 +37,7 @@ export async function openStorage(settings: StorageSettings): Promise<Storage> {
   const close = (): Promise<void> => idle().then(() => engine.db.destroy());
 
   try {
-    await write((tx) => migrate(tx, engine.name));
+    await write((tx) => migrate(tx, engine.name, settings.region));
   } catch (error) {
     await close();
     throw error;

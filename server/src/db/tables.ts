@@ -3,6 +3,7 @@ import type {
   Critter,
   DurationBucket,
   OutingStatus,
+  ProposalState,
   ReportReason,
   ReportTarget,
   Role,
@@ -17,7 +18,7 @@ type Time = number;
 type Json = string;
 /** Written as a boolean. SQLite reads it back as 0 or 1. */
 type Flag = ColumnType<SqlBool, boolean | undefined, boolean>;
-/** Kept by the triggers in the migrations. */
+/** Kept by triggers.ts. */
 type Derived<Value> = ColumnType<Value, never, never>;
 
 interface Contribution {
@@ -28,9 +29,14 @@ interface Contribution {
   status: Generated<ContentStatus>;
   /** Who hid it and why, as the wire's `hidden`. */
   hidden: Json | null;
-  submissionKey: string | null;
+  /** Its photos in order, with their sizes and descriptions, so that a feed needs no join. */
+  photos: Json;
+  submissionKey: string;
   edition: Generated<number>;
+  /** Its latest edits, by which a repeat is told from a conflict. */
+  editLog: Json | null;
   createdAt: Time;
+  editedAt: Time | null;
 }
 
 export interface Tables {
@@ -45,9 +51,18 @@ export interface Tables {
     avatarPresetId: Critter | null;
     avatarUrl: string | null;
     role: Generated<Role>;
+    suspendedAt: Time | null;
+    /** The suspension hides its posts, comments, page and avatar photo. */
+    hideAll: Flag;
+    /** Its posts and comments are still being brought into line with `hideAll`. */
+    hidingUnfinished: Flag;
     createdAt: Time;
   };
   sessions: { tokenHash: string; profileId: string; lastUsedAt: Time };
+  /** The tokens of deleted accounts, so that a device which comes back can be told. */
+  deletedSessions: { tokenHash: string; expiresAt: Time };
+  /** Suspensions that outlast their accounts, by a keyed hash of the sign-in's `sub`. */
+  suspensions: { subHash: string; expiresAt: Time };
   spentNonces: { nonce: string; expiresAt: Time };
   blocks: { blockerId: string; blockedId: string; createdAt: Time };
   /** How much of a rate limit a profile or a hashed address has used. */
@@ -61,6 +76,8 @@ export interface Tables {
     title: string;
     summary: string;
     authorName: string;
+    /** The account that proposed it. Null for an imported one, and once that account is deleted. */
+    authorId: string | null;
     credit: string | null;
     coverUrl: string;
     durationMinutes: number;
@@ -95,6 +112,18 @@ export interface Tables {
     group: SpeciesGroup;
     externalId: string | null;
     imageUrl: string | null;
+    alsoCalled: Generated<Json>;
+    sensitive: Flag;
+  };
+  proposals: {
+    id: string;
+    profileId: string;
+    state: ProposalState;
+    outing: Json;
+    note: string | null;
+    outingId: string | null;
+    revision: Generated<number>;
+    updatedAt: Time;
   };
   outingSpecies: { outingId: string; speciesTagId: string; position: number };
   /** `day` is the region's calendar day, as YYYY-MM-DD. */
@@ -106,29 +135,58 @@ export interface Tables {
     outingId: string | null;
     /** The tag that its author gave it. */
     ownSpeciesTagId: string | null;
-    /** Its photos in order, with their sizes and descriptions, so that a feed needs no join. */
-    photos: Json;
     isQuestion: Flag;
+    hidePlace: Flag;
+    /** The region's calendar day, as YYYY-MM-DD. */
+    seenOn: string;
     writtenAt: Time | null;
     revision: Derived<number>;
-    /** The author's tag, or else the first that a visible answer names. */
+    /** The species with the most namings, or with no naming the author's tag. Null in a tie. */
     speciesTagId: Derived<string | null>;
     answerId: Derived<string | null>;
+    answerCount: Derived<number>;
+    namingCount: Derived<number>;
+    /** The most namings that any one species has. */
+    leadingCount: Derived<number>;
     hasNaturalist: Derived<SqlBool>;
     likeCount: Derived<number>;
     commentCount: Derived<number>;
   };
-  comments: Contribution & { postId: string; isAnswer: Flag; speciesTagId: string | null };
+  comments: Contribution & {
+    postId: string;
+    isAnswer: Flag;
+    speciesTagId: string | null;
+    speaksOfEating: Flag;
+    /** An answer or a naming, made while the post had a photo that has since been removed. */
+    toEarlierPhotos: Flag;
+  };
+  /** A view: the comments whose naming counts. */
+  namings: Tables['comments'];
   withdrawnKeys: { profileId: string; submissionKey: string };
   likes: { sequence: Generated<number>; profileId: string; postId: string; createdAt: Time };
   likeTaps: { profileId: string; postId: string; device: string; number: number; tappedAt: Time };
-  /** One row for each person whom a comment answers. A trigger writes them. */
-  replies: { recipientId: string; commentSequence: number; postId: string; unread: Flag };
+  /** One for each person who takes part in a thread. Its numbers are comments' sequences. */
+  readMarks: {
+    profileId: string;
+    postId: string;
+    /** Others' comments after this one are replies to the person. */
+    joinedAfter: number;
+    /** The thread's last comment when the person deleted the last of their own. */
+    leftAfter: number | null;
+    readThrough: number;
+    /** A comment has come since, so counting the unread looks at no other thread. */
+    hasUnread: Flag;
+  };
 
   photos: {
     id: string;
     profileId: string;
+    // A photo has at most one of these uses.
     postId: string | null;
+    commentId: string | null;
+    proposalId: string | null;
+    /** The reported item that had it. It stays for the moderators until that case is closed. */
+    caseTargetId: string | null;
     isAvatar: Flag;
     width: number;
     height: number;
@@ -155,7 +213,19 @@ export interface Tables {
     targetType: ReportTarget;
     targetId: string;
     state: 'open' | 'actioned';
+    /** Each edition that was reported, oldest first, as `{edition, text, photos}`. */
+    reported: Generated<Json>;
     openedAt: Time;
+  };
+  /** What an author is told: the latest hiding or restoring of each of their items. */
+  moderationUpdates: {
+    targetId: string;
+    targetType: ReportTarget;
+    profileId: string;
+    postId: string;
+    change: 'hidden' | 'restored';
+    unread: Flag;
+    createdAt: Time;
   };
 
   secrets: { name: string; value: string };

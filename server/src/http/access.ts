@@ -24,7 +24,7 @@ const BEARER = /^bearer\b\s*(.*)$/i;
 /** Checks every request's token and its route's `access`, before any of its body is read. */
 export function guardRoutes(
   app: FastifyInstance,
-  findAccount: (token: string) => Promise<Account | undefined>,
+  requireAccount: (token: string) => Promise<Account>,
 ): void {
   app.decorateRequest('viewer', null);
   app.addHook('onRequest', async (request) => {
@@ -32,8 +32,8 @@ export function guardRoutes(
     if (access === 'anonymous') return;
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
     if (token === undefined && !access) return;
-    const account = token ? await findAccount(token) : undefined;
-    if (!account) throw signedOut();
+    if (!token) throw signedOut();
+    const account = await requireAccount(token);
     if (access === 'moderator' && account.role !== 'moderator') {
       throw forbidden('Only moderators can do that.');
     }

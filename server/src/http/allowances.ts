@@ -6,6 +6,7 @@ const RATES = {
   signInCallsPerMinute: { windowMs: MINUTE_MS, what: 'sign-ins from this network' },
   uploadsPerHour: { windowMs: HOUR_MS, what: 'photo uploads' },
   commentsPerHour: { windowMs: HOUR_MS, what: 'comments' },
+  editsPerHour: { windowMs: HOUR_MS, what: 'edits' },
   reportsPerHour: { windowMs: HOUR_MS, what: 'reports' },
   profileChangesPerHour: { windowMs: HOUR_MS, what: 'profile changes' },
 } satisfies Partial<Record<keyof Limits, unknown>>;

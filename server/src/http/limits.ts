@@ -10,6 +10,7 @@ export const DEFAULT_LIMITS = {
   signInCallsPerMinute: 1200,
   uploadsPerHour: 300,
   commentsPerHour: 300,
+  editsPerHour: 300,
   reportsPerHour: 60,
   profileChangesPerHour: 60,
   sockets: 10_000,

@@ -1,7 +1,7 @@
 import type { ContentStatus, StreamEvent } from '@nature-guide/contract';
 import type { Db } from '../db/tables';
 import { selectComment, toComment } from '../posts/comment-query';
-import { selectPost, toPost } from '../posts/post-query';
+import { findPost, selectPost, toPost } from '../posts/post-query';
 import { countUnread } from '../posts/replies';
 import { isSeenBy } from '../posts/visibility';
 import { toFrame, type Audience, type Member } from './audience';
@@ -11,10 +11,10 @@ interface Item {
   profileId: string;
 }
 
-type View = 'public' | 'own' | 'public, no answer' | 'own, no answer' | 'removed';
+type View = 'public' | 'own' | 'removed';
 
 /** How a member sees an item. One whose author they have blocked is no news to them. */
-function viewOf(item: Item, member: Member): 'public' | 'own' | 'removed' | undefined {
+function viewOf(item: Item, member: Member): View | undefined {
   if (isSeenBy(item, member)) return item.profileId === member.profileId ? 'own' : 'public';
   return item.status === 'visible' ? undefined : 'removed';
 }
@@ -41,19 +41,26 @@ export async function broadcastPost(
   const [row] = await selectPost(db, { id: postId, viewerId: null });
   // It went with its author's account, which `profile.removed` reports.
   if (!row) return;
+  const post = toPost(row, null);
+  const answererIds = [post.answer, post.latestAnswer].flatMap((answer) => answer?.author.id ?? []);
+  // Its author, and those who have blocked an answerer, each see a post of their own.
+  const readerIds = new Set<string>();
   sendViews(
     audience,
     (member) => {
       const view = viewOf(row, member);
-      const hidesAnswer = view && view !== 'removed' && member.blockedIds.has(row.answererId);
-      return hidesAnswer ? `${view}, no answer` : view;
+      const isPersonal =
+        view === 'own' ||
+        (view === 'public' && answererIds.some((id) => member.blockedIds.has(id)));
+      return isPersonal && member.profileId ? void readerIds.add(member.profileId) : view;
     },
-    (view) => {
-      if (view === 'removed') return { type: 'post.removed', postId };
-      const post = toPost(row, view.startsWith('own') ? row.profileId : null);
-      return { type, postId, post: view.endsWith('no answer') ? { ...post, answer: null } : post };
-    },
+    (view) => (view === 'removed' ? { type: 'post.removed', postId } : { type, postId, post }),
   );
+  for (const readerId of readerIds) {
+    const theirs = await findPost(db, postId, readerId);
+    if (theirs)
+      audience.send(audience.of(readerId), { type, postId, post: { ...theirs, liked: false } });
+  }
 }
 
 export async function broadcastComment(

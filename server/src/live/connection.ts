@@ -23,7 +23,7 @@ function readMessage(data: RawData): StreamMessage | undefined {
 }
 
 /** Looks after one socket, from its greeting to its close. */
-export function attend(
+export function handleConnection(
   hub: Hub,
   socket: WebSocket,
   { address, tokenHash }: Pick<Member, 'address' | 'tokenHash'>,

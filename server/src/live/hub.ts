@@ -1,8 +1,8 @@
-import { CLOSE_SIGNED_OUT } from '@nature-guide/contract';
+import { ACCOUNT_DELETED, CLOSE_SIGNED_OUT } from '@nature-guide/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import { toAuthor } from '../accounts/authors';
 import { findProfile } from '../accounts/profiles';
-import { resumeSession } from '../accounts/sessions';
+import { resumeSession, wasAccountDeleted } from '../accounts/sessions';
 import type { Notice } from '../db/notices';
 import type { Context } from '../http/context';
 import { listBlocked } from '../moderation/blocks';
@@ -65,16 +65,19 @@ export class Hub {
       });
   }
 
-  #dismiss(member: Member, code: number): void {
+  #dismiss(member: Member, code: number, reason?: string): void {
     this.audience.remove(member);
-    member.socket.close(code);
+    member.socket.close(code, reason);
   }
 
   /** Reads a member's account and blocks afresh, and closes the socket if its token has ended. */
   async #identify(member: Member): Promise<string | undefined> {
     if (!member.tokenHash) return undefined;
     const account = await resumeSession(this.#context, member.tokenHash);
-    if (!account) return void this.#dismiss(member, CLOSE_SIGNED_OUT);
+    if (!account) {
+      const isDeleted = await wasAccountDeleted(this.#context.db, member.tokenHash);
+      return void this.#dismiss(member, CLOSE_SIGNED_OUT, isDeleted ? ACCOUNT_DELETED : undefined);
+    }
     const blocked = await listBlocked(this.#context.db, account.id);
     member.blockedIds = new Set(blocked.map(({ id }) => id));
     this.audience.assign(member, account.id);
@@ -151,7 +154,8 @@ export class Hub {
     }
     // Its own devices hear of it too, so that they clear their copies.
     audience.send(audience.members, { type: 'profile.removed', profileId });
-    for (const member of audience.of(profileId)) this.#dismiss(member, CLOSE_SIGNED_OUT);
+    for (const member of audience.of(profileId))
+      this.#dismiss(member, CLOSE_SIGNED_OUT, ACCOUNT_DELETED);
     // Its threads have gone with it, so there is no telling whose replies they held.
     await this.#recount(audience.profileIds());
   }

@@ -41,7 +41,10 @@ describe.each(ENGINES)('live events on %s', (engine) => {
     const question = await ask(rin);
     const live = await server.guest.listen();
     const answer = await comment(expert, question);
-    expect((await live.next('comment.changed')).comment).toEqual(answer);
+    expect((await live.next('comment.changed')).comment).toEqual({
+      ...answer,
+      submissionKey: null,
+    });
     expect((await live.next('post.changed')).post).toMatchObject({
       commentCount: 1,
       answer: { commentId: answer.id },

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context, Routes } from '../http/context';
 import { ApiError, tooOften, unavailable } from '../http/errors';
 import { MINUTE_MS } from '../http/limits';
-import { attend } from './connection';
+import { handleConnection } from './connection';
 import { Hub } from './hub';
 
 const CLOSE_GOING_AWAY = 1001;
@@ -49,7 +49,7 @@ export const liveRoutes: Routes = async (app, { context }) => {
       throw new ApiError(426, 'upgrade_required', 'This address takes a WebSocket connection.');
     },
     wsHandler(socket, { ip, viewer }) {
-      attend(hub, socket, { address: ip, tokenHash: viewer?.tokenHash ?? null }, limits);
+      handleConnection(hub, socket, { address: ip, tokenHash: viewer?.tokenHash ?? null }, limits);
     },
   });
 

@@ -9,6 +9,7 @@ import { accountOf } from '../http/access';
 import { spendAllowance } from '../http/allowances';
 import type { Routes } from '../http/context';
 import { notFound } from '../http/errors';
+import { IS_PUBLIC_PHOTO } from '../posts/visibility';
 import { photoFile, readPhotoUrl } from './files';
 import { loadPhotoLinks } from './links';
 import { receivePhotos } from './receive';
@@ -33,12 +34,8 @@ const UPLOAD_DESCRIPTION = {
   },
 };
 
-const selectPostStatus = prepared((db, { id }: { id: string }) =>
-  db
-    .selectFrom('photos')
-    .leftJoin('posts', 'posts.id', 'photos.postId')
-    .select('posts.status')
-    .where('photos.id', '=', id),
+const selectPhoto = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('photos').select(IS_PUBLIC_PHOTO.as('isPublic')).where('id', '=', id),
 );
 
 export const mediaRoutes: Routes = async (app, { context }) => {
@@ -75,9 +72,9 @@ export const mediaRoutes: Routes = async (app, { context }) => {
     },
     async ({ params, query }, reply) => {
       const wanted = readPhotoUrl(`/media/${params.file}`);
-      const [photo] = wanted ? await selectPostStatus(db, wanted) : [];
+      const [photo] = wanted ? await selectPhoto(db, wanted) : [];
       if (!wanted || !photo) throw notFound('photo');
-      const isPublic = photo.status === null || photo.status === 'visible';
+      const { isPublic } = photo;
       if (!isPublic && !links.admits(wanted.id, query.pass)) throw notFound('photo');
 
       const file = await open(photoFile(mediaDir, wanted.id, wanted.size)).catch(

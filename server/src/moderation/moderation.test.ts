@@ -128,10 +128,10 @@ describe.each(ENGINES)('reports on %s', (engine) => {
     expect(await rowsFor(moderator, made)).toMatchObject([{ status: 'hidden', reportCount: 0 }]);
   });
 
-  it('drops a deleted post and its comments from the queue, and cannot restore them', async () => {
+  it('drops a deleted post and its author’s comments from the queue, and cannot restore them', async () => {
     const { author, moderator, reporters } = await cast();
     const made = await post(author);
-    const remark = await comment(reporters[1], made);
+    const remark = await comment(author, made);
     for (const item of [made, remark]) await report(reporters[0], item);
     await author.delete(`/posts/${made.id}`);
     for (const item of [made, remark]) {

@@ -3,10 +3,14 @@ import type { SelectQueryBuilder, SqlBool } from 'kysely';
 import { AUTHOR_COLUMNS } from '../accounts/authors';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
-import { notFound } from '../http/errors';
 import { readCursor, toPage, type PageQuery } from '../http/paging';
-import { contributionColumns, toContribution, type ContributionRow } from './contributions';
-import { findPost } from './post-query';
+import {
+  contributionColumns,
+  SPECIES_COLUMNS,
+  toContribution,
+  type ContributionRow,
+} from './contributions';
+import { requirePost } from './post-query';
 import { canSee } from './visibility';
 
 export interface CommentRow extends ContributionRow {
@@ -23,7 +27,7 @@ export function selectComments(db: Db): CommentQuery {
     .leftJoin('profiles', 'profiles.id', 'comments.profileId')
     .leftJoin('speciesTags', 'speciesTags.id', 'comments.speciesTagId')
     .select([...contributionColumns('comments'), ...AUTHOR_COLUMNS])
-    .select(['speciesTags.commonName as speciesName', 'comments.postId', 'comments.isAnswer']);
+    .select([...SPECIES_COLUMNS, 'comments.postId', 'comments.isAnswer']);
   return query as unknown as CommentQuery;
 }
 
@@ -31,6 +35,10 @@ export function toComment(row: CommentRow, viewerId: string | null): Comment {
   const { postId, isAnswer } = row;
   return Object.assign(toContribution(row, viewerId), { postId, isAnswer: Boolean(isAnswer) });
 }
+
+/** False when a change of this comment can have changed nothing of its post but the count. */
+export const bearsOnPost = (row: CommentRow): boolean =>
+  Boolean(row.isAnswer || row.speciesTagId || row.editedAt || row.role === 'naturalist');
 
 /** Whatever its status. */
 export const selectComment = prepared((db, { id }: { id: string }) =>
@@ -61,7 +69,7 @@ export async function readThread(
   { cursor, limit }: PageQuery,
 ): Promise<CommentPage> {
   const [after = 0] = readCursor(cursor);
-  if (!(await findPost(db, postId, viewerId))) throw notFound('post');
+  await requirePost(db, postId, viewerId);
   const found = await selectThread(db, { postId, viewerId, after, limit: limit + 1 });
   const { rows, nextCursor } = toPage(found, limit, ({ sequence }) => [sequence]);
   return { comments: rows.map((row) => toComment(row, viewerId)), nextCursor };

@@ -1,26 +1,46 @@
-import type { Post } from '@nature-guide/contract';
+import { isNaturalistComment, type Post } from '@nature-guide/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Announce } from '../db/notices';
 import type { Storage } from '../db/storage';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 import { forbidden, notFound } from '../http/errors';
 import { removeDueFiles } from '../media/removal';
-import { setPostPhotos } from '../media/uses';
+import { setPhotos } from '../media/uses';
+import { selectComment, toComment } from './comment-query';
 import { readOwnPost } from './post-query';
 import { selectByKey } from './submissions';
 
-// The row stays, emptied: it keeps its key and its share of the hourly limit.
-const EMPTIED = { status: 'deleted', text: '', hidden: null } as const;
+type CommentIds = SelectQueryBuilder<Tables, 'comments', { id: string }>;
 
-async function emptyPost(tx: Db, announce: Announce, postId: string): Promise<void> {
+// The row stays, emptied: it keeps its key and its share of the hourly limit.
+const EMPTIED = { status: 'deleted', text: '', photos: '[]', hidden: null, editLog: null } as const;
+
+/** Someone else's reported comment still awaits its review when the remover takes it away. */
+async function closeCases(tx: Db, removerId: string, comments: CommentIds): Promise<void> {
+  await tx
+    .deleteFrom('cases')
+    .where('targetId', 'in', comments)
+    .where((eb) =>
+      eb('state', '<>', 'open').or('targetId', 'in', comments.where('profileId', '=', removerId)),
+    )
+    .execute();
+}
+
+async function emptyPost(
+  tx: Db,
+  announce: Announce,
+  postId: string,
+  authorId: string,
+): Promise<void> {
   const thread = tx.selectFrom('comments').select('id').where('postId', '=', postId);
   await tx.deleteFrom('cases').where('targetId', '=', postId).execute();
-  await tx.deleteFrom('cases').where('targetId', 'in', thread).execute();
-  await tx
-    .updateTable('posts')
-    .set({ ...EMPTIED, photos: '[]' })
-    .where('id', '=', postId)
-    .execute();
-  await setPostPhotos(tx, postId, []);
+  await closeCases(tx, authorId, thread);
+  await tx.updateTable('posts').set(EMPTIED).where('id', '=', postId).execute();
+  await setPhotos(tx, { column: 'postId', id: postId }, []);
+  for (const { id } of await thread.where('photos', '<>', '[]').execute()) {
+    await tx.updateTable('comments').set({ photos: '[]' }).where('id', '=', id).execute();
+    await setPhotos(tx, { column: 'commentId', id }, []);
+  }
   await tx
     .updateTable('comments')
     .set({ status: 'hidden' })
@@ -31,50 +51,68 @@ async function emptyPost(tx: Db, announce: Announce, postId: string): Promise<vo
   announce({ kind: 'thread', postId });
 }
 
-async function emptyComment(tx: Db, announce: Announce, commentId: string): Promise<void> {
-  await tx.deleteFrom('cases').where('targetId', '=', commentId).execute();
+async function emptyComment(
+  tx: Db,
+  announce: Announce,
+  id: string,
+  removerId: string,
+): Promise<void> {
+  await closeCases(tx, removerId, tx.selectFrom('comments').select('id').where('id', '=', id));
   const { postId } = await tx
     .updateTable('comments')
     .set(EMPTIED)
-    .where('id', '=', commentId)
+    .where('id', '=', id)
     .returning('postId')
     .executeTakeFirstOrThrow();
-  announce({ kind: 'comment', postId, commentId });
+  await setPhotos(tx, { column: 'commentId', id }, []);
+  announce({ kind: 'comment', postId, commentId: id });
 }
 
-async function checkAuthor(
-  tx: Db,
-  subject: 'post' | 'comment',
-  id: string,
-  profileId: string,
-): Promise<void> {
-  const item = await tx
-    .selectFrom(`${subject}s`)
-    .select(['profileId', 'status'])
-    .where('id', '=', id)
-    .executeTakeFirst();
-  const isMine = item?.profileId === profileId;
-  if (item?.status === 'visible' && !isMine) {
-    throw forbidden(`Only its author can delete a ${subject}.`);
+const findStored = (tx: Db, id: string): Promise<Pick<Post, 'profileId' | 'status'> | undefined> =>
+  tx.selectFrom('posts').select(['profileId', 'status']).where('id', '=', id).executeTakeFirst();
+
+async function checkMayDeletePost(tx: Db, id: string, profileId: string): Promise<void> {
+  const post = await findStored(tx, id);
+  if (post?.profileId === profileId && post.status !== 'deleted') return;
+  throw post?.status === 'visible'
+    ? forbidden('Only its author can delete a post.')
+    : notFound('post');
+}
+
+async function checkMayDeleteComment(tx: Db, id: string, profileId: string): Promise<void> {
+  const [comment] = await selectComment(tx, { id });
+  if (comment?.profileId === profileId && comment.status !== 'deleted') return;
+  if (comment?.status !== 'visible') throw notFound('comment');
+  if ((await findStored(tx, comment.postId))?.profileId !== profileId) {
+    throw forbidden("Only its author, or the post's, can delete a comment.");
   }
-  if (!isMine || item.status === 'deleted') throw notFound(subject);
+  if (isNaturalistComment(toComment(comment, null))) {
+    throw forbidden(
+      "A naturalist's comment stays. If something is wrong with it, please report it.",
+    );
+  }
 }
 
 export async function deletePost(storage: Storage, profileId: string, id: string): Promise<Post> {
   const post = await storage.write(async (tx, announce) => {
-    await checkAuthor(tx, 'post', id, profileId);
-    await emptyPost(tx, announce, id);
+    await checkMayDeletePost(tx, id, profileId);
+    await emptyPost(tx, announce, id, profileId);
     return readOwnPost(tx, id, profileId);
   });
   await removeDueFiles(storage);
   return post;
 }
 
-export function deleteComment({ write }: Storage, profileId: string, id: string): Promise<void> {
-  return write(async (tx, announce) => {
-    await checkAuthor(tx, 'comment', id, profileId);
-    await emptyComment(tx, announce, id);
+export async function deleteComment(
+  storage: Storage,
+  profileId: string,
+  id: string,
+): Promise<void> {
+  await storage.write(async (tx, announce) => {
+    await checkMayDeleteComment(tx, id, profileId);
+    await emptyComment(tx, announce, id, profileId);
   });
+  await removeDueFiles(storage);
 }
 
 /** Deletes whatever was made with this key, and bars the key from a request still on its way. */
@@ -82,8 +120,9 @@ export async function withdraw(storage: Storage, profileId: string, key: string)
   await storage.write(async (tx, announce) => {
     const [post] = await selectByKey(tx, { profileId, key }, 'posts');
     const [comment] = await selectByKey(tx, { profileId, key }, 'comments');
-    if (post && post.status !== 'deleted') await emptyPost(tx, announce, post.id);
-    if (comment && comment.status !== 'deleted') await emptyComment(tx, announce, comment.id);
+    if (post && post.status !== 'deleted') await emptyPost(tx, announce, post.id, profileId);
+    if (comment && comment.status !== 'deleted')
+      await emptyComment(tx, announce, comment.id, profileId);
     await tx
       .insertInto('withdrawnKeys')
       .values({ profileId, submissionKey: key })

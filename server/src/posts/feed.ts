@@ -5,13 +5,15 @@ import type { Db } from '../db/tables';
 import { signedOut } from '../http/errors';
 import { DAY_MS } from '../http/limits';
 import { NEWEST, readCursor, toPage, type PageQuery } from '../http/paging';
+import { NEEDS_AN_ANSWER } from './answers';
 import { selectPosts, toPost, type PostQuery, type PostRow } from './post-query';
-import { canSee, isOpenTo } from './visibility';
+import { canSee, canSeePlace, isOpenTo } from './visibility';
 
 interface Values {
   viewerId: string | null;
   outingId: string;
   speciesTagId: string;
+  profileId: string;
   limit: number;
   /** The sort key of the last row sent. Only open questions are sorted by time. */
   sequence: number;
@@ -22,6 +24,7 @@ interface Shape {
   filter: FeedFilter;
   byOuting: boolean;
   bySpecies: boolean;
+  byProfile: boolean;
   oldestFirst?: boolean;
 }
 
@@ -40,8 +43,7 @@ function openQuestions(posts: PostQuery, values: Values, oldestFirst = false): P
     ? (['>=', '>', 'asc'] as const)
     : (['<=', '<', 'desc'] as const);
   return posts
-    .where(IS_QUESTION)
-    .where('posts.answerId', 'is', null)
+    .where(NEEDS_AN_ANSWER)
     .where('posts.createdAt', from, values.createdAt)
     .where((eb) =>
       eb('posts.createdAt', past, values.createdAt).or('posts.sequence', past, values.sequence),
@@ -55,8 +57,10 @@ const selectFeed = preparedByShape<Shape, Values, FeedRow>((db, values, shape) =
   let posts = selectPosts(db, viewerId)
     .where((shape.filter === 'mine' ? canSee : isOpenTo)('posts', viewerId))
     .limit(values.limit);
-  if (shape.byOuting) posts = posts.where('posts.outingId', '=', values.outingId);
+  if (shape.byOuting)
+    posts = posts.where('posts.outingId', '=', values.outingId).where(canSeePlace(viewerId));
   if (shape.bySpecies) posts = posts.where('posts.speciesTagId', '=', values.speciesTagId);
+  if (shape.byProfile) posts = posts.where('posts.profileId', '=', values.profileId);
 
   switch (shape.filter) {
     case 'all':
@@ -107,13 +111,19 @@ export async function readFeed(
   viewerId: string | null,
   query: FeedScope & PageQuery,
 ): Promise<FeedPage> {
-  const { filter, outingId = '', speciesTagId = '' } = query;
+  const { filter, outingId = '', speciesTagId = '', profileId = '' } = query;
   if (!viewerId && (filter === 'mine' || filter === 'liked')) throw signedOut();
   const select: Select = ({ sequence = 0, createdAt = 0, limit = query.limit + 1 }, oldestFirst) =>
     selectFeed(
       db,
-      { viewerId, outingId, speciesTagId, limit, sequence, createdAt },
-      { filter, byOuting: Boolean(outingId), bySpecies: Boolean(speciesTagId), oldestFirst },
+      { viewerId, outingId, speciesTagId, profileId, limit, sequence, createdAt },
+      {
+        filter,
+        byOuting: Boolean(outingId),
+        bySpecies: Boolean(speciesTagId),
+        byProfile: Boolean(profileId),
+        oldestFirst,
+      },
     );
   const read = filter === 'unanswered' ? readOpenQuestions : readInSequence;
   const { rows, nextCursor } = await read(select, query);

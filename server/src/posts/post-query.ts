@@ -1,110 +1,98 @@
-import type { Author, OutingStatus, Post } from '@nature-guide/contract';
+import type { OutingStatus, Post, SpeciesGroup } from '@nature-guide/contract';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { AUTHOR_COLUMNS } from '../accounts/authors';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
-import { toPhoto, type StoredPhoto } from '../media/files';
-import { contributionColumns, toContribution, type ContributionRow } from './contributions';
-import { canSee } from './visibility';
+import { notFound } from '../http/errors';
+import { answerColumns, shownAnswerId, toAnswerFields, type AnswerRow } from './answers';
+import {
+  contributionColumns,
+  SPECIES_COLUMNS,
+  toContribution,
+  toOptionalTimestamp,
+  toSpeciesLabel,
+  type ContributionRow,
+} from './contributions';
+import { canSee, canSeePlace } from './visibility';
 
-export interface PostRow extends ContributionRow {
+export interface PostRow extends ContributionRow, AnswerRow {
   revision: number;
   outingId: string | null;
   outingTitle: string | null;
   outingStatus: OutingStatus | null;
-  photos: string;
+  hidePlace: SqlBool;
+  seenOn: string;
+  ownSpeciesTagId: string | null;
+  ownSpeciesName: string | null;
+  ownSpeciesGroup: SpeciesGroup | null;
   isQuestion: SqlBool;
   hasNaturalist: SqlBool;
   likeCount: number;
   commentCount: number;
   liked: SqlBool;
   writtenAt: number | null;
-  answerId: string | null;
-  answerText: string;
-  answererId: string;
-  answererName: string;
-  answererKind: Author['avatarKind'];
-  answererPresetId: Author['avatarPresetId'];
-  answererUrl: string | null;
-  answererRole: Author['role'];
 }
 
 export type PostQuery = SelectQueryBuilder<Tables, 'posts', PostRow>;
 
-/** Whole posts, with all that a card shows. The caller says which. */
+/** Whole posts as this viewer sees them, with all that a card shows. The caller says which. */
 export function selectPosts(db: Db, viewerId: string | null): PostQuery {
   const query = db
     .selectFrom('posts')
     // Every post has an author. A left join keeps the planner from starting with profiles.
     .leftJoin('profiles', 'profiles.id', 'posts.profileId')
     .leftJoin('outings', (join) =>
-      join.onRef('outings.id', '=', 'posts.outingId').on('outings.status', '<>', sql.lit('draft')),
+      join
+        .onRef('outings.id', '=', 'posts.outingId')
+        .on('outings.status', '<>', sql.lit('draft'))
+        .on(canSeePlace(viewerId)),
     )
     .leftJoin('speciesTags', 'speciesTags.id', 'posts.speciesTagId')
-    .leftJoin('comments as answers', (join) =>
-      join.onRef('answers.id', '=', 'posts.answerId').on(canSee('answers', viewerId)),
-    )
-    .leftJoin('profiles as answerers', 'answerers.id', 'answers.profileId')
-    .select([...contributionColumns('posts'), ...AUTHOR_COLUMNS])
+    .leftJoin('speciesTags as ownSpecies', 'ownSpecies.id', 'posts.ownSpeciesTagId')
+    .leftJoin('comments as answers', (join) => join.on('answers.id', '=', shownAnswerId(viewerId)))
+    .select([...contributionColumns('posts'), ...AUTHOR_COLUMNS, ...SPECIES_COLUMNS])
     .select([
-      'speciesTags.commonName as speciesName',
       'posts.revision',
       'outings.id as outingId',
       'outings.title as outingTitle',
       'outings.status as outingStatus',
-      'posts.photos',
+      'posts.hidePlace',
+      'posts.seenOn',
+      'posts.ownSpeciesTagId',
+      'ownSpecies.commonName as ownSpeciesName',
+      'ownSpecies.group as ownSpeciesGroup',
       'posts.isQuestion',
       'posts.hasNaturalist',
       'posts.likeCount',
       'posts.commentCount',
       'posts.writtenAt',
-      'answers.id as answerId',
-      'answers.text as answerText',
-      'answerers.id as answererId',
-      'answerers.displayName as answererName',
-      'answerers.avatarKind as answererKind',
-      'answerers.avatarPresetId as answererPresetId',
-      'answerers.avatarUrl as answererUrl',
-      'answerers.role as answererRole',
       sql<SqlBool>`exists
         (select 1 from likes where "postId" = posts.id and "profileId" = ${viewerId})`.as('liked'),
-    ]);
+    ])
+    .select(answerColumns(db, viewerId));
   return query as unknown as PostQuery;
 }
 
-function toAnswer(row: PostRow): Post['answer'] {
-  if (!row.answerId) return null;
-  const author = {
-    id: row.answererId,
-    displayName: row.answererName,
-    avatarKind: row.answererKind,
-    avatarPresetId: row.answererPresetId,
-    avatarUrl: row.answererUrl,
-    role: row.answererRole,
-  };
-  return { commentId: row.answerId, author, text: row.answerText };
-}
-
 export function toPost(row: PostRow, viewerId: string | null): Post {
-  const { outingId, outingTitle, outingStatus, writtenAt } = row;
-  const photos = (JSON.parse(row.photos) as StoredPhoto[]).map((photo) => toPhoto(photo));
-  return Object.assign(toContribution(row, viewerId), {
+  const { outingId, outingTitle, outingStatus } = row;
+  const post = Object.assign(toContribution(row, viewerId), {
     revision: row.revision,
     outingId,
     outing:
       outingId && outingTitle && outingStatus
         ? { id: outingId, title: outingTitle, status: outingStatus }
         : null,
-    photoUrls: photos.map(({ url }) => url),
-    photos,
+    hidePlace: Boolean(row.hidePlace),
+    seenOn: row.seenOn,
+    authorSpecies: toSpeciesLabel(row.ownSpeciesTagId, row.ownSpeciesName, row.ownSpeciesGroup),
     isQuestion: Boolean(row.isQuestion),
-    answer: toAnswer(row),
     hasNaturalist: Boolean(row.hasNaturalist),
     likeCount: row.likeCount,
     commentCount: row.commentCount,
     liked: Boolean(row.liked),
-    writtenAt: writtenAt === null ? null : new Date(writtenAt).toISOString(),
+    writtenAt: toOptionalTimestamp(row.writtenAt),
   });
+  return Object.assign(post, toAnswerFields(row, post));
 }
 
 export interface Lookup {
@@ -129,6 +117,12 @@ export async function findPost(
 ): Promise<Post | undefined> {
   const [row] = await selectSeenPost(db, { id, viewerId });
   return row && toPost(row, viewerId);
+}
+
+export async function requirePost(db: Db, id: string, viewerId: string | null): Promise<Post> {
+  const post = await findPost(db, id, viewerId);
+  if (!post) throw notFound('post');
+  return post;
 }
 
 /** The post as it now is, for the author who has just written to it. */

@@ -33,7 +33,7 @@ describe.each(ENGINES)('posting on %s', (engine) => {
       photoDescriptions: ['', 'A grey bird'],
     });
     expect(made.status).toBe(201);
-    expect(await reread(server.guest, made.body)).toEqual(made.body);
+    expect(await reread(server.guest, made.body)).toEqual({ ...made.body, submissionKey: null });
     expect(made.body).toMatchObject({
       ...fields,
       text: 'Is this\na heron?',

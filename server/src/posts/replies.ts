@@ -9,20 +9,34 @@ import { selectComments, toComment } from './comment-query';
 import { isOpenTo } from './visibility';
 
 // Spelled as the partial index spells it.
-const IS_UNREAD = sql<SqlBool>`replies.unread`;
+const HAS_UNREAD = sql<SqlBool>`"readMarks"."hasUnread"`;
 
-const reaches = (profileId: string): RawBuilder<SqlBool> =>
-  sql`replies."recipientId" = ${profileId}
-    and ${isOpenTo('comments', profileId)} and ${isOpenTo('posts', profileId)}`;
+/** The FROM and WHERE of the comments that reply to the person in a read mark's thread. */
+const repliesAfter = (
+  mark: 'joinedAfter' | 'readThrough',
+  profileId: string,
+): RawBuilder<unknown> =>
+  sql`from comments as reply
+    where reply."postId" = "readMarks"."postId" and reply.sequence > ${sql.ref(`readMarks.${mark}`)}
+      and ("readMarks"."leftAfter" is null or reply.sequence <= "readMarks"."leftAfter")
+      and reply."profileId" <> ${profileId} and ${isOpenTo('reply', profileId)}`;
+
+const isOpenThreadOf = (profileId: string): RawBuilder<SqlBool> =>
+  sql`"readMarks"."profileId" = ${profileId} and (
+    select ${isOpenTo('thread', profileId)} from posts as thread where thread.id = "readMarks"."postId")`;
 
 const selectUnreadCount = prepared((db, { profileId }: { profileId: string }) =>
   db
-    .selectFrom('replies')
-    .innerJoin('comments', 'comments.sequence', 'replies.commentSequence')
-    .innerJoin('posts', 'posts.id', 'replies.postId')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where(IS_UNREAD)
-    .where(reaches(profileId)),
+    .selectFrom('readMarks')
+    .select(
+      sql<
+        number | null
+      >`cast(sum((select count(*) ${repliesAfter('readThrough', profileId)})) as integer)`.as(
+        'count',
+      ),
+    )
+    .where(HAS_UNREAD)
+    .where(isOpenThreadOf(profileId)),
 );
 
 export async function countUnread(db: Db, profileId: string): Promise<number> {
@@ -30,20 +44,43 @@ export async function countUnread(db: Db, profileId: string): Promise<number> {
   return row?.count ?? 0;
 }
 
-const selectReplies = prepared((db, values: { profileId: string; before: number; limit: number }) =>
+interface PageValues {
+  profileId: string;
+  before: number;
+  limit: number;
+}
+
+/** A page's replies all lie in the threads with the latest replies, so only those are read. */
+const pageSequences = ({ profileId, before, limit }: PageValues): RawBuilder<number> => {
+  const replies = sql`${repliesAfter('joinedAfter', profileId)} and reply.sequence < ${before}`;
+  return sql`(
+    with threads as materialized (
+      select "postId", "joinedAfter", "leftAfter",
+        (select reply.sequence ${replies} order by reply.sequence desc limit 1) as latest
+      from "readMarks" where ${isOpenThreadOf(profileId)})
+    select found.sequence
+    from (select * from threads where latest is not null order by latest desc limit ${limit}) as "readMarks"
+    cross join comments as found
+    where found."postId" = "readMarks"."postId" and found.sequence <= "readMarks".latest
+      and exists (select 1 ${replies} and reply.sequence = found.sequence)
+    order by found.sequence desc limit ${limit})`;
+};
+
+const selectReplies = prepared((db, values: PageValues) =>
   selectComments(db)
-    .innerJoin('replies', 'replies.commentSequence', 'comments.sequence')
-    .innerJoin('posts', 'posts.id', 'replies.postId')
+    .leftJoin('posts', 'posts.id', 'comments.postId')
+    .leftJoin('readMarks as mark', (join) =>
+      join.onRef('mark.postId', '=', 'comments.postId').on('mark.profileId', '=', values.profileId),
+    )
     .select([
-      'replies.unread',
+      'mark.readThrough',
       'posts.text as postText',
-      'posts.photos',
+      'posts.photos as postPhotos',
       'posts.profileId as posterId',
     ])
-    .where(reaches(values.profileId))
-    .where('replies.commentSequence', '<', values.before)
-    .orderBy('replies.commentSequence', 'desc')
-    .limit(values.limit),
+    .where('comments.sequence', 'in', pageSequences(values))
+    .orderBy('comments.sequence', 'desc')
+    .$narrowType<{ readThrough: number; postText: string; postPhotos: string }>(),
 );
 
 export async function readReplies(
@@ -55,31 +92,34 @@ export async function readReplies(
   const found = await selectReplies(db, { profileId, before, limit: limit + 1 });
   const { rows, nextCursor } = toPage(found, limit, ({ sequence }) => [sequence]);
   const replies = rows.map((row): Reply => {
-    const [photo] = JSON.parse(row.photos) as StoredPhoto[];
+    const [photo] = JSON.parse(row.postPhotos) as StoredPhoto[];
     const post = {
       id: row.postId,
       text: row.postText,
       thumbUrl: photo ? photoUrl(photo.id, 'thumb') : null,
       isMine: row.posterId === profileId,
     };
-    return { comment: toComment(row, profileId), post, unread: Boolean(row.unread) };
+    return { comment: toComment(row, profileId), post, unread: row.sequence > row.readThrough };
   });
   return { replies, nextCursor, unreadCount: await countUnread(db, profileId) };
 }
 
+/** Marks one post's replies, or with no post all of them. */
 export function markRepliesRead(
   { write }: Storage,
   profileId: string,
-  postId: string,
+  postId?: string,
 ): Promise<UnreadReplies> {
   return write(async (tx, announce) => {
-    const { numUpdatedRows } = await tx
-      .updateTable('replies')
-      .set({ unread: false })
-      .where('recipientId', '=', profileId)
-      .where('postId', '=', postId)
-      .where(IS_UNREAD)
-      .executeTakeFirstOrThrow();
+    const readThrough = sql<number>`coalesce(
+      (select max(sequence) from comments where "postId" = "readMarks"."postId"), "readThrough")`;
+    const marks = tx
+      .updateTable('readMarks')
+      .set({ hasUnread: false, readThrough })
+      .where('profileId', '=', profileId)
+      .where(HAS_UNREAD);
+    const chosen = postId ? marks.where('postId', '=', postId) : marks;
+    const { numUpdatedRows } = await chosen.executeTakeFirstOrThrow();
     if (numUpdatedRows > 0) announce({ kind: 'unread', profileId });
     return { unreadCount: await countUnread(tx, profileId) };
   });
@@ -87,9 +127,5 @@ export function markRepliesRead(
 
 /** Those whose Replies a thread can reach. */
 export const selectParticipants = prepared((db, { postId }: { postId: string }) =>
-  db
-    .selectFrom('comments')
-    .select('profileId')
-    .where('postId', '=', postId)
-    .union(db.selectFrom('posts').select('profileId').where('id', '=', postId)),
+  db.selectFrom('readMarks').select('profileId').where('postId', '=', postId),
 );

@@ -7,8 +7,10 @@ import {
   idSchema,
   likeResultSchema,
   likeWishSchema,
+  namingListSchema,
   newCommentSchema,
   newPostSchema,
+  openQuestionsSchema,
   pageQuerySchema,
   postSchema,
   replyPageSchema,
@@ -20,11 +22,12 @@ import { accountOf, viewerIdOf } from '../http/access';
 import type { Routes } from '../http/context';
 import { notFound } from '../http/errors';
 import { NO_CONTENT } from '../http/openapi';
+import { countOpenQuestions, readNamings } from './answers';
 import { readThread } from './comment-query';
 import { deleteComment, deletePost, withdraw } from './deletion';
 import { readFeed } from './feed';
 import { setLike } from './likes';
-import { findPost } from './post-query';
+import { requirePost } from './post-query';
 import { markRepliesRead, readReplies } from './replies';
 import { submitComment } from './submit-comment';
 import { submitPost } from './submit-post';
@@ -72,11 +75,7 @@ export const postRoutes: Routes = async (app, { context }) => {
   app.get(
     '/posts/:id',
     { schema: { summary: 'A post', tags, params, response: { 200: postSchema } } },
-    async (request) => {
-      const post = await findPost(db, request.params.id, viewerIdOf(request));
-      if (!post) throw notFound('post');
-      return post;
-    },
+    (request) => requirePost(db, request.params.id, viewerIdOf(request)),
   );
 
   app.delete(
@@ -114,6 +113,34 @@ export const postRoutes: Routes = async (app, { context }) => {
     (request) => readThread(db, request.params.id, viewerIdOf(request), request.query),
   );
 
+  app.get(
+    '/posts/:id/namings',
+    {
+      schema: {
+        summary: 'Who names which species on a post',
+        tags,
+        params,
+        response: { 200: namingListSchema },
+      },
+    },
+    async (request) => {
+      const { id } = await requirePost(db, request.params.id, viewerIdOf(request));
+      return readNamings(db, id, viewerIdOf(request));
+    },
+  );
+
+  app.get(
+    '/questions/open',
+    {
+      schema: {
+        summary: 'How many questions need an answer',
+        tags,
+        response: { 200: openQuestionsSchema },
+      },
+    },
+    (request) => countOpenQuestions(db, viewerIdOf(request)),
+  );
+
   app.post(
     '/comments',
     {
@@ -135,7 +162,15 @@ export const postRoutes: Routes = async (app, { context }) => {
 
   app.delete(
     '/comments/:id',
-    { config, schema: { summary: 'Delete my comment', tags, params, response: NO_CONTENT } },
+    {
+      config,
+      schema: {
+        summary: 'Delete my comment, or one on my post',
+        tags,
+        params,
+        response: NO_CONTENT,
+      },
+    },
     async (request, reply) => {
       await deleteComment(context, accountOf(request).id, request.params.id);
       return reply.code(204).send();
@@ -178,12 +213,12 @@ export const postRoutes: Routes = async (app, { context }) => {
     {
       config,
       schema: {
-        summary: "Mark a post's replies as read",
+        summary: "Mark a post's replies as read, or with no post all of them",
         tags,
-        body: z.object({ postId: idSchema }),
+        body: z.object({ postId: idSchema.optional() }).nullish(),
         response: { 200: unreadRepliesSchema },
       },
     },
-    (request) => markRepliesRead(context, accountOf(request).id, request.body.postId),
+    (request) => markRepliesRead(context, accountOf(request).id, request.body?.postId),
   );
 };

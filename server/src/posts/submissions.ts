@@ -22,7 +22,7 @@ export interface Earlier {
   id: string;
   status: ContentStatus;
   edition: number;
-  createdAt: number;
+  editLog: string | null;
 }
 
 interface Keyed {
@@ -34,7 +34,7 @@ export const selectByKey = preparedByShape(
   (db, { profileId, key }: Keyed, table: 'posts' | 'comments') =>
     db
       .selectFrom(table)
-      .select(['id', 'status', 'edition', 'createdAt'])
+      .select(['id', 'status', 'edition', 'editLog'])
       .where('profileId', '=', profileId)
       .where('submissionKey', '=', key),
 );
@@ -61,6 +61,3 @@ export async function findEarlier(
   if (withdrawn) throw new ApiError(410, 'withdrawn', 'This was discarded before it was sent.');
   return undefined;
 }
-
-export const isEditOf = (earlier: Earlier, edition: number): boolean =>
-  edition > earlier.edition && earlier.status !== 'deleted';

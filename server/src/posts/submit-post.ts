@@ -1,22 +1,20 @@
-import { LIMITS, type Post } from '@nature-guide/contract';
+import { calendarDay, LIMITS, type Post } from '@nature-guide/contract';
 import type { newPostSchema } from '@nature-guide/contract/schemas';
 import { sql, type Insertable } from 'kysely';
 import type { z } from 'zod';
 import { prepared } from '../db/prepared';
-import type { Storage } from '../db/storage';
 import type { Db, Tables } from '../db/tables';
+import { spendAllowance } from '../http/allowances';
+import type { Context } from '../http/context';
 import { tooOften } from '../http/errors';
 import { HOUR_MS } from '../http/limits';
-import { choosePostPhotos, setPostPhotos } from '../media/uses';
+import { removeDueFiles } from '../media/removal';
+import { choosePhotos, setPhotos } from '../media/uses';
+import { editPost } from './edit-post';
+import { isNewEdit, logEdit } from './edits';
 import { readOwnPost } from './post-query';
 import { checkOuting, checkSpecies } from './references';
-import {
-  findEarlier,
-  isEditOf,
-  newContributionId,
-  type SubmitOptions,
-  type Submitted,
-} from './submissions';
+import { findEarlier, newContributionId, type SubmitOptions, type Submitted } from './submissions';
 
 type PostContent = z.output<typeof newPostSchema>;
 
@@ -51,55 +49,61 @@ const insertPost = prepared((db, post: Insertable<Tables['posts']>) =>
     outingId: post.outingId,
     ownSpeciesTagId: post.ownSpeciesTagId,
     writtenAt: post.writtenAt,
+    seenOn: post.seenOn,
+    hidePlace: post.hidePlace,
     edition: post.edition,
+    editLog: post.editLog,
   }),
 );
 
 /** Creates the post, or finds the one with its key and applies a later edition to that. */
-export function submitPost(
-  { write }: Storage,
+export async function submitPost(
+  context: Context,
   profileId: string,
   content: PostContent,
-  { key, now }: SubmitOptions = {},
+  { key, now: givenTime }: SubmitOptions = {},
 ): Promise<Submitted<Post>> {
-  return write(async (tx, announce) => {
+  const { write, limits, settings } = context;
+  const dayAt = (time: number): string => calendarDay(new Date(time), settings.region.timeZone);
+
+  const submitted = await write(async (tx, announce) => {
+    const now = givenTime ?? Date.now();
     const earlier = await findEarlier(tx, 'posts', profileId, key);
-    if (earlier && !isEditOf(earlier, content.edition)) {
+    if (earlier && !isNewEdit(earlier, content)) {
       return { item: await readOwnPost(tx, earlier.id, profileId), isNew: false };
     }
-    const { id, createdAt } = earlier ?? { id: newContributionId(), createdAt: now ?? Date.now() };
-    if (!earlier) await checkHourlyLimit(tx, profileId, createdAt);
+    const id = earlier?.id ?? newContributionId();
+    if (earlier) await spendAllowance(tx, { action: 'editsPerHour', holder: profileId, limits });
+    else await checkHourlyLimit(tx, profileId, now);
 
-    const { text, isQuestion, edition, outingId = null, speciesTagId = null } = content;
+    const { text, isQuestion, edition, hidePlace, outingId = null, speciesTagId = null } = content;
     await checkOuting(tx, outingId);
     await checkSpecies(tx, speciesTagId);
-    const photos = await choosePostPhotos(tx, { id, profileId }, content);
-    const writtenAt = content.writtenAt ? Date.parse(content.writtenAt) : createdAt;
-    const columns = {
-      text,
-      photos: JSON.stringify(photos),
-      isQuestion,
-      outingId,
-      ownSpeciesTagId: speciesTagId,
-      writtenAt: writtenAt > 0 && createdAt - writtenAt > HOUR_MS ? writtenAt : null,
-      edition,
-    };
+    const photos = await choosePhotos(tx, { id, profileId }, content);
+    const seenOn = content.seenOn && content.seenOn > dayAt(now) ? dayAt(now) : content.seenOn;
+    const editLog = logEdit(earlier, content);
+    const columns = { text, isQuestion, outingId, ownSpeciesTagId: speciesTagId, edition, editLog };
 
-    if (earlier) {
-      await tx.updateTable('posts').set(columns).where('id', '=', id).execute();
-      if (!isQuestion) {
-        await tx
-          .updateTable('comments')
-          .set({ isAnswer: false, speciesTagId: null })
-          .where('postId', '=', id)
-          .where('isAnswer', '=', true)
-          .execute();
-      }
-    } else {
-      await insertPost(tx, { id, profileId, submissionKey: key ?? null, createdAt, ...columns });
+    if (earlier) await editPost(tx, id, { ...columns, seenOn, hidePlace, editedAt: now }, photos);
+    else {
+      const claimed = Date.parse(content.writtenAt ?? '');
+      const writtenAt = claimed > 0 && claimed < now ? claimed : now;
+      await insertPost(tx, {
+        ...columns,
+        id,
+        profileId,
+        submissionKey: key ?? id,
+        photos: JSON.stringify(photos),
+        seenOn: seenOn ?? dayAt(writtenAt),
+        hidePlace: hidePlace ?? false,
+        writtenAt: now - writtenAt > HOUR_MS ? writtenAt : null,
+        createdAt: now,
+      });
     }
-    if (earlier || photos.length > 0) await setPostPhotos(tx, id, photos);
+    if (earlier || photos.length > 0) await setPhotos(tx, { column: 'postId', id }, photos);
     announce({ kind: earlier ? 'post' : 'post.new', postId: id });
     return { item: await readOwnPost(tx, id, profileId), isNew: !earlier };
   });
+  if (!submitted.isNew) await removeDueFiles(context);
+  return submitted;
 }

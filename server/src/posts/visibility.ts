@@ -32,3 +32,17 @@ export function isSeenBy(
 export function isOpenTo(table: string, viewerId: string | null): RawBuilder<SqlBool> {
   return sql`(${sql.ref(`${table}.status`)} = 'visible' and ${canSee(table, viewerId)})`;
 }
+
+/** A private place is shown to the post's author alone. */
+export const canSeePlace = (viewerId: string | null): RawBuilder<SqlBool> =>
+  sql`(not posts."hidePlace" or posts."profileId" = ${viewerId})`;
+
+/** A picture is fetched with no token, so a photo is public while a guest sees what it belongs to. */
+export const IS_PUBLIC_PHOTO = sql<SqlBool>`case
+  when photos."postId" is not null then exists (
+    select 1 from posts where posts.id = photos."postId" and ${canSee('posts', null)})
+  when photos."commentId" is not null then exists (
+    select 1 from comments join posts on posts.id = comments."postId"
+    where comments.id = photos."commentId" and ${canSee('comments', null)} and ${canSee('posts', null)})
+  else photos."proposalId" is null and photos."caseTargetId" is null
+    and not exists (select 1 from profiles where profiles.id = photos."profileId" and "hideAll") end`;

@@ -33,6 +33,26 @@ export const comment = (
   fields: Partial<NewComment> = {},
 ): Promise<Comment> => succeed(author.post('/comments', { postId, text: 'Lovely', ...fields }));
 
+/** Sends the next edition of one's own post or comment, as the author was last given it. */
+export function edit<Item extends Post | Comment>(
+  author: Client,
+  item: Item,
+  changes: Partial<NewPost & NewComment>,
+): Promise<Item> {
+  const isComment = 'postId' in item;
+  const speciesTagId = isComment ? item.speciesTagId : (item as Post).authorSpecies?.id;
+  const body = {
+    ...item,
+    writtenAt: undefined,
+    speciesTagId,
+    edition: item.edition + 1,
+    ...changes,
+  };
+  return succeed(
+    author.post(isComment ? '/comments' : '/posts', body, keyed(item.submissionKey ?? '')),
+  );
+}
+
 export const reread = (reader: Client, { id }: { id: string }): Promise<Post> =>
   succeed(reader.get(`/posts/${id}`));
 
@@ -62,21 +82,25 @@ export const report = (reporter: Client, item: Post | Comment, reason = 'spam'):
 export const judge = (moderator: Client, item: Post | Comment, decision: string): Promise<void> =>
   succeed(moderator.post('/reports/decisions', { ...targetOf(item), decision }));
 
-/** Publishes one outing and two species. */
+/** Publishes one outing and a few species. */
 export async function publishCatalog({
   context,
-}: TestServer): Promise<Record<'outingId' | 'heronId' | 'egretId', string>> {
+}: TestServer): Promise<Record<'outingId' | 'heronId' | 'egretId' | 'owlId' | 'fungusId', string>> {
   const { outingIds, speciesIds } = await importFixture(context, {
     outings: { pond: {} },
     species: [
       { commonName: 'Great Blue Heron', scientificName: 'Ardea herodias', group: 'bird' },
       { commonName: 'Great Egret', scientificName: 'Ardea alba', group: 'bird' },
+      { commonName: 'Barred Owl', scientificName: 'Strix varia', group: 'bird', sensitive: true },
+      { commonName: 'Shaggy Mane', scientificName: 'Coprinus comatus', group: 'fungus' },
     ],
   });
   return {
     outingId: outingIds.get('pond') ?? '',
     heronId: speciesIds.get('Great Blue Heron') ?? '',
     egretId: speciesIds.get('Great Egret') ?? '',
+    owlId: speciesIds.get('Barred Owl') ?? '',
+    fungusId: speciesIds.get('Shaggy Mane') ?? '',
   };
 }
 

@@ -38,6 +38,7 @@ const outingId = async ({ server }: Scene): Promise<string> =>
 const lastPart = (url: string): string => url.slice(url.lastIndexOf('/') + 1);
 const given = (call: Call) => async (): Promise<Call> => call;
 const PAGE = { cursor: '1', limit: '5' };
+const EDIT = { edition: 0, baseEdition: 0, device: 'phone' };
 
 /** Every route of the API. A test fails when one is missing here. */
 export const ROUTE_TABLE: Record<string, Row> = {
@@ -89,6 +90,7 @@ export const ROUTE_TABLE: Record<string, Row> = {
         filter: 'all',
         outingId: await outingId(scene),
         speciesTagId: randomUUID(),
+        profileId: scene.owner.id,
       },
     }),
   },
@@ -103,7 +105,9 @@ export const ROUTE_TABLE: Record<string, Row> = {
         outingId: await outingId(scene),
         speciesTagId: null,
         writtenAt: new Date().toISOString(),
-        edition: 0,
+        seenOn: '2026-05-02',
+        hidePlace: false,
+        ...EDIT,
       },
     }),
   },
@@ -120,6 +124,8 @@ export const ROUTE_TABLE: Record<string, Row> = {
     statuses: everyone(200),
     call: async (scene) => ({ ...(await aPost(scene)), query: PAGE }),
   },
+  'GET /posts/:id/namings': { statuses: everyone(200), call: aPost },
+  'GET /questions/open': { statuses: everyone(200) },
   'POST /comments': {
     statuses: accounts(201),
     call: async (scene) => ({
@@ -128,7 +134,9 @@ export const ROUTE_TABLE: Record<string, Row> = {
         text: 'Hi',
         isAnswer: true,
         speciesTagId: null,
-        edition: 0,
+        photoUrls: [],
+        photoDescriptions: [],
+        ...EDIT,
       },
     }),
   },

@@ -34,7 +34,7 @@ export function SpeciesPicker({
       query={species}
       choices={all && [...all.filter(isLikely), ...all.filter((choice) => !isLikely(choice))]}
       selectedId={selected?.id}
-      onPick={(choice) => onPick(choice && { id: choice.id, commonName: choice.title })}
+      onPick={(choice) => onPick(species.data?.find(({ id }) => id === choice?.id) ?? null)}
       onClose={onClose}
     />
   );
