@@ -20,7 +20,6 @@ import {
 import { z } from 'zod';
 import { accountOf, viewerIdOf } from '../http/access';
 import type { Routes } from '../http/context';
-import { notFound } from '../http/errors';
 import { NO_CONTENT } from '../http/openapi';
 import { countOpenQuestions, readNamings } from './answers';
 import { readThread } from './comment-query';
