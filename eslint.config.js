@@ -43,6 +43,7 @@ const LAYERS = [
   ['src/components/map', 'src/components/shared'],
   ['src/components/ui'],
   ['src/hooks'],
+  ['src/runtime'],
   ['src/store'],
   ['src/lib'],
   ['src/theme', 'src/utils'],
@@ -52,7 +53,7 @@ const ZONES = [
   ...LAYERS.slice(1).map((target, above) => ({
     target,
     from: LAYERS.slice(0, above + 1).flat(),
-    message: 'Imports point down: routes, components, hooks, store, lib, theme and utils.',
+    message: 'Imports point down: routes, components, hooks, runtime, store, lib, theme and utils.',
   })),
   { target: 'server', from: 'mobile', message: 'The app and the server share only the contract.' },
   { target: 'mobile', from: 'server', message: 'The app and the server share only the contract.' },
@@ -60,6 +61,33 @@ const ZONES = [
     target: 'contract',
     from: ['mobile', 'server'],
     message: 'The contract depends on neither side.',
+  },
+];
+
+const AXIOS = {
+  regex: '^axios$',
+  message: 'Call the server through lib/api/endpoints.ts.',
+  allowTypeImports: true,
+};
+
+const APP_SYNTAX = [
+  {
+    selector: 'Program > ExpressionStatement:not([directive])',
+    message: 'Importing a module does nothing. Start it from runtime/startApp.ts.',
+  },
+  {
+    selector: [
+      'Property[key.name="queryKey"] > ArrayExpression',
+      'VariableDeclarator[id.name="queryKey"] > ArrayExpression',
+      'CallExpression[callee.property.name=/^[gs]etQuery(Data|State)$/] > ArrayExpression:first-child',
+      'MemberExpression[computed=true]:matches([object.name="queryKey"], [object.property.name="queryKey"])',
+    ].join(),
+    message: 'Query keys are made and read in lib/api/queryKeys.ts.',
+  },
+  {
+    selector:
+      'CallExpression[callee.property.name=/^(get|post|put|patch|delete)$/]:matches([arguments.0.value=/^\\x2F/], [arguments.0.quasis.0.value.raw=/^\\x2F/])',
+    message: 'API paths are spelled in lib/api/endpoints.ts.',
   },
 ];
 
@@ -148,14 +176,19 @@ export default defineConfig(
   {
     files: APP,
     ignores: [...TESTS, 'contract/src/schemas/**'],
-    rules: restrictImports(...HEAVY_IMPORTS),
+    rules: restrictImports(...HEAVY_IMPORTS, AXIOS),
   },
   {
-    files: ['mobile/src/lib/**/*.ts'],
+    files: ['mobile/{app,src}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/src/lib/api/endpoints.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...APP_SYNTAX] },
+  },
+  {
+    files: ['mobile/src/{lib,runtime}/**/*.ts'],
     ignores: TESTS,
     rules: restrictImports(...HEAVY_IMPORTS, {
       regex: '^react$',
-      message: 'lib/ is plain TypeScript. React belongs in hooks and components.',
+      message: 'lib/ and runtime/ are plain TypeScript. React belongs in hooks and components.',
     }),
   },
 );

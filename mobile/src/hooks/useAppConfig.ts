@@ -1,16 +1,16 @@
 import type { AppConfig } from '@nature-guide/contract';
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { EVERYONE } from '@/lib/api/savedQueries';
-import { publicSaver, read } from '@/store/queries';
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/api/queryKeys';
+import { useAccount } from './useAccount';
 
-export const appConfigQuery = queryOptions({
-  queryKey: [EVERYONE, 'config'],
-  queryFn: () => read<AppConfig>('/config'),
-  persister: publicSaver.persisterFn,
-  gcTime: Infinity,
-});
-
-/** Undefined until the server has been reached once. */
-export function useAppConfig(): AppConfig | undefined {
-  return useQuery(appConfigQuery).data;
+/** Undefined until the server has been reached once. Unless `enabled`, it waits for another caller. */
+export function useAppConfig({ enabled = true } = {}): AppConfig | undefined {
+  const account = useAccount();
+  return useQuery({
+    queryKey: queryKeys.config,
+    queryFn: () => account.api.getConfig(),
+    persister: account.savedCopies.persister(),
+    gcTime: Infinity,
+    enabled,
+  }).data;
 }

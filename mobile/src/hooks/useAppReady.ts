@@ -2,13 +2,12 @@ import { Fraunces_400Regular } from '@expo-google-fonts/fraunces/400Regular';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import { FontDisplay, useFonts } from 'expo-font';
-import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useSyncExternalStore } from 'react';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { useSession } from '@/store/session';
+import { useStore } from 'zustand';
+import { accountStore } from '@/runtime/session';
 import { FONTS } from '@/theme';
-
-void preventAutoHideAsync();
 
 const FONT_FILES = {
   [FONTS.text]: { uri: Fraunces_400Regular, display: FontDisplay.SWAP },
@@ -19,12 +18,9 @@ const FONT_FILES = {
 /** Holds the splash screen until the app knows who is using it and has its fonts. */
 export function useAppReady(): boolean {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const hasSession = useSyncExternalStore(
-    useSession.persist.onFinishHydration,
-    useSession.persist.hasHydrated,
-  );
+  const hasAccount = useStore(accountStore, ({ account }) => account !== null);
   // A browser downloads its fonts, and swaps them in when they come.
-  const isReady = hasSession && (hasFonts || fontError !== null || Platform.OS === 'web');
+  const isReady = hasAccount && (hasFonts || fontError !== null || Platform.OS === 'web');
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);

@@ -1,23 +1,23 @@
-import type { Author, ProfileList } from '@nature-guide/contract';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Author } from '@nature-guide/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/api/queryKeys';
+import type { Account } from '@/runtime/account';
 import { showToast } from '@/store/toast';
-import { queryClient, read } from '@/store/queries';
-import { api } from '@/store/session';
-
-const blocksQuery = queryOptions({
-  queryKey: ['blocks'],
-  queryFn: async () => (await read<ProfileList>('/blocks')).profiles,
-  refetchOnMount: 'always',
-});
+import { useAccount } from './useAccount';
 
 export function useBlockedPeople(): UseQueryResult<Author[]> {
-  return useQuery(blocksQuery);
+  const account = useAccount();
+  return useQuery({
+    queryKey: queryKeys.blocks,
+    queryFn: () => account.api.getBlockedPeople(),
+    refetchOnMount: 'always',
+  });
 }
 
 /** The stream answers with a resync, which brings the person's posts and comments back. */
-export async function unblock({ id, displayName }: Author): Promise<void> {
-  await api().delete(`/blocks/${id}`);
-  queryClient.setQueryData(blocksQuery.queryKey, (people) =>
+export async function unblock(account: Account, { id, displayName }: Author): Promise<void> {
+  await account.api.unblock(id);
+  account.queryClient.setQueryData<Author[]>(queryKeys.blocks, (people) =>
     people?.filter((person) => person.id !== id),
   );
   showToast(`${displayName} is unblocked`);

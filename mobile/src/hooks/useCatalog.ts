@@ -1,30 +1,25 @@
-import type { Outing, OutingList, SpeciesList, SpeciesTag } from '@nature-guide/contract';
+import type { Outing, SpeciesTag } from '@nature-guide/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { createSaver, EVERYONE } from '@/lib/api/savedQueries';
-import { outingsThatFit } from '@/lib/guide/savedOutings';
-import { publicSaver, read } from '@/store/queries';
-
-const outingSaver = createSaver({
-  owner: () => EVERYONE,
-  maxLength: Infinity,
-  trim: outingsThatFit,
-});
+import { queryKeys } from '@/lib/api/queryKeys';
+import { useAccount } from './useAccount';
 
 export function useOutings(): UseQueryResult<Outing[]> {
+  const account = useAccount();
   return useQuery({
-    queryKey: [EVERYONE, 'catalog', 'outings'],
-    queryFn: async () => (await read<OutingList>('/outings')).outings,
-    persister: outingSaver.persisterFn,
+    queryKey: queryKeys.outings,
+    queryFn: () => account.api.getOutings(),
+    persister: account.savedCopies.persister(),
     gcTime: Infinity,
   });
 }
 
 export function useSpecies(): UseQueryResult<SpeciesTag[]> {
+  const account = useAccount();
   return useQuery({
-    queryKey: [EVERYONE, 'catalog', 'species'],
-    queryFn: async () => (await read<SpeciesList>('/species')).species,
-    persister: publicSaver.persisterFn,
+    queryKey: queryKeys.species,
+    queryFn: () => account.api.getSpecies(),
+    persister: account.savedCopies.persister(),
     gcTime: Infinity,
   });
 }
@@ -37,11 +32,12 @@ interface OutingResult {
 
 /** Reads the cached catalog. An outing that is not in it yet is asked for alone, which is quicker. */
 export function useOuting(id: string): OutingResult {
+  const account = useAccount();
   const catalog = useOutings();
   const listed = catalog.data?.find((outing) => outing.id === id);
   const { data, error, refetch } = useQuery({
-    queryKey: [EVERYONE, 'catalog', 'outing', id],
-    queryFn: () => read<Outing>(`/outings/${encodeURIComponent(id)}`),
+    queryKey: queryKeys.outing(id),
+    queryFn: () => account.api.getOuting(id),
     enabled: !listed,
   });
   // An outing that is retired under a walker stays on screen until its new copy arrives.

@@ -1,30 +1,22 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { CommentContent } from '@/lib/outbox';
-import { changeDraft, draftAt, draftKey, openDraft, useDrafts } from '@/store/drafts';
-import { GUEST, ownerOf, useSession } from '@/store/session';
+import { currentAccount } from '@/runtime/session';
+import { useAccount } from './useAccount';
 
 type CommentDraft = Omit<CommentContent, 'postId'>;
 
 const BLANK: CommentDraft = { text: '', isAnswer: true, species: null };
 
-const keyOf = (owner: string, postId: string): string => draftKey(owner, `comment/${postId}`);
+const draftName = (postId: string): string => `comment/${postId}`;
 
 function changeCommentDraft(postId: string, changes: Partial<CommentDraft>): void {
-  // Looked up now, since an action held for sign-in calls the function that the guest was given.
-  const owner = ownerOf(useSession.getState());
-  const [key, guestKey] = [keyOf(owner, postId), keyOf(GUEST, postId)];
-  const draft = { ...BLANK, ...draftAt<CommentDraft>(key)?.value, ...changes };
-  void changeDraft(key, shallow(draft, BLANK) ? null : draft);
-  if (owner !== GUEST && draftAt(guestKey)?.value) void changeDraft(guestKey, null);
-}
-
-/** What a guest typed follows them into the account with which they sign in. */
-async function openCommentDraft(owner: string, postId: string): Promise<void> {
-  const guestKey = keyOf(GUEST, postId);
-  await Promise.all([...new Set([keyOf(owner, postId), guestKey])].map(openDraft));
-  const guestDraft = draftAt<CommentDraft>(guestKey)?.value;
-  if (guestDraft && owner !== GUEST) changeCommentDraft(postId, guestDraft);
+  // Looked up now, since a guest's Send runs after sign-in, when the draft has moved to the account.
+  const { drafts } = currentAccount();
+  const name = draftName(postId);
+  const draft = { ...BLANK, ...drafts.get<CommentDraft>(name)?.value, ...changes };
+  void drafts.set(name, shallow(draft, BLANK) ? null : draft);
 }
 
 interface CommentDrafting extends CommentDraft {
@@ -34,9 +26,10 @@ interface CommentDrafting extends CommentDraft {
 
 /** What stands in a post's comment box, a naturalist's choices included. */
 export function useCommentDraft(postId: string): CommentDrafting {
-  const owner = useSession(ownerOf);
-  const draft = useDrafts((drafts) => drafts[keyOf(owner, postId)]?.value as CommentDraft | null);
-  useEffect(() => void openCommentDraft(owner, postId), [owner, postId]);
+  const { drafts } = useAccount();
+  const name = draftName(postId);
+  const draft = useStore(drafts.store, (all) => all[name]?.value as CommentDraft | null);
+  useEffect(() => void drafts.load(name), [drafts, name]);
   return {
     ...(draft ?? BLANK),
     change: (changes) => changeCommentDraft(postId, changes),

@@ -1,10 +1,10 @@
 import type { FeedScope } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { appendPage, applyToFeed, revealHeld, type Feed } from '@/lib/live/feed';
-import { feedQuery, feedSaver, fetchFeedPage, isSavedFeed } from '@/store/feeds';
-import { feedKey, updateCached, viewOf } from '@/store/liveCache';
-import { queryClient } from '@/store/queries';
+import { queryKeys } from '@/lib/api/queryKeys';
+import { appendPage, applyToFeed, revealNewPosts, type Feed } from '@/lib/live/feed';
+import { feedQuery, fetchFeedPage, isSavedFeed, saveFeed } from '@/runtime/feeds';
+import { useAccount } from './useAccount';
 import { useNextPage, type NextPage } from './useNextPage';
 
 const SAVE_DELAY_MS = 1000;
@@ -18,31 +18,32 @@ interface FeedState {
 }
 
 export function useFeed(scope: FeedScope, isScrolledDown: () => boolean): FeedState {
-  const queryKey = feedKey(scope);
-  const { data: feed, error, refetch } = useQuery(feedQuery(scope, isScrolledDown));
+  const account = useAccount();
+  const queryKey = queryKeys.feed(scope);
+  const view = account.liveCache.viewOf(scope);
+  const { data: feed, error, refetch } = useQuery(feedQuery(account, scope, isScrolledDown));
 
   const { filter } = scope;
   const isSaved = isSavedFeed(scope);
   useEffect(() => {
     if (!isSaved || !feed) return;
-    const timer = setTimeout(
-      () => feedSaver.persistQueryByKey(feedKey({ filter }), queryClient),
-      SAVE_DELAY_MS,
-    );
+    const timer = setTimeout(() => saveFeed(account, { filter }), SAVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isSaved, feed, filter]);
+  }, [account, isSaved, feed, filter]);
 
   return {
     feed,
     error,
     refresh: refetch,
     reveal: () =>
-      updateCached<Feed>({ queryKey, exact: true }, (latest) => revealHeld(latest, viewOf(scope))),
+      account.liveCache.update<Feed>({ queryKey, exact: true }, (latest) =>
+        revealNewPosts(latest, view),
+      ),
     nextPage: useNextPage({
       queryKey,
-      fetchPage: (cursor) => fetchFeedPage(scope, cursor),
+      fetchPage: (cursor) => fetchFeedPage(account, scope, cursor),
       append: appendPage,
-      apply: (list, change) => applyToFeed(list, change, viewOf(scope)),
+      apply: (list, change) => applyToFeed(list, change, view),
     }),
   };
 }

@@ -2,7 +2,6 @@ import type {
   Author,
   Decision,
   NewDecision,
-  ProfileList,
   ReportedItem,
   ReportPage,
 } from '@nature-guide/contract';
@@ -15,21 +14,20 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { hasStatus } from '@/lib/api/client';
+import type { ReportState } from '@/lib/api/endpoints';
+import { queryKeys } from '@/lib/api/queryKeys';
+import type { Account } from '@/runtime/account';
 import { showToast } from '@/store/toast';
-import { queryClient, read } from '@/store/queries';
-import { api } from '@/store/session';
+import { useAccount } from './useAccount';
 
-export type ReportState = 'open' | 'actioned';
-
-const REPORTS = 'reports';
-const PEOPLE = 'people';
 /** No live event tells of a report, and the links to hidden photos run out. */
 const REFRESH_MS = 30_000;
 
 export function useReportedItems(state: ReportState): UseInfiniteQueryResult<ReportedItem[]> {
+  const account = useAccount();
   return useInfiniteQuery({
-    queryKey: [REPORTS, state],
-    queryFn: ({ pageParam }) => read<ReportPage>('/reports', { state, cursor: pageParam }),
+    queryKey: queryKeys.reports(state),
+    queryFn: ({ pageParam }) => account.api.getReports(state, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
@@ -44,9 +42,9 @@ const OUTCOMES: Record<Decision, string> = {
   restore: 'Restored',
 };
 
-export async function decide(decision: NewDecision): Promise<void> {
+export async function decide({ api, queryClient }: Account, decision: NewDecision): Promise<void> {
   try {
-    await api().post('/reports/decisions', decision);
+    await api.decide(decision);
     showToast(OUTCOMES[decision.decision]);
   } catch (error) {
     if (!hasStatus(error, 404)) throw error;
@@ -57,34 +55,32 @@ export async function decide(decision: NewDecision): Promise<void> {
     items: page.items.filter(({ targetId }) => targetId !== decision.targetId),
   });
   queryClient.setQueriesData<InfiniteData<ReportPage>>(
-    { queryKey: [REPORTS] },
+    { queryKey: queryKeys.allReports },
     (list) => list && { ...list, pages: list.pages.map(withoutItem) },
   );
-  void queryClient.invalidateQueries({ queryKey: [REPORTS] });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.allReports });
 }
 
 export function usePeopleSearch(search: string): UseQueryResult<Author[]> {
+  const account = useAccount();
   const q = search.trim();
   return useQuery({
-    queryKey: [PEOPLE, q],
-    queryFn: async () => (await read<ProfileList>('/profiles', { q })).profiles,
+    queryKey: queryKeys.people(q),
+    queryFn: () => account.api.searchPeople(q),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }
 
-export async function setBadge({
-  id,
-  naturalist,
-}: {
-  id: string;
-  naturalist: boolean;
-}): Promise<void> {
-  const { data: changed } = await api().put<Author>(`/profiles/${id}/badge`, { naturalist });
-  queryClient.setQueriesData<Author[]>({ queryKey: [PEOPLE] }, (people) =>
+export async function setBadge(
+  { api, queryClient }: Account,
+  { id, naturalist }: { id: string; naturalist: boolean },
+): Promise<void> {
+  const changed = await api.setBadge(id, naturalist);
+  queryClient.setQueriesData<Author[]>({ queryKey: queryKeys.allPeople }, (people) =>
     people?.map((person) => (person.id === id ? changed : person)),
   );
   // A search that is under way may predate the change.
-  void queryClient.invalidateQueries({ queryKey: [PEOPLE] });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.allPeople });
   showToast(`${changed.displayName} is ${naturalist ? 'now' : 'no longer'} a naturalist`);
 }

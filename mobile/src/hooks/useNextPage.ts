@@ -1,7 +1,6 @@
 import { useMutation, type QueryKey } from '@tanstack/react-query';
 import type { Change } from '@/lib/live/changes';
-import { fetchAndReplay } from '@/store/liveCache';
-import { currentOwner, queryClient } from '@/store/queries';
+import { useAccount } from './useAccount';
 
 export interface NextPage {
   load: () => void;
@@ -23,20 +22,18 @@ export function useNextPage<List extends { nextCursor: string | null }, Page>({
   append,
   apply,
 }: Paging<List, Page>): NextPage {
+  const { liveCache, queryClient } = useAccount();
   const current = (): List | undefined => queryClient.getQueryData<List>(queryKey);
   const { mutate, isPending, error } = useMutation({
     mutationKey: queryKey,
     gcTime: 0,
     mutationFn: async (cursor: string) => {
-      const owner = currentOwner();
-      const extended = await fetchAndReplay(
+      const extended = await liveCache.fetchAndReplay(
         async () => {
           const page = await fetchPage(cursor);
           const list = current();
-          // After a refetch or a change of account, the page no longer joins on to the list.
-          return list?.nextCursor === cursor && owner === currentOwner()
-            ? append(list, page)
-            : undefined;
+          // After a refetch, the page may no longer join on to the list.
+          return list?.nextCursor === cursor ? append(list, page) : undefined;
         },
         (list, change) => list && apply(list, change),
       );

@@ -1,3 +1,4 @@
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import {
   isNotSent,
@@ -8,7 +9,11 @@ import {
   type PendingPost,
   type TakenItem,
 } from '@/lib/outbox';
-import { usePending } from '@/store/outbox';
+import { useAccount } from './useAccount';
+
+function usePending<Part>(select: (state: { pending: Pending[] }) => Part): Part {
+  return useStore(useAccount().pending, select);
+}
 
 const isComment = (entry: Pending): entry is PendingComment => entry.item.kind === 'comment';
 
@@ -46,11 +51,11 @@ export function usePendingTakenMarks(): TakenItem[] {
 }
 
 /** The last tap on a post's Like, for as long as the server has not confirmed it. */
-export function useLikeWish(postId: string): boolean | undefined {
+export function usePendingLike(postId: string): boolean | undefined {
   const key = likeKey(postId);
   return usePending(({ pending }) => {
-    const wish = pending.find(({ item }) => item.key === key)?.item;
-    return wish?.kind === 'like' ? wish.liked : undefined;
+    const like = pending.find(({ item }) => item.key === key)?.item;
+    return like?.kind === 'like' ? like.liked : undefined;
   });
 }
 
@@ -63,8 +68,4 @@ export function useDiscardedKeys(): string[] {
         .map(({ item }) => item.key),
     ),
   );
-}
-
-export function useUnsentCount(): number {
-  return usePending(({ pending }) => pending.length);
 }

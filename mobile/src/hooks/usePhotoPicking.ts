@@ -1,23 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { create } from 'zustand';
 import type { KeptPhoto } from '@/lib/outbox';
 import { photoPicker } from '@/lib/photos/picker';
 import { reduceAndKeep, TOO_MANY_PHOTOS } from '@/lib/photos/reduce';
 import type { Original, PhotoSource } from '@/lib/photos/types';
 import { useConnectivity } from '@/store/connectivity';
+import { useAccount, useScreenState } from './useAccount';
 
 export const PHOTO_SOURCES: PhotoSource[] = ['camera', 'library'];
-
-interface Reducing {
-  picksUnderWay: number;
-  problems: string[];
-}
-
-// Reducing goes on when its screen closes, so a screen that opens again has to know of it.
-const useReducing = create<Reducing>(() => ({ picksUnderWay: 0, problems: [] }));
-const setProblems = (problems: string[]): void => useReducing.setState({ problems });
-const countPicks = (by: number): void =>
-  useReducing.setState(({ picksUnderWay }) => ({ picksUnderWay: picksUnderWay + by }));
 
 export interface PhotoPicking {
   /** Lets the person choose, and hands on at most `limit` reduced photos. */
@@ -42,28 +31,33 @@ export function usePhotoPicking(
   { room = 1, edgePixels }: PickingOptions = {},
 ): PhotoPicking {
   const [refused, setRefused] = useState({ camera: false, library: false });
-  const { picksUnderWay, problems } = useReducing();
+  const { screen } = useAccount();
+  const busy = useScreenState(({ picksUnderWay }) => picksUnderWay > 0);
+  const problems = useScreenState(({ pickProblems }) => pickProblems);
+  const setProblems = (pickProblems: string[]): void => screen.setState({ pickProblems });
+  const countPicks = (by: number): void =>
+    screen.setState(({ picksUnderWay }) => ({ picksUnderWay: picksUnderWay + by }));
   const isForeground = useConnectivity((connectivity) => connectivity.isForeground);
 
   // One at a time: a decoded photo takes some 50 MB.
   async function take(originals: Original[], limit: number): Promise<void> {
     if (originals.length === 0) return;
     countPicks(1);
-    const met: string[] = [];
+    const reasons: string[] = [];
     let taken = 0;
     for (const original of originals) {
       if (taken >= limit) {
-        met.push(`${TOO_MANY_PHOTOS} The rest were left out.`);
+        reasons.push(`${TOO_MANY_PHOTOS} The rest were left out.`);
         break;
       }
       try {
         onPhoto(await reduceAndKeep(original, edgePixels));
         taken += 1;
       } catch (problem) {
-        met.push((problem as Error).message);
+        reasons.push((problem as Error).message);
       }
     }
-    setProblems([...new Set(met)]);
+    setProblems([...new Set(reasons)]);
     countPicks(-1);
   }
 
@@ -85,8 +79,8 @@ export function usePhotoPicking(
   });
   useEffect(() => {
     recover();
-    return () => setProblems([]);
-  }, []);
+    return () => screen.setState({ pickProblems: [] });
+  }, [screen]);
 
   // Coming back from Settings may have changed either answer.
   useEffect(() => {
@@ -101,7 +95,7 @@ export function usePhotoPicking(
   return {
     pick,
     refused,
-    busy: picksUnderWay > 0,
+    busy,
     problems,
     dismissProblems: () => setProblems([]),
   };

@@ -1,13 +1,13 @@
-import type { Post } from '@nature-guide/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { hasStatus } from '@/lib/api/client';
+import { queryKeys } from '@/lib/api/queryKeys';
 import { applyToPost, type LivePost } from '@/lib/live/changes';
-import { copiesInFeeds, fetchAndReplay, postKey } from '@/store/liveCache';
-import { queryClient, read } from '@/store/queries';
+import type { Account } from '@/runtime/account';
+import { useAccount } from './useAccount';
 
-async function fetchPost(postId: string): Promise<LivePost | null> {
+async function fetchPost({ api }: Account, postId: string): Promise<LivePost | null> {
   try {
-    return await read<Post>(`/posts/${encodeURIComponent(postId)}`);
+    return await api.getPost(postId);
   } catch (error) {
     // A mistyped link is refused with 400, and reads the same as a removed post's.
     if (hasStatus(error, 404) || hasStatus(error, 400)) return null;
@@ -17,16 +17,17 @@ async function fetchPost(postId: string): Promise<LivePost | null> {
 
 /** Its data is null when the post is gone. A feed's copy shows at once, and without a signal. */
 export function usePost(postId: string): UseQueryResult<LivePost | null> {
-  const queryKey = postKey(postId);
+  const account = useAccount();
+  const { liveCache, queryClient } = account;
+  const queryKey = queryKeys.post(postId);
   return useQuery({
     queryKey,
     queryFn: () => {
-      // Not `initialData`, which would come back when the cache is reset for another account.
-      const [copy] = copiesInFeeds(postId);
+      const [copy] = liveCache.copiesInFeeds(postId);
       if (copy && queryClient.getQueryData(queryKey) === undefined)
         queryClient.setQueryData(queryKey, copy);
-      return fetchAndReplay(
-        () => fetchPost(postId),
+      return liveCache.fetchAndReplay(
+        () => fetchPost(account, postId),
         (post, change) => post && applyToPost(post, change),
       );
     },

@@ -1,16 +1,17 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { photoNames, type PostContent, type PostItem } from '@/lib/outbox';
 import { newKey, releasePhotos } from '@/lib/outbox/records';
-import { device } from '@/store/device';
-import { changeDraft, draftAt, draftKey, openDraft, useDrafts, type Draft } from '@/store/drafts';
-import { outbox } from '@/store/outbox';
+import type { Account } from '@/runtime/account';
+import type { Draft } from '@/runtime/drafts';
+import { useAccount } from './useAccount';
 import { useOutings } from './useCatalog';
 import { usePendingPosts } from './useOutbox';
 
 interface PostDraft {
   /**
    * The key that it will be posted with, new after every change. So a draft that outlives its
-   * posting, in another tab or after the app's death, cannot make a second post.
+   * posting, in another tab or after a restart, cannot make a second post.
    */
   key: string;
   content: PostContent;
@@ -36,34 +37,40 @@ function isSame(a: PostContent, b: PostContent): boolean {
 }
 
 /** Also frees the photos that the draft gives up, unless a queued post has them. */
-async function replaceDraft(slot: string, next: PostDraft | null): Promise<void> {
-  const before = draftAt<PostDraft>(slot)?.value;
+async function replaceDraft(
+  { drafts, device }: Account,
+  slot: string,
+  next: PostDraft | null,
+): Promise<void> {
+  const before = drafts.get<PostDraft>(slot)?.value;
   const kept = next?.content.photos.map(({ name }) => name) ?? [];
   const dropped = [
     ...(before?.content.photos.map(({ name }) => name) ?? []),
     ...(before?.original && !next ? photoNames(before.original) : []),
   ].filter((name) => !kept.includes(name));
-  await changeDraft(slot, next);
+  await drafts.set(slot, next);
   await releasePhotos(device, dropped);
 }
 
 /** The stored draft in a slot, or undefined until it has been read. */
 function useSlot(slot: string): Draft<PostDraft> | undefined {
+  const { drafts } = useAccount();
   const [opened, setOpened] = useState<string | null>(null);
-  useEffect(() => void openDraft(slot).then(() => setOpened(slot)), [slot]);
-  const draft = useDrafts((drafts) => drafts[slot] as Draft<PostDraft> | undefined);
+  useEffect(() => void drafts.load(slot).then(() => setOpened(slot)), [drafts, slot]);
+  const draft = useStore(drafts.store, (all) => all[slot] as Draft<PostDraft> | undefined);
   return opened === slot ? draft : undefined;
 }
 
 /** The draft of a new post. `outingId` fills the outing in, until the person chooses another. */
-export function useNewPostDraft(profileId: string, outingId?: string): PostDrafting | 'loading' {
-  const slot = draftKey(profileId, 'post');
+export function useNewPostDraft(outingId?: string): PostDrafting | 'loading' {
+  const account = useAccount();
+  const slot = 'post';
   const draft = useSlot(slot);
   const [prefillId, setPrefillId] = useState(outingId);
   const prefill = useOutings().data?.find(({ id }) => id === prefillId);
   if (!draft) return 'loading';
 
-  const present = (): PostContent => draftAt<PostDraft>(slot)?.value?.content ?? BLANK;
+  const present = (): PostContent => account.drafts.get<PostDraft>(slot)?.value?.content ?? BLANK;
   const filledIn = (content: PostContent): PostContent =>
     prefill ? { ...content, outing: { id: prefill.id, title: prefill.title } } : content;
   return {
@@ -75,19 +82,23 @@ export function useNewPostDraft(profileId: string, outingId?: string): PostDraft
       const changes = changesOf(present());
       if ('outing' in changes) setPrefillId(undefined);
       const content = { ...filledIn(present()), ...changes };
-      void replaceDraft(slot, isSame(content, BLANK) ? null : { key: newKey(), content });
+      void replaceDraft(account, slot, isSame(content, BLANK) ? null : { key: newKey(), content });
     },
-    clear: () => void replaceDraft(slot, null),
+    clear: () => void replaceDraft(account, slot, null),
     async submit() {
-      await outbox.addPost(filledIn(present()), draftAt<PostDraft>(slot)?.value?.key);
-      void replaceDraft(slot, null);
+      await account.outbox.addPost(
+        filledIn(present()),
+        account.drafts.get<PostDraft>(slot)?.value?.key,
+      );
+      void replaceDraft(account, slot, null);
     },
   };
 }
 
 /** An edit has a slot of its own, which leaves the draft of a new post alone. */
-export function useEditDraft(profileId: string, key: string): PostDrafting | 'loading' | 'gone' {
-  const slot = draftKey(profileId, 'edit');
+export function useEditDraft(key: string): PostDrafting | 'loading' | 'gone' {
+  const account = useAccount();
+  const slot = 'edit';
   const draft = useSlot(slot);
   const [isOver, setIsOver] = useState(false);
   const queued = usePendingPosts().find(({ item }) => item.key === key)?.item;
@@ -98,16 +109,20 @@ export function useEditDraft(profileId: string, key: string): PostDrafting | 'lo
   const needsCopy = draft !== undefined && !original && !isOver;
   useEffect(() => {
     if (!needsCopy || !queued) return;
-    void replaceDraft(slot, { key: queued.key, content: queued.content, original: queued });
-  }, [needsCopy, queued, slot]);
+    void replaceDraft(account, slot, {
+      key: queued.key,
+      content: queued.content,
+      original: queued,
+    });
+  }, [account, needsCopy, queued]);
 
   if (!draft?.value || !original) return needsCopy && !queued ? 'gone' : 'loading';
 
   const { content } = draft.value;
-  const present = (): PostContent => draftAt<PostDraft>(slot)?.value?.content ?? content;
+  const present = (): PostContent => account.drafts.get<PostDraft>(slot)?.value?.content ?? content;
   const clear = (): void => {
     setIsOver(true);
-    void replaceDraft(slot, null);
+    void replaceDraft(account, slot, null);
   };
   return {
     content,
@@ -115,7 +130,7 @@ export function useEditDraft(profileId: string, key: string): PostDrafting | 'lo
     hasChanges: !isSame(content, original.content),
     isUnsaved: draft.isUnsaved,
     change(changesOf) {
-      void replaceDraft(slot, {
+      void replaceDraft(account, slot, {
         key,
         original,
         content: { ...present(), ...changesOf(present()) },
@@ -123,18 +138,18 @@ export function useEditDraft(profileId: string, key: string): PostDrafting | 'lo
     },
     clear,
     async submit() {
-      await outbox.editPost(original, present());
+      await account.outbox.editPost(original, present());
       clear();
     },
   };
 }
 
 /**
- * The key of a post whose edit was cut short, by Back or the app's death: null when there is none,
+ * The key of a post whose edit was cut short, by Back or a restart: null when there is none,
  * and undefined until that is known. The answer then stays, so that saving swaps no screen.
  */
-export function useInterruptedEdit(profileId: string): string | null | undefined {
-  const draft = useSlot(draftKey(profileId, 'edit'));
+export function useInterruptedEdit(): string | null | undefined {
+  const draft = useSlot('edit');
   const [key, setKey] = useState<string | null>();
   if (draft && key === undefined) {
     const edit = draft.value;

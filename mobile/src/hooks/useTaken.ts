@@ -1,13 +1,13 @@
 import { ALREADY_TAKEN_MESSAGE, type TakenOuting } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
-import { isTakenOn, withWaitingMarks } from '@/lib/guide/taken';
+import { queryKeys } from '@/lib/api/queryKeys';
+import { isTakenOn, withWaitingMarks } from '@/lib/catalog/taken';
 import { CANNOT_SAVE } from '@/lib/outbox';
+import { withAccount } from '@/runtime/signInGate';
 import { useConnectivity } from '@/store/connectivity';
-import { showToast } from '@/store/toast';
-import { outbox } from '@/store/outbox';
 import { useSession } from '@/store/session';
-import { withAccount } from '@/store/signInGate';
-import { takenQuery } from '@/store/taken';
+import { showToast } from '@/store/toast';
+import { useAccount } from './useAccount';
 import { useAppConfig } from './useAppConfig';
 import { useOutings } from './useCatalog';
 import { useNow } from './useNow';
@@ -22,8 +22,14 @@ interface TakenResult {
 
 /** The account's taken outings, the most recent first, with the marks that wait to be sent. */
 export function useTaken(): TakenResult {
+  const account = useAccount();
   const isSignedIn = useSession(({ token }) => token !== null);
-  const { data, error, refetch } = useQuery({ ...takenQuery, enabled: isSignedIn });
+  const { data, error, refetch } = useQuery({
+    queryKey: queryKeys.taken,
+    queryFn: () => account.api.getTaken(),
+    persister: account.savedCopies.persister(),
+    enabled: isSignedIn,
+  });
   const marks = usePendingTakenMarks();
   const outings = useOutings().data ?? [];
   const timeZone = useAppConfig()?.region.timeZone;
@@ -49,7 +55,7 @@ export function useTakenMark(outingId: string): {
   const isTakenToday = isTakenAt(useNow());
 
   const mark = (): void =>
-    withAccount('taken', async () => {
+    withAccount('taken', async ({ outbox }) => {
       if (isTakenAt(Date.now())) return showToast(ALREADY_TAKEN_MESSAGE, 'info');
       const { isOnline } = useConnectivity.getState();
       await outbox.addTakenMark(outingId).then(

@@ -1,10 +1,9 @@
 import { LIMITS, type CommentPage } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/api/queryKeys';
 import type { Change } from '@/lib/live/changes';
 import { appendComments, applyToThread, EMPTY_THREAD, type Thread } from '@/lib/live/thread';
-import { fetchAndReplay, threadKey } from '@/store/liveCache';
-import { outbox } from '@/store/outbox';
-import { queryClient, read } from '@/store/queries';
+import { useAccount } from './useAccount';
 import { useNextPage, type NextPage } from './useNextPage';
 
 export interface ThreadState {
@@ -15,13 +14,12 @@ export interface ThreadState {
 }
 
 export function useThread(postId: string): ThreadState {
-  const queryKey = threadKey(postId);
+  const account = useAccount();
+  const { liveCache, outbox, queryClient } = account;
+  const queryKey = queryKeys.thread(postId);
   const apply = (thread: Thread, change: Change): Thread => applyToThread(thread, change, postId);
   const fetchPage = async (cursor: string | null): Promise<CommentPage> => {
-    const page = await read<CommentPage>(`/posts/${postId}/comments`, {
-      cursor,
-      limit: LIMITS.maxPageSize,
-    });
+    const page = await account.api.getComments(postId, cursor, LIMITS.maxPageSize);
     for (const comment of page.comments) outbox.noteArrived(comment);
     return page;
   };
@@ -39,7 +37,7 @@ export function useThread(postId: string): ThreadState {
     refetch,
   } = useQuery({
     queryKey,
-    queryFn: () => fetchAndReplay(fetchAsFarAsRead, apply),
+    queryFn: () => liveCache.fetchAndReplay(fetchAsFarAsRead, apply),
     structuralSharing: false,
   });
   return {

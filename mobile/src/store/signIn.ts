@@ -1,9 +1,15 @@
-import { router } from 'expo-router';
 import { create } from 'zustand';
-import { messageOf } from '@/lib/api/client';
-import { signInWithGoogle, SignInStopped } from '@/lib/auth/googleSignIn';
-import { useSession } from './session';
-import { resumeHeldAction, useSignInGate } from './signInGate';
+
+export type SignInReason =
+  'like' | 'post' | 'comment' | 'report' | 'block' | 'taken' | 'replies' | 'expired';
+
+interface SignInGate {
+  prompt: SignInReason | null;
+  /** Carries out what the person was doing when they were asked to sign in. */
+  afterSignIn: (() => void) | null;
+}
+
+export const useSignInGate = create<SignInGate>(() => ({ prompt: null, afterSignIn: null }));
 
 interface SignInProgress {
   isBusy: boolean;
@@ -11,23 +17,3 @@ interface SignInProgress {
 }
 
 export const useSignInProgress = create<SignInProgress>(() => ({ isBusy: false, problem: null }));
-
-/** `welcome` leads on to Explore. From a `prompt` the person returns to where they were. */
-export type SignInOrigin = 'welcome' | 'prompt';
-
-export async function signIn(origin: SignInOrigin): Promise<void> {
-  useSignInProgress.setState({ isBusy: true, problem: null });
-  try {
-    const { token, profile, isNew } = await signInWithGoogle();
-    useSession.setState({ token, profile, hasSeenWelcome: true });
-    useSignInGate.setState({ prompt: null });
-    useSignInProgress.setState({ isBusy: false });
-    const open = origin === 'welcome' ? router.replace : router.push;
-    if (isNew) open({ pathname: '/avatar', params: { from: origin } });
-    else if (origin === 'welcome') open('/explore');
-    else resumeHeldAction();
-  } catch (error) {
-    const problem = error instanceof SignInStopped ? error.message : messageOf(error);
-    useSignInProgress.setState({ isBusy: false, problem });
-  }
-}

@@ -1,15 +1,15 @@
 // Opens every route through the real root layout, with stand-ins for the device and the network.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 import { BackHandler } from 'react-native';
 import { resetSystem } from '@/lib/photos/testing/system';
-import { queryClient } from '@/store/queries';
-import { useSession } from '@/store/session';
+import { writeState } from '@/lib/storage/storedState';
 import region from '../../../catalog/region.json';
 import { AUTHOR, sampleComment, samplePost } from './records';
+import { endProcess } from './session';
 
 jest.mock('@/lib/api/origin', () => ({ API_ORIGIN: 'http://server.test' }));
 jest.mock(
@@ -150,8 +150,6 @@ const ROUTES = [
   { file: 'welcome.tsx', url: '/welcome', texts: ['Browse as guest'] },
 ];
 
-// The clock is faked first, so that no timer which the app starts on loading keeps Jest alive.
-jest.useFakeTimers();
 // Loaded here, outside any test's time limit, since a cold cache takes minutes to compile the app.
 const routeModules = getMockContext(APP_FOLDER);
 for (const file of routeModules.keys()) routeModules(file);
@@ -173,7 +171,7 @@ beforeAll(() => {
 beforeEach(async () => {
   resetSystem();
   await AsyncStorage.clear();
-  useSession.setState({
+  await writeState(AsyncStorage, 'session', {
     hasSeenWelcome: true,
     token: 'token',
     profile: {
@@ -186,7 +184,10 @@ beforeEach(async () => {
   });
 });
 
-afterEach(() => queryClient.clear());
+afterEach(async () => {
+  cleanup();
+  await endProcess();
+});
 
 it('lists every route file', () => {
   const files = routeModules

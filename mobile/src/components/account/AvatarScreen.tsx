@@ -9,13 +9,14 @@ import { Button, Field, FormScroll, Screen, AppText } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
-import { uploadPhoto } from '@/lib/photos/upload';
-import { askToConfirm } from '@/store/confirmation';
-import { api, updateOwnProfile, useSession } from '@/store/session';
-import type { SignInOrigin } from '@/store/signIn';
-import { resumeHeldAction } from '@/store/signInGate';
+import type { Account } from '@/runtime/account';
+import { askToConfirm } from '@/runtime/screen';
+import { updateOwnProfile } from '@/runtime/session';
+import { resumeAfterSignIn } from '@/runtime/signInGate';
+import { useSession } from '@/store/session';
 import { goBack } from '@/utils/navigation';
 import { CritterGrid } from './CritterGrid';
+import type { SignInOrigin } from './signIn';
 import { SignInNeeded } from './SignInNeeded';
 
 const AVATAR_EDGE_PIXELS = 512;
@@ -31,11 +32,14 @@ function avatarFields(critter?: Critter, photoUrl?: string | null): Partial<Prof
   return photoUrl ? { avatarKind: 'photo', avatarUrl: photoUrl } : {};
 }
 
-async function saveProfile(displayName: string, { critter, photoName }: Choice): Promise<void> {
-  const client = api();
-  const photoUrl = photoName && (await uploadPhoto(client, photoName));
+async function saveProfile(
+  { api }: Account,
+  displayName: string,
+  { critter, photoName }: Choice,
+): Promise<void> {
+  const photoUrl = photoName && (await api.uploadPhoto(photoName));
   const changes = { displayName, ...avatarFields(critter, photoUrl) };
-  updateOwnProfile((await client.patch<Profile>('/me', changes)).data);
+  updateOwnProfile(await api.updateOwnProfile(changes));
 }
 
 /** `from` is set on a first sign-in, and says where to go on to. */
@@ -55,12 +59,12 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
 
   const leave = (): void => (from === 'welcome' ? router.replace('/explore') : goBack());
   const navigation = useNavigation();
-  const saving = useAccountAction(async (displayName: string) => {
-    await saveProfile(displayName, choice);
+  const saving = useAccountAction(async (account, displayName: string) => {
+    await saveProfile(account, displayName, choice);
     // A slow answer may come after the person has moved on.
     if (navigation.isFocused()) leave();
   });
-  const isSaving = saving.running !== undefined;
+  const isSaving = saving.isRunning;
   const leaveUnsaved = async (): Promise<void> => {
     const isUntouched = name === startingName && !choice.critter && !choice.photoName;
     const question = {
@@ -128,7 +132,7 @@ export function AvatarScreen(): ReactElement {
   const { from } = useLocalSearchParams<{ from?: SignInOrigin }>();
   const profile = useSession((session) => session.profile);
   // However this screen is left, the action that led to signing in is then carried out.
-  useEffect(() => (from === 'prompt' ? resumeHeldAction : undefined), [from]);
+  useEffect(() => (from === 'prompt' ? resumeAfterSignIn : undefined), [from]);
   if (profile) return <AvatarForm key={profile.id} profile={profile} from={from} />;
   return (
     <Screen title="Edit profile">

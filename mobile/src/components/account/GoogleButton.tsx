@@ -1,7 +1,8 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useEffect, type ReactElement } from 'react';
 import { Button, AppText } from '@/components/ui';
-import { signIn, useSignInProgress, type SignInOrigin } from '@/store/signIn';
+import { useSignInProgress } from '@/store/signIn';
+import { signIn, type SignInOrigin } from './signIn';
 
 /** Starts sign-in, and says why when the last try failed. */
 export function GoogleButton({ origin }: { origin: SignInOrigin }): ReactElement {

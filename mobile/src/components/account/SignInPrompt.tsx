@@ -9,8 +9,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button, Dialog, type Glyph } from '@/components/ui';
-import { useSignInProgress } from '@/store/signIn';
-import { closeSignInGate, useSignInGate, type SignInReason } from '@/store/signInGate';
+import { closeSignInGate } from '@/runtime/signInGate';
+import { useSignInGate, useSignInProgress, type SignInReason } from '@/store/signIn';
 import { GoogleButton } from './GoogleButton';
 
 const WORDING: Record<SignInReason, { glyph: Glyph; title: string; message: string }> = {

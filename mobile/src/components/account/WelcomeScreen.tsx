@@ -7,8 +7,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Touchable, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
-import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';
+import { changeSession } from '@/runtime/session';
 import { GoogleButton } from './GoogleButton';
 
 const LINKS = [
@@ -18,7 +18,7 @@ const LINKS = [
 ];
 
 function browseAsGuest(): void {
-  useSession.setState({ hasSeenWelcome: true });
+  void changeSession({ hasSeenWelcome: true });
   router.replace('/explore');
 }
 

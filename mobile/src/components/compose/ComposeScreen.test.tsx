@@ -1,17 +1,25 @@
 import type { Profile } from '@nature-guide/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { AccountScope } from '@/components/shared/AccountScope';
 import { useCommentDraft } from '@/hooks/useCommentDraft';
-import { useLikeWish } from '@/hooks/useOutbox';
+import { usePendingLike } from '@/hooks/useOutbox';
 import type { PostItem } from '@/lib/outbox';
 import { photoFiles } from '@/lib/photos/files';
 import { offer, pickerModule, resetSystem, system } from '@/lib/photos/testing/system';
+import { device } from '@/runtime/device';
+import { changeSession, currentAccount, openStoredAccount } from '@/runtime/session';
 import { useConnectivity } from '@/store/connectivity';
-import { useDrafts } from '@/store/drafts';
-import { outbox, usePending } from '@/store/outbox';
-import { useSession } from '@/store/session';
+import { endProcess } from '@/testing/session';
 import { goBack } from '@/utils/navigation';
 import { ComposeScreen } from './ComposeScreen';
 
@@ -30,36 +38,44 @@ jest.mock(
 jest.mock('@/utils/navigation');
 
 const signInAs = (id: string | null) =>
-  act(async () => void useSession.setState({ profile: id ? ({ id } as Profile) : null }));
+  act(() => changeSession({ profile: id ? ({ id } as Profile) : null }));
 const press = (name: string) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const type = (text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Post text'), text));
-const queued = () => usePending.getState().pending.map(({ item }) => item as PostItem);
+const queued = () =>
+  currentAccount()
+    .pending.getState()
+    .pending.map(({ item }) => item as PostItem);
 
 async function openComposer(editKey?: string) {
-  const queries = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
+  currentAccount().queryClient.setDefaultOptions({ queries: { enabled: false } });
   render(
-    <QueryClientProvider client={queries}>
+    <AccountScope>
       <ComposeScreen editKey={editKey} />
-    </QueryClientProvider>,
+    </AccountScope>,
   );
   await screen.findByLabelText('Post text');
   await act(async () => undefined);
 }
 
-function killApp() {
-  screen.unmount();
-  useDrafts.setState({}, true);
+async function killApp() {
+  cleanup();
+  await endProcess();
+  await openStoredAccount(device);
 }
 
 beforeEach(async () => {
   jest.clearAllMocks();
   resetSystem();
   await AsyncStorage.clear();
+  await openStoredAccount(device);
   await signInAs('rin');
 });
-afterEach(() => signInAs(null));
+afterEach(async () => {
+  cleanup();
+  await endProcess();
+});
 
 describe('the composer', () => {
   it('queues the post with its photo, closes, and starts the next one blank', async () => {
@@ -75,7 +91,7 @@ describe('the composer', () => {
       { content: { text: 'Is this a heron?', isQuestion: true, photos: [{ width: 2048 }] } },
     ]);
     expect(await photoFiles.names()).toEqual([queued()[0].content.photos[0].name]);
-    killApp();
+    await killApp();
     await openComposer();
     expect(screen.getByLabelText('Post text')).toHaveDisplayValue('');
   });
@@ -83,7 +99,7 @@ describe('the composer', () => {
   it('keeps the draft when Android kills the app in the picker, and takes the picked photo', async () => {
     await openComposer();
     await type('Half written');
-    killApp();
+    await killApp();
     offer('shot.jpg');
     system.pickedWhileDead = system.picked.splice(0);
     await openComposer();
@@ -141,7 +157,7 @@ describe('the composer', () => {
 
     await openComposer(queued()[0].key);
     await type('Heron');
-    killApp();
+    await killApp();
     await openComposer(queued()[0].key);
     await press('Save and send');
     expect(queued()).toMatchObject([{ edition: 1, content: { text: 'Heron' } }]);
@@ -168,10 +184,9 @@ describe('a comment draft', () => {
   };
 
   it('survives leaving the screen and the app, for its own post', async () => {
-    const { result, unmount } = await open('first');
+    const { result } = await open('first');
     await act(async () => result.current.change({ text: 'A raccoon' }));
-    unmount();
-    useDrafts.setState({}, true);
+    await killApp();
     expect((await open('second')).result.current.text).toBe('');
     expect((await open('first')).result.current.text).toBe('A raccoon');
   });
@@ -192,7 +207,7 @@ describe('a comment draft', () => {
     const asGuest = result.current;
     await act(async () => asGuest.change({ text: 'A raccoon' }));
     await act(async () => {
-      useSession.setState({ profile: { id: 'rin' } as Profile });
+      void changeSession({ profile: { id: 'rin' } as Profile });
       asGuest.clear();
     });
     expect(result.current.text).toBe('');
@@ -201,10 +216,10 @@ describe('a comment draft', () => {
 });
 
 it('shows a like at once, and renders only its own post', async () => {
-  const renderOther = jest.fn(() => useLikeWish('second'));
+  const renderOther = jest.fn(() => usePendingLike('second'));
   renderHook(renderOther);
-  const { result } = renderHook(() => useLikeWish('first'));
-  act(() => outbox.wishLike('first', true));
+  const { result } = renderHook(() => usePendingLike('first'));
+  act(() => currentAccount().outbox.setLiked('first', true));
   expect(result.current).toBe(true);
   await act(async () => undefined);
   expect(renderOther).toHaveBeenCalledTimes(1);

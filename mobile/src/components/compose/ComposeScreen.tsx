@@ -2,9 +2,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { EmptyState, Screen } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
 import { useEditDraft, useInterruptedEdit, useNewPostDraft } from '@/hooks/usePostDraft';
-import { useSession } from '@/store/session';
-import { withAccount } from '@/store/signInGate';
+import { withAccount } from '@/runtime/signInGate';
 import { goBack } from '@/utils/navigation';
 import { PostForm } from './PostForm';
 
@@ -15,8 +15,7 @@ interface ComposeScreenProps {
 }
 
 export function ComposeScreen({ outingId, editKey }: ComposeScreenProps): ReactElement {
-  const profileId = useSession((session) => session.profile?.id);
-  if (!profileId) {
+  if (useAccount().isGuest) {
     return (
       <Screen title="New post" leave="close">
         <EmptyState
@@ -28,27 +27,19 @@ export function ComposeScreen({ outingId, editKey }: ComposeScreenProps): ReactE
       </Screen>
     );
   }
-  return <Composer key={profileId} profileId={profileId} outingId={outingId} editKey={editKey} />;
+  return <Composer outingId={outingId} editKey={editKey} />;
 }
 
-function Composer({
-  profileId,
-  outingId,
-  editKey,
-}: ComposeScreenProps & { profileId: string }): ReactElement | null {
+function Composer({ outingId, editKey }: ComposeScreenProps): ReactElement | null {
   // An unfinished edit comes first, since its post may have gone out and left no other way to it.
-  const interruptedKey = useInterruptedEdit(profileId);
+  const interruptedKey = useInterruptedEdit();
   if (interruptedKey === undefined) return null;
   const key = interruptedKey ?? editKey;
-  return key ? (
-    <EditPost profileId={profileId} editKey={key} />
-  ) : (
-    <NewPost profileId={profileId} outingId={outingId} />
-  );
+  return key ? <EditPost editKey={key} /> : <NewPost outingId={outingId} />;
 }
 
-function NewPost({ profileId, outingId }: { profileId: string; outingId?: string }): ReactElement {
-  const draft = useNewPostDraft(profileId, outingId);
+function NewPost({ outingId }: { outingId?: string }): ReactElement {
+  const draft = useNewPostDraft(outingId);
   if (draft !== 'loading') return <PostForm draft={draft} />;
   return (
     <Screen title="New post" leave="close">
@@ -57,8 +48,8 @@ function NewPost({ profileId, outingId }: { profileId: string; outingId?: string
   );
 }
 
-function EditPost({ profileId, editKey }: { profileId: string; editKey: string }): ReactElement {
-  const draft = useEditDraft(profileId, editKey);
+function EditPost({ editKey }: { editKey: string }): ReactElement {
+  const draft = useEditDraft(editKey);
   if (typeof draft === 'object') return <PostForm draft={draft} />;
   return (
     <Screen title="Edit post" leave="close">

@@ -6,7 +6,7 @@ import { Banner, Button, Field, FormScroll, LengthCounter, Screen, AppText } fro
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import type { PostDrafting } from '@/hooks/usePostDraft';
 import { CANNOT_SAVE } from '@/lib/outbox';
-import { askToConfirm } from '@/store/confirmation';
+import { askToConfirm } from '@/runtime/screen';
 import { goBack } from '@/utils/navigation';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { PhotoTray, roomFor } from './PhotoTray';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable, AppText, type TextTone } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
 import {
   CANNOT_SAVE,
   isNotSent,
@@ -8,10 +9,9 @@ import {
   type PendingPost,
   type SendState,
 } from '@/lib/outbox';
-import { askToConfirm } from '@/store/confirmation';
+import { askToConfirm } from '@/runtime/screen';
+import { withAccount } from '@/runtime/signInGate';
 import { showToast } from '@/store/toast';
-import { outbox } from '@/store/outbox';
-import { withAccount } from '@/store/signInGate';
 
 const WAITS = {
   offline: 'Sends when you are back online',
@@ -47,6 +47,7 @@ interface SendStatusProps {
 
 /** Says where a queued post or comment stands, and offers what can be done with it. */
 export function SendStatus({ pending: { item, status }, onEdit }: SendStatusProps): ReactElement {
+  const { outbox } = useAccount();
   const noun = item.kind;
   const sentence = sentenceFor(status);
   const needsTap = isNotSent(status) || status.state === 'signed_out';

@@ -11,7 +11,7 @@ import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
 import { outingPlaces } from '@/components/map/scene';
 import { Badge, Card, Chip, Icon, AppText, type Glyph } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { durationText, lengthText } from '@/lib/guide/wording';
+import { durationText, lengthText } from '@/utils/measures';
 import { counted } from '@/utils/wording';
 import { openWaypoint } from './actions';
 import { Cover } from './Cover';

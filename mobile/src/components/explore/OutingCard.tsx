@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, SkeletonShape, Skeleton, Card, Icon, Touchable, AppText } from '@/components/ui';
-import { tagsInOrder } from '@/lib/guide/tags';
-import { durationText } from '@/lib/guide/wording';
+import { tagsInOrder } from '@/lib/catalog/tags';
 import { SHADOWS } from '@/theme';
+import { durationText } from '@/utils/measures';
 import { Cover } from './Cover';
 import { ACTIVITY_LOOKS } from './labels';
 
@@ -57,7 +57,7 @@ export function OutingCard({
   filter: OutingFilter;
 }): ReactElement {
   const tags = tagsInOrder(outing, filter).slice(0, TAGS_SHOWN);
-  const untold = outing.species.length - TAGS_SHOWN;
+  const moreTagCount = outing.species.length - TAGS_SHOWN;
   return (
     <OutingLink outing={outing} tags={tags}>
       <Card className="gap-3 p-3">
@@ -70,7 +70,7 @@ export function OutingCard({
             {tags.map((tag) => (
               <Badge key={tag} label={tag} tone="fern" />
             ))}
-            {untold > 0 && <Badge label={`+${untold}`} tone="faded" />}
+            {moreTagCount > 0 && <Badge label={`+${moreTagCount}`} tone="faded" />}
           </View>
         )}
       </Card>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { NumberDisc } from '@/components/map/marks';
 import { Badge, Card, Icon, Touchable, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
-import { eventTimeText, isPastEvent } from '@/lib/guide/wording';
+import { eventTimeText, isPastEvent } from '@/lib/catalog/events';
 import { openWaypoint } from './actions';
 import { KIND_LOOKS } from './labels';
 import { Section } from './Section';

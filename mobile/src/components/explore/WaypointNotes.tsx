@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Badge, Icon, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useNow } from '@/hooks/useNow';
-import { eventTimeText, isPastEvent } from '@/lib/guide/wording';
+import { eventTimeText, isPastEvent } from '@/lib/catalog/events';
 import { KIND_LOOKS } from './labels';
 
 interface WaypointHeadingProps {

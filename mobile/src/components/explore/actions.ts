@@ -1,7 +1,7 @@
 import { outingPath, type Outing, type Waypoint } from '@nature-guide/contract';
 import { router } from 'expo-router';
-import { shareLink } from '@/store/sharing';
-import { withAccount } from '@/store/signInGate';
+import { shareLink } from '@/components/shared/shareLink';
+import { withAccount } from '@/runtime/signInGate';
 
 export function openWaypoint({ outingId, id }: Waypoint): void {
   router.push(`${outingPath(outingId)}/waypoint/${id}`);

@@ -6,7 +6,7 @@ import { openWaypoint } from '@/components/explore/actions';
 import { WaypointHeading, WaypointNotes } from '@/components/explore/WaypointNotes';
 import { Badge, Touchable, AppText } from '@/components/ui';
 import { metersBetween, type Place } from '@/lib/guide/places';
-import { awayText } from '@/lib/guide/wording';
+import { awayText } from '@/utils/measures';
 
 interface WaypointCardProps {
   waypoint: Waypoint;

@@ -3,8 +3,9 @@ import '@rnmapbox/maps/setup-jest';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { appConfigQuery } from '@/hooks/useAppConfig';
-import { queryClient } from '@/store/queries';
+import { queryKeys } from '@/lib/api/queryKeys';
+import { device } from '@/runtime/device';
+import { openStoredAccount } from '@/runtime/session';
 import region from '../../../../catalog/region.json';
 import { waypointMarks } from './marks';
 import { OutingMap } from './OutingMap';
@@ -28,7 +29,8 @@ const mapbox = NativeModules.RNMBXModule;
 const natives = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
 
 async function showMap(mapboxToken, props = {}) {
-  queryClient.setQueryData(appConfigQuery.queryKey, { region, mapboxToken });
+  const { queryClient } = await openStoredAccount(device);
+  queryClient.setQueryData(queryKeys.config, { region, mapboxToken });
   render(
     <QueryClientProvider client={queryClient}>
       <OutingMap

@@ -2,7 +2,7 @@ import type { Waypoint } from '@nature-guide/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable, AppText } from '@/components/ui';
-import { isPastEvent } from '@/lib/guide/wording';
+import { isPastEvent } from '@/lib/catalog/events';
 import type { Mark } from './scene';
 
 interface DiscProps {

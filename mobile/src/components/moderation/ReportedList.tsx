@@ -4,7 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { PagedList } from '@/components/shared/PagedList';
 import type { EmptyStateProps } from '@/components/ui';
-import { useReportedItems, type ReportState } from '@/hooks/useModeration';
+import { useReportedItems } from '@/hooks/useModeration';
+import type { ReportState } from '@/lib/api/endpoints';
 import { ReportedCard } from './ReportedCard';
 
 const LISTS: Record<

@@ -36,7 +36,7 @@ const EMPTY_FEEDS: Record<'mine' | 'liked', EmptyStateProps> = {
   },
 };
 
-function Journal(): ReactElement {
+function ProfileTabs(): ReactElement {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('taken');
   return (
     <>
@@ -59,7 +59,7 @@ function OwnProfile({ profile }: { profile: Profile }): ReactElement {
       <View className="px-4 pb-4">
         <ProfileHeader profile={profile} />
       </View>
-      {isSignedIn ? <Journal /> : <SignInNeeded subject="your outings, posts and likes" />}
+      {isSignedIn ? <ProfileTabs /> : <SignInNeeded subject="your outings, posts and likes" />}
     </>
   );
 }

@@ -14,14 +14,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GoogleButton } from '@/components/account/GoogleButton';
 import { Button, Card, Icon, Row, Screen, AppText, type Glyph } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
 import { useAccountAction } from '@/hooks/useAccountAction';
 import { useAppConfig } from '@/hooks/useAppConfig';
-import { useUnsentCount } from '@/hooks/useOutbox';
-import { deleteAccount, signOut } from '@/store/account';
-import { askToConfirm } from '@/store/confirmation';
-import { showToast } from '@/store/toast';
-import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';
+import { deleteAccount, signOut } from '@/runtime/accountActions';
+import { askToConfirm } from '@/runtime/screen';
+import { useSession } from '@/store/session';
+import { showToast } from '@/store/toast';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -71,12 +71,12 @@ const DELETION_QUESTION = {
   action: 'Delete my account',
 };
 
-function LeavingRows({ profileId }: { profileId: string }): ReactElement {
-  const unsentCount = useUnsentCount();
+function LeavingRows(): ReactElement {
+  const account = useAccount();
   const deletion = useAccountAction(deleteAccount);
-  const isDeleting = deletion.running !== undefined;
+  const isDeleting = deletion.isRunning;
   const askToDelete = async (): Promise<void> => {
-    if (await askToConfirm(DELETION_QUESTION)) deletion.run(profileId);
+    if (await askToConfirm(DELETION_QUESTION)) deletion.run();
   };
   return (
     <Card className="py-1">
@@ -85,7 +85,7 @@ function LeavingRows({ profileId }: { profileId: string }): ReactElement {
         title="Sign out"
         trailing={null}
         disabled={isDeleting}
-        onPress={() => void signOut(unsentCount)}
+        onPress={() => void signOut(account)}
       />
       <Row
         glyph={Trash}
@@ -130,7 +130,7 @@ export function SettingsScreen(): ReactElement {
           <LinkRow glyph={Lock} title="Privacy" page={SERVER_PAGES.privacy} />
           <LinkRow glyph={MessageCircle} title="Contact" page={SERVER_PAGES.contact} />
         </Group>
-        {profile && <LeavingRows profileId={profile.id} />}
+        {profile && <LeavingRows />}
       </ScrollView>
     </Screen>
   );

@@ -1,35 +1,19 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
+import { DefaultTheme, router, Stack, ThemeProvider, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useAccount, useScreenState } from '@/hooks/useAccount';
 import { useAppReady } from '@/hooks/useAppReady';
-import { useLive } from '@/hooks/useLive';
-import { prefetchStream } from '@/store/feeds';
-import { followOutbox } from '@/store/live';
-import { usePhotoViewer } from '@/store/photoViewer';
-import { queryClient } from '@/store/queries';
-import { promptWhenSignedOut } from '@/store/signInGate';
-import { followTakenMarks } from '@/store/taken';
-import { TOUCH_WATCHERS } from '@/store/touch';
+import { startApp } from '@/runtime/startApp';
 import { usePalette } from '@/theme';
+import { TOUCH_WATCHERS } from '@/utils/touch';
+import { AccountScope } from './AccountScope';
 import { ConfirmationDialog } from './ConfirmationDialog';
-import { ToastHost } from './ToastHost';
-import { OfflinePack } from './OfflinePack';
+import { OfflinePrefetch } from './OfflinePrefetch';
 import { PhotoViewer } from './PhotoViewer';
-
-// On the web, sign-in returns to the app in a pop-up, which hands the answer over and is closed.
-const isSignInWindow = maybeCompleteAuthSession().type === 'success';
-if (!isSignInWindow) {
-  // The listeners come first: the queue and the stream may be answered before anything is drawn.
-  promptWhenSignedOut();
-  followOutbox();
-  followTakenMarks();
-  prefetchStream();
-}
+import { ToastHost } from './ToastHost';
 
 // The web stack takes a covered screen out of the layout, which loses a list's place, unless the
 // screen above is transparent. So all are, and StackLayer hides the covered ones instead.
@@ -45,8 +29,22 @@ function StackLayer({ children }: { children: ReactElement }): ReactElement {
 }
 
 function Viewer(): ReactElement | null {
-  const viewing = usePhotoViewer((state) => state.viewing);
+  const viewing = useScreenState((state) => state.viewing);
   return viewing && <PhotoViewer {...viewing} />;
+}
+
+function useAccountChanges(): void {
+  const account = useAccount();
+  const last = useRef(account);
+  useEffect(() => {
+    const previous = last.current;
+    last.current = account;
+    if (account === previous) return;
+    if (account.isGuest) router.dismissTo('/profile');
+    // Only now have the guest's screens drawn again, and given their queries the new account.
+    else if (previous.isGuest)
+      void account.queryClient.refetchQueries({ type: 'active', stale: true });
+  }, [account]);
 }
 
 interface AppShellProps {
@@ -55,7 +53,7 @@ interface AppShellProps {
 }
 
 function App({ children }: AppShellProps): ReactElement {
-  useLive();
+  useAccountChanges();
   const { page } = usePalette();
   return (
     <ThemeProvider
@@ -66,7 +64,11 @@ function App({ children }: AppShellProps): ReactElement {
         <View role="main" className="w-full max-w-column flex-1">
           <Stack
             screenOptions={SCREEN_OPTIONS}
-            screenLayout={(screen) => <StackLayer>{screen.children}</StackLayer>}
+            screenLayout={({ route, children: screen }) => (
+              <StackLayer>
+                {route.name === '(tabs)' ? screen : <AccountScope>{screen}</AccountScope>}
+              </StackLayer>
+            )}
           >
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="compose" options={{ animation: 'slide_from_bottom' }} />
@@ -74,24 +76,25 @@ function App({ children }: AppShellProps): ReactElement {
           <ToastHost />
         </View>
       </View>
-      <OfflinePack />
-      <Viewer />
-      <ConfirmationDialog />
-      {children}
+      <AccountScope>
+        <OfflinePrefetch />
+        <Viewer />
+        <ConfirmationDialog />
+        {children}
+      </AccountScope>
     </ThemeProvider>
   );
 }
 
-/** The providers and the stack of screens, once the app is ready. */
+/** Starts the app, and shows the stack of screens once it is ready. */
 export function AppShell({ children }: AppShellProps): ReactElement | null {
+  useEffect(startApp, []);
   const isReady = useAppReady();
-  if (!isReady || isSignInWindow) return null;
+  if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <App>{children}</App>
-        </QueryClientProvider>
+        <App>{children}</App>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Button, Dialog } from '@/components/ui';
-import { useConfirmation } from '@/store/confirmation';
+import { useScreenState } from '@/hooks/useAccount';
 
 export function ConfirmationDialog(): ReactElement | null {
-  const asked = useConfirmation((state) => state.asked);
-  if (!asked) return null;
-  const cancel = (): void => asked.answer(false);
+  const confirmation = useScreenState((state) => state.confirmation);
+  if (!confirmation) return null;
+  const cancel = (): void => confirmation.answer(false);
   return (
-    <Dialog title={asked.title} message={asked.message} onClose={cancel}>
-      <Button tone="berry" label={asked.action} onPress={() => asked.answer(true)} />
+    <Dialog title={confirmation.title} message={confirmation.message} onClose={cancel}>
+      <Button tone="berry" label={confirmation.action} onPress={() => confirmation.answer(true)} />
       <Button weight="text" tone="faded" label="Cancel" onPress={cancel} />
     </Dialog>
   );

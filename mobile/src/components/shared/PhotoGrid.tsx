@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
-import { photoLabel, viewPhotos, type ViewablePhoto } from '@/store/photoViewer';
+import { setScreenState } from '@/runtime/screen';
+import type { ViewablePhoto } from '@/store/screen';
+import { photoLabel } from './photoLabel';
 import { Picture } from './Picture';
 
 const TALLEST = 4 / 5;
@@ -63,7 +65,7 @@ function Tile({
   return (
     <Touchable
       aria-label={photoLabel(photos, index)}
-      onPress={() => viewPhotos(photos, index)}
+      onPress={() => setScreenState({ viewing: { photos, startIndex: index } })}
       className="flex-1 bg-well"
     >
       <View className="flex-1" style={{ backgroundColor: photo.color }}>

@@ -15,16 +15,17 @@ import {
 } from 'react-native-zoom-toolkit';
 import { IconButton, Overlay, AppText } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
-import {
-  closePhotoViewer,
-  photoLabel,
-  type ViewablePhoto,
-  type Viewing,
-} from '@/store/photoViewer';
+import { setScreenState } from '@/runtime/screen';
+import type { ViewablePhoto, Viewing } from '@/store/screen';
+import { photoLabel } from './photoLabel';
 import { Picture } from './Picture';
 
 const PULL_TO_CLOSE = 100;
 const CONTROL = 'bg-black/60';
+
+function closePhotoViewer(): void {
+  setScreenState({ viewing: null });
+}
 
 function closeWhenPulledDown({ translateY, released }: VerticalPullOptions): void {
   'worklet';

@@ -12,7 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Icon, Touchable, AppText, type Glyph } from '@/components/ui';
-import { useUnreadReplies } from '@/store/unreadReplies';
+import { useUnreadCount } from '@/hooks/useReplies';
 import { SPRING } from '@/theme';
 import { UnreadDot } from './UnreadDot';
 
@@ -36,7 +36,7 @@ function BouncingIcon({ glyph, isChosen }: { glyph: Glyph; isChosen: boolean }):
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const unreadReplies = useUnreadReplies(({ count }) => count);
+  const unreadReplies = useUnreadCount();
   return (
     <View
       role="tablist"

@@ -7,10 +7,10 @@ import { SpeciesPicker } from '@/components/compose/SpeciesPicker';
 import { Chip, Field, Icon, LengthCounter, SwitchRow, Touchable } from '@/components/ui';
 import { useCommentDraft } from '@/hooks/useCommentDraft';
 import { CANNOT_SAVE } from '@/lib/outbox';
-import { showToast } from '@/store/toast';
-import { outbox } from '@/store/outbox';
+import type { Account } from '@/runtime/account';
+import { withAccount } from '@/runtime/signInGate';
 import { useSession } from '@/store/session';
-import { withAccount } from '@/store/signInGate';
+import { showToast } from '@/store/toast';
 import { mayAnswer } from './PostCard';
 
 const COUNTER_SHOWS_FROM = 400;
@@ -30,7 +30,7 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
   const length = textLength(text);
   const problem = textProblem(text, TEXT_RULES.comment);
 
-  const send = async (): Promise<void> => {
+  const send = async ({ outbox }: Account): Promise<void> => {
     if (isSaving.current) return;
     isSaving.current = true;
     try {

@@ -1,25 +1,18 @@
 import { TEXT_RULES, textProblem } from '@nature-guide/contract';
 import { useState, type ReactElement } from 'react';
-import { create } from 'zustand';
 import { Button, Dialog, Field, LengthCounter } from '@/components/ui';
-import { CANNOT_SAVE, type PendingComment } from '@/lib/outbox';
-import { outbox } from '@/store/outbox';
-import { ownerOf, useSession } from '@/store/session';
+import { useAccount, useScreenState } from '@/hooks/useAccount';
+import { CANNOT_SAVE, type CommentItem } from '@/lib/outbox';
+import { setScreenState } from '@/runtime/screen';
 
-type QueuedComment = PendingComment['item'];
+const close = (): void => setScreenState({ editedComment: null });
 
-const useEdited = create<{ item: QueuedComment | null }>(() => ({ item: null }));
-const close = (): void => useEdited.setState({ item: null });
-
-useSession.subscribe((session, before) => {
-  if (ownerOf(session) !== ownerOf(before)) close();
-});
-
-export function openCommentEditor(item: QueuedComment): void {
-  useEdited.setState({ item });
+export function openCommentEditor(item: CommentItem): void {
+  setScreenState({ editedComment: item });
 }
 
-function EditDialog({ item }: { item: QueuedComment }): ReactElement {
+function EditDialog({ item }: { item: CommentItem }): ReactElement {
+  const { outbox } = useAccount();
   const [text, setText] = useState(item.content.text);
   const [saveProblem, setSaveProblem] = useState<string | null>(null);
   const problem = textProblem(text, TEXT_RULES.comment);
@@ -48,6 +41,6 @@ function EditDialog({ item }: { item: QueuedComment }): ReactElement {
 
 /** Rendered once, by the root: the comment's own row goes if it is delivered during the edit. */
 export function CommentEditor(): ReactElement | null {
-  const item = useEdited((edited) => edited.item);
+  const item = useScreenState(({ editedComment }) => editedComment);
   return item && <EditDialog item={item} />;
 }

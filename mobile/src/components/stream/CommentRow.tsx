@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { Badge, IconButton } from '@/components/ui';
-import { openItemMenu } from '@/store/itemMenu';
 import { HiddenBanner } from './HiddenBanner';
+import { openItemMenu } from './itemActions';
 import { PostTags } from './PostTags';
 
 export function AnswerBadge(): ReactElement {

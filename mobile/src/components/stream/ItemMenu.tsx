@@ -5,6 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Row, Sheet } from '@/components/ui';
+import { useAccount, useScreenState } from '@/hooks/useAccount';
+import { REASON_WORDS } from '@/utils/reportReasons';
 import {
   blockAuthor,
   closeItemMenu,
@@ -12,15 +14,12 @@ import {
   kindOf,
   sendReport,
   startReport,
-  useItemMenu,
-} from '@/store/itemMenu';
-import { ownerOf, useSession } from '@/store/session';
-import { REASON_WORDS } from '@/utils/reportReasons';
+} from './itemActions';
 
 /** The menu of a post or a comment. The root layout renders it once. */
 export function ItemMenu(): ReactElement | null {
-  const menu = useItemMenu((state) => state.menu);
-  const viewerId = useSession(ownerOf);
+  const menu = useScreenState((state) => state.menu);
+  const viewerId = useAccount().id;
   if (!menu) return null;
   const { item, step } = menu;
   const kind = kindOf(item);

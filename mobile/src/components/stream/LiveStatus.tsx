@@ -1,14 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui';
-import { appConfigQuery } from '@/hooks/useAppConfig';
+import { useAppConfig } from '@/hooks/useAppConfig';
 import { useConnectivity } from '@/store/connectivity';
 
 export function LiveStatus(): ReactElement {
   const isLive = useConnectivity(({ stream }) => stream === 'live');
-  // OfflinePack fetches it, once the first posts are in.
-  const { data: config } = useQuery({ ...appConfigQuery, enabled: false });
+  // OfflinePrefetch fetches it, once the first posts are in.
+  const config = useAppConfig({ enabled: false });
   return (
     <View className="flex-row items-center gap-1.5">
       {isLive && <View className="size-2 rounded-full bg-fern" />}

@@ -4,17 +4,16 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { shareLink } from '@/components/shared/shareLink';
 import { Icon, IconButton, Touchable, AppText } from '@/components/ui';
-import { useLikeWish } from '@/hooks/useOutbox';
-import { outbox } from '@/store/outbox';
-import { shareLink } from '@/store/sharing';
-import { withAccount } from '@/store/signInGate';
+import { usePendingLike } from '@/hooks/useOutbox';
+import { withAccount } from '@/runtime/signInGate';
 import { counted, excerpt } from '@/utils/wording';
 
 const TARGET = 'min-h-11 min-w-14 flex-row items-center gap-2 px-2';
 
 function LikeButton({ post }: { post: Post }): ReactElement {
-  const liked = useLikeWish(post.id) ?? post.liked;
+  const liked = usePendingLike(post.id) ?? post.liked;
   // The server's count, with this reader's tap laid over it until the server has heard of it.
   const count = post.likeCount + Number(liked) - Number(post.liked);
   const tone = liked ? 'berry' : 'faded';
@@ -23,7 +22,7 @@ function LikeButton({ post }: { post: Post }): ReactElement {
       aria-label={`Like, ${counted(count, 'like')}`}
       aria-pressed={liked}
       accessibilityState={{ selected: liked }}
-      onPress={() => withAccount('like', () => outbox.wishLike(post.id, !liked))}
+      onPress={() => withAccount('like', ({ outbox }) => outbox.setLiked(post.id, !liked))}
       className={TARGET}
     >
       <Icon glyph={Heart} tone={tone} filled={liked} size={22} />

@@ -11,13 +11,13 @@ import { EmptyState, LoadFailure, type EmptyStateProps } from '@/components/ui';
 import { useFeed } from '@/hooks/useFeed';
 import { useDiscardedKeys, usePendingPosts, useStuckComments } from '@/hooks/useOutbox';
 import { useIsCutOff } from '@/store/connectivity';
-import { afterTouch, DRAG_WATCHERS } from '@/store/touch';
+import { afterTouch, DRAG_WATCHERS } from '@/utils/touch';
 import { feedRows, type FeedRow } from './feedRows';
 import { NewPostsPill } from './NewPostsPill';
 import { OfflineBanner } from './OfflineBanner';
 import { PendingCommentRow } from './PendingCommentRow';
-import { PostSkeleton } from './PostSkeleton';
 import { PostCard } from './PostCard';
+import { PostSkeleton } from './PostSkeleton';
 
 const TOP_TOLERANCE = 8;
 const JUST_ARRIVED_MS = 3000;
@@ -71,21 +71,21 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     discardedKeys,
     isCutOff: isCutOff || Boolean(error),
   });
-  const heldCount = feed?.held.length ?? 0;
+  const newPostCount = feed?.newPosts.length ?? 0;
 
   const jumpToTop = (): void =>
     list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
   useScrollToTop(isShown ? list : NO_LIST);
 
   useEffect(() => {
-    if (!isAtTop || heldCount === 0) return;
+    if (!isAtTop || newPostCount === 0) return;
     afterTouch(() => {
       if (offset.current > TOP_TOLERANCE) return;
       // A phone's list holds its place and then slides up to the new post. This skips both.
       if (reducesMotion) list.current?.prepareForLayoutAnimationRender();
       reveal();
     });
-  }, [isAtTop, heldCount, reveal, reducesMotion]);
+  }, [isAtTop, newPostCount, reveal, reducesMotion]);
 
   // The author is taken to a post that they have just written.
   const newestWrittenAt = rows.find((row) => row.type === 'pending')?.pending.item.createdAt ?? 0;
@@ -122,7 +122,7 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
 
   return (
     <View className="flex-1">
-      <NewPostsPill count={isAtTop || !isShown ? 0 : heldCount} onPress={jumpToTop} />
+      <NewPostsPill count={isAtTop || !isShown ? 0 : newPostCount} onPress={jumpToTop} />
       <FlashList
         ref={list}
         data={rows}

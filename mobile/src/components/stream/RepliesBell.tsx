@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnreadDot } from '@/components/shared/UnreadDot';
 import { IconButton } from '@/components/ui';
-import { withAccount } from '@/store/signInGate';
-import { useUnreadReplies } from '@/store/unreadReplies';
+import { useUnreadCount } from '@/hooks/useReplies';
+import { withAccount } from '@/runtime/signInGate';
 
 export function RepliesBell(): ReactElement {
-  const unread = useUnreadReplies(({ count }) => count);
+  const unread = useUnreadCount();
   return (
     <View>
       <IconButton

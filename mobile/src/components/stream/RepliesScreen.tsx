@@ -16,8 +16,8 @@ import {
 } from '@/components/ui';
 import { useReplies } from '@/hooks/useReplies';
 import { serverUrl } from '@/lib/api/serverUrl';
+import { withAccount } from '@/runtime/signInGate';
 import { useSession } from '@/store/session';
-import { withAccount } from '@/store/signInGate';
 import { excerpt } from '@/utils/wording';
 import { AnswerBadge } from './CommentRow';
 

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
 import { usePendingPosts } from '@/hooks/useOutbox';
-import { withAccount } from '@/store/signInGate';
+import { withAccount } from '@/runtime/signInGate';
 import { LiveStatus } from './LiveStatus';
 import { PostButton } from './PostButton';
 import { PostFeed } from './PostFeed';

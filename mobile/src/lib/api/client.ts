@@ -41,10 +41,15 @@ export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 }
 
+/** The code of a 401, and the socket's reason for closing, when the token's account is gone. */
+export const ACCOUNT_DELETED = 'account_deleted';
+
+export type TokenRefusalHandler = (token: string, code?: string) => void;
+
 export interface ClientOptions {
   baseUrl: string;
   token: string | null;
-  onTokenRefused?: (token: string) => void;
+  onTokenRefused?: TokenRefusalHandler;
 }
 
 /** A client holds one token for life, so work begun as one person cannot go out as another. */
@@ -63,7 +68,9 @@ export function createClient({ baseUrl, token, onTokenRefused }: ClientOptions):
     },
     (error: unknown) => {
       const failure = toApiError(error);
-      if (token && hasStatus(failure, 401)) onTokenRefused?.(token);
+      if (token && failure instanceof ApiError && failure.status === 401) {
+        onTokenRefused?.(token, failure.body?.code);
+      }
       throw failure;
     },
   );

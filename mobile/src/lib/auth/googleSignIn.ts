@@ -1,15 +1,13 @@
 import {
   APP_SCHEME,
   SIGNED_IN_ROUTE,
-  type AppConfig,
-  type SignInChallenge,
   type SignInPlatform,
   type SignInResult,
 } from '@nature-guide/contract';
 import { AuthRequest, Prompt, ResponseType } from 'expo-auth-session';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { createClient } from '@/lib/api/client';
+import type { Api } from '@/lib/api/endpoints';
 import { API_ORIGIN } from '@/lib/api/origin';
 
 /** A sign-in that ended before the server was asked. Its message is fit to show. */
@@ -23,12 +21,8 @@ const RETURN_URL =
  * Google returns to a page of our server, which hands the ID token on to the app. The token is no
  * use to another app that catches it: only this one holds the secret that belongs to its nonce.
  */
-export async function signInWithGoogle(): Promise<SignInResult> {
-  const client = createClient({ baseUrl: API_ORIGIN, token: null });
-  const [{ data: config }, { data: challenge }] = await Promise.all([
-    client.get<AppConfig>('/config'),
-    client.post<SignInChallenge>('/auth/start'),
-  ]);
+export async function signInWithGoogle(api: Api): Promise<SignInResult> {
+  const [config, challenge] = await Promise.all([api.getConfig(), api.startSignIn()]);
   const request = new AuthRequest({
     clientId: config.signIn.clientId,
     redirectUri: config.signIn.redirectUri,
@@ -50,6 +44,5 @@ export async function signInWithGoogle(): Promise<SignInResult> {
   const answer = request.parseReturnUrl(visit.url);
   if (answer.type !== 'success') throw new SignInStopped('Google did not sign you in. Try again.');
 
-  const proof = { idToken: answer.params.id_token, secret: challenge.secret };
-  return (await client.post<SignInResult>('/auth/google', proof)).data;
+  return api.finishSignIn({ idToken: answer.params.id_token, secret: challenge.secret });
 }

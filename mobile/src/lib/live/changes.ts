@@ -7,11 +7,14 @@ export type Change =
   | { type: 'post.read'; post: Post }
   | { type: 'submission.withdrawn'; key: string };
 
-/** `liked` comes by another road than the rest, so it keeps a revision of its own. */
+/** Events for everyone do not carry the reader's `liked`, so it has a revision of its own. */
 export type LivePost = Post & { likedRevision?: number };
 
-/** What posts and comments have in common. Null means that the item is gone. */
-function applyToContribution<Item extends Post | Comment>(item: Item, change: Change): Item | null {
+/** Null means that the item is gone. */
+function applyToPostOrComment<Item extends Post | Comment>(
+  item: Item,
+  change: Change,
+): Item | null {
   if (change.type === 'submission.withdrawn')
     return item.submissionKey === change.key ? null : item;
   if (change.type === 'profile.removed') return item.profileId === change.profileId ? null : item;
@@ -46,7 +49,7 @@ export function applyToPost(post: LivePost, change: Change): LivePost | null {
     const { liked, likeCount, revision } = change.result;
     return withNewerCopy(withLiked(post, liked, revision), { ...post, likeCount, revision });
   }
-  return applyToContribution(applyToAnswer(post, change), change);
+  return applyToPostOrComment(applyToAnswer(post, change), change);
 }
 
 function applyToAnswer(post: LivePost, change: Change): LivePost {
@@ -66,7 +69,7 @@ export function applyToComment(comment: Comment, change: Change): Comment | null
     if (change.comment.status === 'deleted') return null;
     return change.comment.edition < comment.edition ? comment : change.comment;
   }
-  return applyToContribution(comment, change);
+  return applyToPostOrComment(comment, change);
 }
 
 /** Keeps the list's identity when no item changed, so that nothing renders again. */

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { AUTHOR, samplePost } from '@/testing/records';
 import { applyToPost } from './changes';
-import { appendPage, applyToFeed, catchUp, partToSave, revealHeld } from './feed';
+import { appendPage, applyToFeed, catchUp, partToSave, revealNewPosts } from './feed';
 
 const view = (filter = 'all', more = {}) => ({ filter, viewerId: 'reader', ...more });
 const feedOf = (posts, isComplete = true) => ({
   posts,
-  held: [],
+  newPosts: [],
   nextCursor: isComplete ? null : 'more',
   isComplete,
 });
@@ -20,8 +20,8 @@ describe('arrivals', () => {
     const events = [arrival(samplePost(2)), arrival(samplePost(2)), arrival(samplePost(3))];
     const feed = events.reduce((each, event) => applyToFeed(each, event, view()), before);
     expect(feed.posts).toBe(before.posts);
-    expect(feed.held).toHaveLength(2);
-    expect(sequences(revealHeld(feed, view()).posts)).toEqual([3, 2, 1]);
+    expect(feed.newPosts).toHaveLength(2);
+    expect(sequences(revealNewPosts(feed, view()).posts)).toEqual([3, 2, 1]);
   });
 
   it.each([
@@ -31,14 +31,16 @@ describe('arrivals', () => {
     [view('all', { speciesTagId: 'heron' }), { speciesTagId: 'heron' }],
   ])('counts only what %j would show', (scope, matching) => {
     const missed = applyToFeed(feedOf([]), arrival(samplePost(1)), scope);
-    expect(sequences(applyToFeed(missed, arrival(samplePost(2, matching)), scope).held)).toEqual([
-      2,
-    ]);
+    expect(
+      sequences(applyToFeed(missed, arrival(samplePost(2, matching)), scope).newPosts),
+    ).toEqual([2]);
   });
 
-  it('stops counting a held post that is removed', () => {
+  it('stops counting a new post that is removed', () => {
     const feed = applyToFeed(feedOf([]), arrival(samplePost(1)), view());
-    expect(applyToFeed(feed, { type: 'post.removed', postId: 'post-1' }, view()).held).toEqual([]);
+    expect(applyToFeed(feed, { type: 'post.removed', postId: 'post-1' }, view()).newPosts).toEqual(
+      [],
+    );
   });
 
   it('leaves a changed post beyond the loaded pages to paging', () => {
@@ -137,7 +139,7 @@ it('catches up with no gap, no double and nothing removed, and holds exactly the
         { fetchPage, postsBeingRead: () => (isScrolledDown ? shown : []) },
         view(),
       );
-      expect(feed.held).toEqual(
+      expect(feed.newPosts).toEqual(
         isScrolledDown ? onServer.filter((post) => post.sequence > 200) : [],
       );
       if (isScrolledDown) {
@@ -145,7 +147,7 @@ it('catches up with no gap, no double and nothing removed, and holds exactly the
         expect(feed.posts.slice(0, kept.length)).toEqual(kept);
       }
       while (feed.nextCursor) feed = appendPage(feed, await fetchPage(feed.nextCursor, 20));
-      expect(sequences(revealHeld(feed, view()).posts)).toEqual(sequences(onServer));
+      expect(sequences(revealNewPosts(feed, view()).posts)).toEqual(sequences(onServer));
     }),
     { seed: 7, numRuns: 60 },
   );
@@ -153,10 +155,10 @@ it('catches up with no gap, no double and nothing removed, and holds exactly the
 
 it('saves the newest posts that fit, and no cursor that would skip the rest', () => {
   const posts = [3, 2, 1].map((sequence) => samplePost(sequence, { text: 'x'.repeat(4000) }));
-  const saved = partToSave({ ...feedOf(posts.slice(1), false), held: [posts[0]] }, 10_000);
+  const saved = partToSave({ ...feedOf(posts.slice(1), false), newPosts: [posts[0]] }, 10_000);
   expect(saved).toEqual({
     posts: posts.slice(0, 2),
-    held: [],
+    newPosts: [],
     nextCursor: null,
     isComplete: false,
   });

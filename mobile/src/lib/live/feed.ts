@@ -4,7 +4,7 @@ import { applyToPost, updateEach, type Change, type LivePost } from './changes';
 export interface Feed {
   posts: LivePost[];
   /** Arrived while the reader was further down. "N new posts" counts exactly these. */
-  held: LivePost[];
+  newPosts: LivePost[];
   nextCursor: string | null;
   /** False with no cursor means that this is only the part that was saved on the device. */
   isComplete: boolean;
@@ -31,7 +31,7 @@ function belongsIn(post: Post, view: FeedView): boolean {
 
 const RECENT_MS = LIMITS.recentQuestionDays * 24 * 60 * 60 * 1000;
 
-/** Rises down the feed, as the server orders it. Liked posts follow an order that they don't carry. */
+/** A post's place in the server's order, lowest first. Not for Liked, which goes by the like's time. */
 function rankOf(post: Post, view: FeedView): number {
   if (view.filter !== 'unanswered') return -post.sequence;
   const isRecent = Date.now() - Date.parse(post.createdAt) < RECENT_MS;
@@ -42,43 +42,43 @@ function inOrder(posts: LivePost[], view: FeedView): LivePost[] {
   return [...posts].sort((one, other) => rankOf(one, view) - rankOf(other, view));
 }
 
-const holdsArrivals = (view: FeedView): boolean =>
+const countsNewPosts = (view: FeedView): boolean =>
   view.filter !== 'unanswered' && view.filter !== 'liked';
 
 /** A post that lies beyond the loaded pages is left for paging to bring. */
-function isWithinReach(feed: Feed, post: Post, view: FeedView): boolean {
+function isWithinLoadedPages(feed: Feed, post: Post, view: FeedView): boolean {
   const last = feed.posts.at(-1);
   return feed.isComplete || (last !== undefined && rankOf(post, view) < rankOf(last, view));
 }
 
 export function findPost(feed: Feed, postId: string): LivePost | undefined {
   const isIt = (post: Post): boolean => post.id === postId;
-  return feed.posts.find(isIt) ?? feed.held.find(isIt);
+  return feed.posts.find(isIt) ?? feed.newPosts.find(isIt);
 }
 
 export function applyToFeed(feed: Feed, change: Change, view: FeedView): Feed {
-  if ('post' in change && !findPost(feed, change.post.id)) return admit(feed, change.post, view);
+  if ('post' in change && !findPost(feed, change.post.id)) return addPost(feed, change.post, view);
   const update = (post: LivePost): LivePost | null => {
     const updated = applyToPost(post, change);
     return updated === post || (updated && belongsIn(updated, view)) ? updated : null;
   };
   const posts = updateEach(feed.posts, update);
-  const held = updateEach(feed.held, update);
-  return posts === feed.posts && held === feed.held ? feed : { ...feed, posts, held };
+  const newPosts = updateEach(feed.newPosts, update);
+  return posts === feed.posts && newPosts === feed.newPosts ? feed : { ...feed, posts, newPosts };
 }
 
-function admit(feed: Feed, post: Post, view: FeedView): Feed {
-  if (view.filter === 'liked' || !belongsIn(post, view) || !isWithinReach(feed, post, view))
+function addPost(feed: Feed, post: Post, view: FeedView): Feed {
+  if (view.filter === 'liked' || !belongsIn(post, view) || !isWithinLoadedPages(feed, post, view))
     return feed;
   // The reader's own post takes the place of its queued card, so it is no news to them.
-  if (holdsArrivals(view) && post.profileId !== view.viewerId)
-    return { ...feed, held: [...feed.held, post] };
+  if (countsNewPosts(view) && post.profileId !== view.viewerId)
+    return { ...feed, newPosts: [...feed.newPosts, post] };
   return { ...feed, posts: inOrder([...feed.posts, post], view) };
 }
 
-export function revealHeld(feed: Feed, view: FeedView): Feed {
-  if (feed.held.length === 0) return feed;
-  return { ...feed, posts: inOrder([...feed.held, ...feed.posts], view), held: [] };
+export function revealNewPosts(feed: Feed, view: FeedView): Feed {
+  if (feed.newPosts.length === 0) return feed;
+  return { ...feed, posts: inOrder([...feed.newPosts, ...feed.posts], view), newPosts: [] };
 }
 
 export function appendPage(feed: Feed, { posts, nextCursor }: FeedPage): Feed {
@@ -91,7 +91,7 @@ export function appendPage(feed: Feed, { posts, nextCursor }: FeedPage): Feed {
   };
 }
 
-const EMPTY: Feed = { posts: [], held: [], nextCursor: null, isComplete: false };
+const EMPTY: Feed = { posts: [], newPosts: [], nextCursor: null, isComplete: false };
 /** Past this many pages the reader starts again at the top, rather than wait on a weak signal. */
 const MOST_PAGES = 40;
 
@@ -114,7 +114,7 @@ export async function catchUp(
     const shown = postsBeingRead();
     const last = shown.at(-1);
     if (!last) break;
-    if (!holdsArrivals(view)) {
+    if (!countsNewPosts(view)) {
       if (fresh.isComplete || fresh.posts.length >= shown.length) break;
     } else if (fresh.isComplete || fresh.posts.some((post) => post.sequence <= last.sequence)) {
       const shownIds = new Set(shown.map((post) => post.id));
@@ -123,7 +123,7 @@ export async function catchUp(
       return {
         ...fresh,
         posts: fresh.posts.filter((post) => !isNews(post)),
-        held: fresh.posts.filter(isNews),
+        newPosts: fresh.posts.filter(isNews),
       };
     }
     fresh = appendPage(fresh, await fetchPage(fresh.nextCursor, LIMITS.maxPageSize));
@@ -133,7 +133,7 @@ export async function catchUp(
 
 /** The top of the feed, as much as fits in `maxLength` UTF-16 units of JSON. */
 export function partToSave(feed: Feed, maxLength: number): Feed {
-  const newestFirst = [...feed.held, ...feed.posts].sort(
+  const newestFirst = [...feed.newPosts, ...feed.posts].sort(
     (one, other) => other.sequence - one.sequence,
   );
   let length = 0;
@@ -141,6 +141,11 @@ export function partToSave(feed: Feed, maxLength: number): Feed {
     (post) => (length += JSON.stringify(post).length) > maxLength,
   );
   return overflow < 0
-    ? { ...feed, posts: newestFirst, held: [] }
+    ? { ...feed, posts: newestFirst, newPosts: [] }
     : { ...EMPTY, posts: newestFirst.slice(0, overflow) };
+}
+
+/** A copy that release 0.1.0 saved has no `newPosts`. */
+export function restoreFeed({ posts, nextCursor, isComplete }: Feed): Feed {
+  return { posts, newPosts: [], nextCursor, isComplete };
 }

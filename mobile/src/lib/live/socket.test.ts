@@ -77,10 +77,10 @@ it('passes on nothing until the server knows who is listening', () => {
 
 it('gives up a refused token, and does not reconnect once stopped', () => {
   const { onTokenRefused } = listen('token');
-  sockets[0].onclose({ code: 4401 });
+  sockets[0].onclose({ code: 4401, reason: 'account_deleted' });
   listen().stop();
   vi.advanceTimersByTime(120_000);
-  expect(onTokenRefused).toHaveBeenCalledWith('token');
+  expect(onTokenRefused).toHaveBeenCalledWith('token', 'account_deleted');
   expect(sockets).toHaveLength(2);
 });
 

@@ -1,4 +1,5 @@
 import { CLOSE_SIGNED_OUT, type StreamEvent, type StreamMessage } from '@nature-guide/contract';
+import type { TokenRefusalHandler } from '../api/client';
 
 const QUIET_BEFORE_PING_MS = 20_000;
 const ANSWER_TIMEOUT_MS = 12_000;
@@ -11,7 +12,7 @@ export interface SocketOptions {
   /** `ready` is passed on only once the socket speaks for the right person. */
   onEvent: (event: StreamEvent) => void;
   onDrop: () => void;
-  onTokenRefused: (token: string) => void;
+  onTokenRefused: TokenRefusalHandler;
 }
 
 /**
@@ -62,10 +63,10 @@ export function keepStreamOpen({
     socket = new WebSocket(url);
     after(ANSWER_TIMEOUT_MS, drop);
     socket.onopen = () => token && send({ type: 'auth', token });
-    socket.onclose = ({ code }) => {
+    socket.onclose = ({ code, reason }) => {
       if (code !== CLOSE_SIGNED_OUT || !token) return drop();
       close();
-      onTokenRefused(token);
+      onTokenRefused(token, reason);
     };
     socket.onmessage = ({ data }) => {
       const event: StreamEvent = JSON.parse(data);

@@ -95,7 +95,7 @@ describe('likes', () => {
     const { me, phone, network, app } = await start();
     const postId = await postByAnother();
     for (const liked of [true, false, true, false, true, false]) {
-      app.outbox.wishLike(postId, liked);
+      app.outbox.setLiked(postId, liked);
       expect(app.pending).toMatchObject([{ item: { postId, liked } }]);
     }
     await phone.settle();
@@ -108,12 +108,12 @@ describe('likes', () => {
     const { me, phone, network, app } = await start();
     const postId = await postByAnother();
     network.fateOf = () => (network.log.length === 1 ? 'hold' : 'pass');
-    app.outbox.wishLike(postId, false);
+    app.outbox.setLiked(postId, false);
     await phone.wait(30);
     app.kill();
     phone.clock.time -= 60 * 60 * 1000;
 
-    (await phone.launch(me)).outbox.wishLike(postId, true);
+    (await phone.launch(me)).outbox.setLiked(postId, true);
     await phone.settle();
     await network.held[0].end('pass');
     expect((await me.get(`/posts/${postId}`)).body).toMatchObject({ liked: true, likeCount: 1 });
@@ -123,7 +123,7 @@ describe('likes', () => {
     const { me, phone, network, app } = await start();
     const postId = await postByAnother();
     network.fateOf = () => 'error 503';
-    app.outbox.wishLike(postId, true);
+    app.outbox.setLiked(postId, true);
     await phone.settle();
     app.kill();
     await phone.launch(me);
@@ -137,14 +137,14 @@ describe('likes', () => {
     const { me, phone, app } = await start({ isOnline: false });
     const postId = await postByAnother();
     phone.disk.isFull = true;
-    app.outbox.wishLike(postId, true);
+    app.outbox.setLiked(postId, true);
     await phone.wait(30);
     expect((await me.get(`/posts/${postId}`)).body.likeCount).toBe(1);
   });
 
   it('are dropped, with the reason, when the post is gone', async () => {
     const { phone, app } = await start();
-    app.outbox.wishLike(crypto.randomUUID(), true);
+    app.outbox.setLiked(crypto.randomUUID(), true);
     await phone.settle();
     expect(app.pending).toEqual([]);
     expect(app.deliveries).toMatchObject([{ kind: 'refusal', code: 'not_found' }]);

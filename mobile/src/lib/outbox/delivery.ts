@@ -2,8 +2,8 @@ import { ApiError } from '../api/client';
 import type { Delivery, OutboxItem, PostItem } from './items';
 import type { OutboxApi } from './ports';
 
-/** A shorter wait says nothing, and leaving it out keeps a wrong device clock off the post. */
-const NOTABLE_WAIT_MS = 60 * 60 * 1000;
+/** Only a post that waited this long says when it was written, since the device's clock may be wrong. */
+const LONG_WAIT_MS = 60 * 60 * 1000;
 
 export interface Attempt {
   api: OutboxApi;
@@ -44,7 +44,7 @@ export async function deliver(item: OutboxItem, attempt: Attempt): Promise<Deliv
 async function deliverPost(item: PostItem, attempt: Attempt): Promise<Delivery> {
   const { text, photos, isQuestion, outing, species } = item.content;
   const uploads = await uploadMissingPhotos(item, attempt);
-  const hasWaited = attempt.now() - item.createdAt > NOTABLE_WAIT_MS;
+  const hasWaited = attempt.now() - item.createdAt > LONG_WAIT_MS;
   const body = {
     text,
     photoUrls: photos.flatMap(({ name }) => uploads[name] ?? []),

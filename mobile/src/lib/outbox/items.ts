@@ -107,6 +107,12 @@ export interface Pending<Item extends OutboxItem = OutboxItem> {
 export type PendingPost = Pending<PostItem>;
 export type PendingComment = Pending<CommentItem>;
 
+/** False once an item waits for a signal, a limit, a sign-in or a tap, or is retried without end. */
+export function isOnItsWay({ item, status }: Pending): boolean {
+  if (status.state !== 'queued') return status.state === 'sending';
+  return status.reason === 'turn' || (status.reason === 'retrying' && isWritten(item));
+}
+
 export type Delivery =
   | { kind: 'post'; post: Post }
   | { kind: 'comment'; comment: Comment }

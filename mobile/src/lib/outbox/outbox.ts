@@ -1,5 +1,4 @@
 import type { Comment, Post } from '@nature-guide/contract';
-import { Courier, type CourierHost } from './courier';
 import {
   isWritten,
   likeKey,
@@ -11,7 +10,8 @@ import {
   type PostItem,
 } from './items';
 import type { Device, OutboxApi } from './ports';
-import { eraseAccount, newKey } from './records';
+import { newKey } from './records';
+import { Sender, type SenderHost } from './sender';
 import { TapCounter } from './taps';
 
 /** Above every edit, so that a discard wins over one made in another tab. */
@@ -25,8 +25,8 @@ export class Outbox {
   private readonly listeners = new Set<(delivery: Delivery) => void>();
   private readonly announced = new WeakSet<object>();
   private readonly taps: TapCounter;
-  private readonly host: CourierHost;
-  private courier: Courier | null = null;
+  private readonly host: SenderHost;
+  private sender: Sender | null = null;
   private isOnline = true;
   private lastCreatedAt = 0;
 
@@ -40,31 +40,31 @@ export class Outbox {
       device,
       deviceId: this.taps.deviceId,
       isOnline: () => this.isOnline,
-      onChange: () => onChange(this.courier?.pending() ?? []),
+      onChange: () => onChange(this.sender?.pending() ?? []),
       onDelivered: (delivery) => this.listeners.forEach((listener) => listener(delivery)),
     };
   }
 
   /** `api` must be bound to a token of that profile. Without one, the items wait. */
   setAccount(profileId: string | null, api: OutboxApi | null): void {
-    if (profileId !== this.courier?.profileId) {
-      this.courier?.close();
-      this.courier = profileId === null ? null : new Courier(profileId, this.host);
+    if (profileId !== this.sender?.profileId) {
+      this.sender?.close();
+      this.sender = profileId === null ? null : new Sender(profileId, this.host);
     }
-    this.courier?.useApi(api);
+    this.sender?.setApi(api);
     this.host.onChange();
   }
 
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    if (isOnline) this.courier?.reconnect();
+    if (isOnline) this.sender?.reconnect();
     this.host.onChange();
   }
 
-  /** Gives "Not sent" items a new round. */
+  /** Tries "Not sent" items again. */
   wake(): void {
-    this.courier?.wake();
+    this.sender?.wake();
   }
 
   /** The listener hears of an item before it leaves the queue, so that nothing flickers. */
@@ -75,12 +75,12 @@ export class Outbox {
   /** Adding one key twice gives one post. */
   async addPost(content: PostContent, key = newKey()): Promise<void> {
     const item: PostItem = { kind: 'post', ...this.stamp(key), content, uploads: {} };
-    await this.owner().ledger.save(key, (present) => (present ? null : item));
+    await this.requireSender().queue.save(key, (present) => (present ? null : item));
   }
 
   /** The edit replaces the first text on the server too, should that have arrived meanwhile. */
   async editPost(original: PostItem, content: PostContent): Promise<void> {
-    await this.owner().ledger.save(original.key, (present, edition) => {
+    await this.requireSender().queue.save(original.key, (present, edition) => {
       if (edition > WITHDRAWN_EDITION) return null;
       const { uploads } = present?.kind === 'post' ? present : original;
       const stillUsed = Object.entries(uploads).filter(([name]) =>
@@ -92,42 +92,42 @@ export class Outbox {
 
   async addComment(content: CommentContent): Promise<void> {
     const item: CommentItem = { kind: 'comment', ...this.stamp(newKey()), content };
-    await this.owner().ledger.save(item.key, () => item);
+    await this.requireSender().queue.save(item.key, () => item);
   }
 
   async editComment(original: CommentItem, changes: Partial<CommentContent>): Promise<void> {
     const content = { ...original.content, ...changes };
-    await this.owner().ledger.save(original.key, (_, edition) =>
+    await this.requireSender().queue.save(original.key, (_, edition) =>
       edition > WITHDRAWN_EDITION ? null : { ...revised(original, edition), content },
     );
   }
 
-  wishLike(postId: string, liked: boolean): void {
+  setLiked(postId: string, liked: boolean): void {
     const stamp = { ...this.stamp(likeKey(postId)), edition: this.taps.next() };
-    this.courier?.ledger.put({ kind: 'like', ...stamp, postId, liked });
+    this.sender?.queue.put({ kind: 'like', ...stamp, postId, liked });
   }
 
   async addTakenMark(outingId: string): Promise<void> {
     const stamp = this.stamp(newKey());
-    await this.owner().ledger.save(stamp.key, () => ({ kind: 'taken', ...stamp, outingId }));
+    await this.requireSender().queue.save(stamp.key, () => ({ kind: 'taken', ...stamp, outingId }));
   }
 
   retry(key: string): void {
-    this.courier?.retry(key);
+    this.sender?.retry(key);
   }
 
   async discard(key: string): Promise<void> {
     const stamp = { ...this.stamp(key), edition: WITHDRAWN_EDITION };
-    await this.owner().ledger.save(key, () => ({ kind: 'withdrawal', ...stamp }));
+    await this.requireSender().queue.save(key, () => ({ kind: 'withdrawal', ...stamp }));
   }
 
   /** Settles an item whose reply was lost, when the stream or a page shows that it arrived. */
   noteArrived(arrived: Post | Comment): void {
     const { submissionKey: key, edition, profileId } = arrived;
-    const { courier } = this;
-    if (key === null || profileId !== courier?.profileId) return;
-    const item = courier.ledger.get(key);
-    // A listener may well hand the same post straight back.
+    const { sender } = this;
+    if (key === null || profileId !== sender?.profileId) return;
+    const item = sender.queue.get(key);
+    // Announced only once, since a listener may call this again with the same post.
     if (item && isWritten(item) && item.edition <= edition && !this.announced.has(item)) {
       this.announced.add(item);
       this.host.onDelivered(
@@ -136,22 +136,24 @@ export class Outbox {
           : { kind: 'post', post: arrived },
       );
     }
-    courier.ledger.settle(key, edition);
+    sender.queue.settle(key, edition);
   }
 
-  /** Removes the account's queue, drafts and photos from the device. */
-  async forgetAccount(profileId: string): Promise<void> {
-    const { courier } = this;
-    if (courier?.profileId === profileId) {
-      this.setAccount(null, null);
-      await courier.ledger.idle();
-    }
-    await eraseAccount(this.device, profileId);
+  /** Resolves when every read and write of storage asked for so far has ended. */
+  async idle(): Promise<void> {
+    await this.sender?.queue.idle();
   }
 
-  private owner(): Courier {
-    if (!this.courier) throw new Error('Nothing can be queued without an account.');
-    return this.courier;
+  /** Stops sending, and resolves when the last write has ended. What is stored stays. */
+  close(): Promise<void> {
+    const lastWrite = this.idle();
+    this.setAccount(null, null);
+    return lastWrite;
+  }
+
+  private requireSender(): Sender {
+    if (!this.sender) throw new Error('Nothing can be queued without an account.');
+    return this.sender;
   }
 
   private stamp(key: string): { key: string; edition: number; createdAt: number } {

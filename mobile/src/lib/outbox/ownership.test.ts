@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { accountPrefix, sweepStrayPhotos, writeRecord } from './records';
+import { eraseAccount, accountPrefix, sweepStrayPhotos, writeRecord } from './records';
 import { postOf } from './testing/phone';
 import { withRealServer } from './testing/server';
 
@@ -56,7 +56,8 @@ describe('accounts', () => {
       postOf('', [drafted]),
     );
 
-    await app.outbox.forgetAccount(me.id);
+    await app.outbox.close();
+    await eraseAccount(app.process, me.id);
     expect([...phone.disk.photos.keys()]).toEqual([theirs.name]);
     expect([...phone.disk.records.keys()]).toEqual([expect.stringContaining(other.id)]);
   });

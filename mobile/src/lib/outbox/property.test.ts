@@ -115,7 +115,7 @@ async function play(script: Step[]) {
       case 'like':
         // A tap that cannot be stored is promised only for as long as the app lives.
         disk.isFull = false;
-        app.outbox.wishLike(topic, next.liked);
+        app.outbox.setLiked(topic, next.liked);
         return expectOf('like', next.liked ? 'like' : null, Promise.resolve());
       case 'edit':
         return item && edit(item, next.photos);

@@ -65,14 +65,15 @@ export async function sweepStrayPhotos(device: Device): Promise<void> {
   );
 }
 
+/** For each queued item and draft on the device, the id of its account. */
+export async function ownersOfRecords(storage: KeyValueStorage): Promise<string[]> {
+  return (await keysUnder(storage, ROOT)).flatMap((key) => key.split('/')[1] ?? []);
+}
+
+/** Removes an account's queue and drafts, and every photo that no other account's record uses. */
 export async function eraseAccount(device: Device, profileId: string): Promise<void> {
   const { storage, photos } = device;
-  const prefix = accountPrefix(profileId);
-  const records = await textUnder(storage, prefix);
-  await Promise.all((await keysUnder(storage, prefix)).map((key) => storage.removeItem(key)));
-  const names = await photos.names().catch(() => []);
-  await releasePhotos(
-    device,
-    names.filter((name) => records.includes(name)),
-  );
+  const keys = await keysUnder(storage, accountPrefix(profileId));
+  await Promise.all(keys.map((key) => storage.removeItem(key)));
+  await releasePhotos(device, await photos.names().catch(() => []));
 }

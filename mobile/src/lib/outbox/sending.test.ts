@@ -135,7 +135,7 @@ describe('retries', () => {
     },
   );
 
-  it.each(['a tap', 'foreground', 'reconnect'])('begins a new round on %s', async (cause) => {
+  it.each(['a tap', 'foreground', 'reconnect'])('tries afresh on %s', async (cause) => {
     const { me, phone, network, app } = await start();
     network.fateOf = () => (network.log.length < 8 ? 'error 503' : 'pass');
     await app.outbox.addPost(postOf('Newt'));

@@ -1,15 +1,19 @@
 import { createClient } from '../api/client';
+import { Api } from '../api/endpoints';
+import { systemClock } from '../outbox/ports';
 import { photoFiles } from './files';
 import { photoPicker } from './picker';
 import { reduceAndKeep } from './reduce';
 import { offer, resetSystem, system, type FakeFile } from './testing/system';
-import { uploadPhoto } from './upload';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/system').fileSystemModule);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./testing/system').manipulatorModule);
 jest.mock('expo-image-picker', () => jest.requireActual('./testing/system').pickerModule);
 
 const HEIC = '\0\0\0\x18ftypheic';
+
+const uploadPhoto = (client, name) =>
+  new Api(client, { photos: photoFiles, clock: systemClock }).uploadPhoto(name);
 
 beforeEach(() => void resetSystem());
 afterEach(() => expect(system.unreleased).toBe(0));

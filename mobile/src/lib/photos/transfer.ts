@@ -1,7 +1,7 @@
 import type { UploadResult } from '@nature-guide/contract';
-import type { AxiosInstance } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import { ApiError } from '../api/client';
-import { systemClock, type Clock, type UploadOptions } from '../outbox/ports';
+import type { Clock, UploadOptions } from '../outbox/ports';
 
 const STALL_MS = 25_000;
 /** Bytes count as sent once the system has them, and on a slow link its buffer drains for long. */
@@ -12,10 +12,10 @@ export type PhotoPart = Blob | { uri: string; name: string; type: string };
 
 /** Uploads one photo and gives its URL. It times out when it stalls, however slow it is. */
 export async function transferPhoto(
-  client: AxiosInstance,
+  send: (request: AxiosRequestConfig) => Promise<UploadResult>,
   part: PhotoPart | null,
   { signal, onProgress }: UploadOptions,
-  clock: Clock = systemClock,
+  clock: Clock,
 ): Promise<string> {
   if (!part) {
     const message = 'One of its photos is no longer on this device. Edit the post to replace it.';
@@ -30,7 +30,8 @@ export async function transferPhoto(
   const form = new FormData();
   form.append('photos', part as Blob);
   try {
-    const { data } = await client.post<UploadResult>('/media', form, {
+    const { urls } = await send({
+      data: form,
       timeout: 0,
       signal: request.signal,
       onUploadProgress: ({ progress = 0 }) => {
@@ -40,7 +41,7 @@ export async function transferPhoto(
         onProgress?.(progress);
       },
     });
-    const url = data.urls?.[0];
+    const url = urls?.[0];
     if (!url) throw new ApiError('network');
     return url;
   } catch (error) {

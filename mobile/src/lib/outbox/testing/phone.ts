@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import { createClient } from '../../api/client';
-import { transferPhoto } from '../../photos/transfer';
-import { createOutboxApi } from '../api';
+import { Api } from '../../api/endpoints';
 import type { AttachedPhoto, Delivery, Pending, PostContent, PostItem } from '../items';
 import { Outbox } from '../outbox';
 import { newPhotoName } from '../records';
@@ -72,9 +71,8 @@ class RunningApp {
     const { serverUrl, network, disk } = this.phone;
     const client = createClient({ baseUrl: serverUrl, token });
     client.defaults.adapter = (config) => this.process.call(() => network.adapter(config));
-    const api = createOutboxApi(client, (_, name, options) =>
-      transferPhoto(client, disk.photos.get(name) ?? null, options, this.process.clock),
-    );
+    const photos = { part: async (name: string) => disk.photos.get(name) ?? null };
+    const api = new Api(client, { photos, clock: this.process.clock });
     this.outbox.setAccount(id, token ? api : null);
   }
 

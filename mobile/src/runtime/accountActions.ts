@@ -1,0 +1,66 @@
+import type { SignInResult } from '@nature-guide/contract';
+import { eraseAccount, ownersOfRecords } from '@/lib/outbox/records';
+import { useSession } from '@/store/session';
+import { counted } from '@/utils/wording';
+import { GUEST, type Account } from './account';
+import { endToken } from './endedTokens';
+import { askToConfirm } from './screen';
+import { changeSession, currentAccount, forgetAccount, forgetDeletedAccount } from './session';
+
+/**
+ * Opens the account that has signed in. Unsent work that another account left here after a 401
+ * goes only if the person agrees. If they do not, nothing changes and this gives false.
+ */
+export async function acceptSignIn({
+  token,
+  profile,
+}: Pick<SignInResult, 'token' | 'profile'>): Promise<boolean> {
+  const { device } = currentAccount();
+  const owners = await ownersOfRecords(device.storage).catch(() => []);
+  const others = owners.filter((id) => id !== profile.id && id !== GUEST);
+  const last = useSession.getState().profile;
+  const name = last && others.includes(last.id) ? last.displayName : 'Someone else';
+  const question = {
+    title: `${name} has ${counted(others.length, 'unsent item')} here`,
+    message:
+      'Going on with a different account discards that work. To keep it, cancel and let them sign in again.',
+    action: 'Discard and continue',
+  };
+  if (others.length > 0 && !(await askToConfirm(question))) {
+    await endToken(device, { token, discardedKeys: [] });
+    return false;
+  }
+  await changeSession({ token, profile, hasSeenWelcome: true });
+  await Promise.allSettled([...new Set(others)].map((id) => eraseAccount(device, id)));
+  return true;
+}
+
+export async function signOut(account: Account): Promise<void> {
+  const drafts = await account.drafts.storedNames();
+  const unsentCount = account.pending.getState().pending.length + drafts.length;
+  const question = {
+    title: `${counted(unsentCount, 'item has', 'items have')} not been sent`,
+    message: 'Signing out discards your drafts, and all that is waiting to be sent.',
+    action: 'Discard and sign out',
+  };
+  if (unsentCount > 0 && !(await askToConfirm(question))) return;
+  const { token } = useSession.getState();
+  const discardedKeys = account.pending
+    .getState()
+    .pending.flatMap(({ item }) => (item.kind === 'like' || item.kind === 'taken' ? [] : item.key));
+  await Promise.all([
+    token && endToken(account.device, { token, discardedKeys }),
+    forgetAccount(account, 'You are signed out'),
+  ]);
+}
+
+export async function deleteAccount(account: Account): Promise<void> {
+  try {
+    await account.api.deleteAccount();
+  } catch (error) {
+    // Only the answer may have been lost. If so, any request now learns that the account is gone.
+    await account.api.getOwnProfile().catch(() => undefined);
+    if (account === currentAccount()) throw error;
+  }
+  await forgetDeletedAccount(account);
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+import { API_ORIGIN } from '@/lib/api/origin';
+import { systemClock, type Device } from '@/lib/outbox';
+import { photoFiles } from '@/lib/photos/files';
+import type { PhotoStore } from '@/lib/photos/types';
+import { largeStorage } from '@/lib/storage/largeStorage';
+import type { CopyStores } from '@/lib/storage/savedCopies';
+
+/** All that an account needs of the phone or the browser. Tests pass one that lives in memory. */
+export interface AppDevice extends Device, CopyStores {
+  serverOrigin: string;
+  photos: PhotoStore;
+  clearImageCache(): Promise<unknown>;
+}
+
+export const device: AppDevice = {
+  serverOrigin: API_ORIGIN,
+  storage: AsyncStorage,
+  largeStorage,
+  photos: photoFiles,
+  clock: systemClock,
+  clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+};

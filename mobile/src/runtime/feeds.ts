@@ -1,0 +1,77 @@
+import { LIMITS, type FeedPage, type FeedScope } from '@nature-guide/contract';
+import type { FetchQueryOptions, Query } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/api/queryKeys';
+import { applyToFeed, catchUp, partToSave, restoreFeed, type Feed } from '@/lib/live/feed';
+import type { CopyFormat } from '@/lib/storage/savedCopies';
+import type { Account } from './account';
+
+const STREAM: FeedScope = { filter: 'all' };
+const SAVED_FILTERS = ['all', 'questions', 'naturalists', 'mine'];
+const SAVED_LENGTH = 80_000;
+const SAVED_FORMAT: CopyFormat<Feed> = {
+  trim: (feed) => partToSave(feed, SAVED_LENGTH),
+  restore: restoreFeed,
+};
+
+export function isSavedFeed({ filter, ...narrowing }: FeedScope): boolean {
+  return SAVED_FILTERS.includes(filter) && !Object.values(narrowing).some(Boolean);
+}
+
+function findFeedQuery({ queryClient }: Account, scope: FeedScope): Query | undefined {
+  return queryClient.getQueryCache().find({ queryKey: queryKeys.feed(scope) });
+}
+
+export function saveFeed(account: Account, scope: FeedScope): Promise<void> {
+  return account.savedCopies.saveQuery(findFeedQuery(account, scope), SAVED_FORMAT);
+}
+
+export async function fetchFeedPage(
+  account: Account,
+  scope: FeedScope,
+  cursor: string | null,
+  limit: number = LIMITS.defaultPageSize,
+): Promise<FeedPage> {
+  const page = await account.api.getFeed(scope, cursor, limit);
+  for (const post of page.posts) account.outbox.noteArrived(post);
+  return page;
+}
+
+/** `isScrolledDown` tells a refetch whether it must keep the reader's place. */
+export function feedQuery(
+  account: Account,
+  scope: FeedScope,
+  isScrolledDown: () => boolean = () => false,
+): FetchQueryOptions<Feed> {
+  const { liveCache, queryClient, savedCopies } = account;
+  const queryKey = queryKeys.feed(scope);
+  const view = liveCache.viewOf(scope);
+  const source = {
+    fetchPage: (cursor: string | null, limit: number) =>
+      fetchFeedPage(account, scope, cursor, limit),
+    postsBeingRead: () =>
+      (isScrolledDown() && queryClient.getQueryData<Feed>(queryKey)?.posts) || [],
+  };
+  return {
+    queryKey,
+    queryFn: () =>
+      liveCache.fetchAndReplay(
+        () => catchUp(source, view),
+        (feed, change) => applyToFeed(feed, change, view),
+      ),
+    persister: isSavedFeed(scope) ? savedCopies.persister(SAVED_FORMAT) : undefined,
+    // Comparing by position would copy every post that moved down, and so render every card.
+    structuralSharing: false,
+  };
+}
+
+/**
+ * Asks for the stream as soon as an account opens, so that it travels while the app draws, and is
+ * on the device even if its tab is first opened with no signal.
+ */
+export function prefetchStream(account: Account): void {
+  // Just after a sign-in this is the guest's copy, which serves if the signal goes now.
+  void saveFeed(account, STREAM);
+  // A stream that is on screen fetches for itself, and keeps its reader's place.
+  if (findFeedQuery(account, STREAM)?.isActive()) return;
+  void account.queryClient.prefetchQuery(feedQuery(account, STREAM));
+}

@@ -1,0 +1,80 @@
+import type { Post, StreamEvent } from '@nature-guide/contract';
+import type { QueryKey } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/api/queryKeys';
+import { useConnectivity } from '@/store/connectivity';
+import { useSession } from '@/store/session';
+import { afterDrawing } from '@/utils/frames';
+import type { Account } from './account';
+import { retryEndedTokens } from './endedTokens';
+import { forgetDeletedAccount, updateOwnProfile } from './session';
+
+/** The next resync makes up for a background read that fails. */
+const ignoreFailure = (): void => undefined;
+
+function refetch({ queryClient }: Account, ...keys: QueryKey[]): void {
+  for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
+}
+
+async function resync(account: Account): Promise<void> {
+  const { queryClient } = account;
+  // A request already under way is left to finish, since it brings the first posts soonest. It
+  // may predate the gap, so everything is asked for again once those are on screen.
+  await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await afterDrawing();
+  void queryClient.invalidateQueries();
+  const { profile, token } = useSession.getState();
+  if (token && profile?.id === account.id) {
+    account.api.getOwnProfile().then(updateOwnProfile, ignoreFailure);
+  }
+}
+
+function applyChangedPost(account: Account, post: Post): void {
+  const { liveCache, queryClient } = account;
+  const knownCopies = liveCache.copiesInFeeds(post.id).length;
+  liveCache.apply({ type: 'post.changed', postId: post.id, post });
+  const hasEnteredFeed = liveCache.copiesInFeeds(post.id).length > knownCopies;
+  // An event cannot say whether this reader has liked the post.
+  if (hasEnteredFeed && post.likeCount > 0 && useSession.getState().token) {
+    account.api
+      .getPost(post.id)
+      .then((mine) => liveCache.apply({ type: 'post.read', post: mine }), ignoreFailure);
+  }
+  const wasRestored = queryClient.getQueryData(queryKeys.post(post.id)) === null;
+  if (wasRestored) refetch(account, queryKeys.post(post.id), queryKeys.thread(post.id));
+}
+
+/** Brings an account up to date with one event from the server. */
+export function handleEvent(account: Account, event: StreamEvent): void {
+  const { liveCache, outbox, unreadReplies } = account;
+  if (event.type === 'profile.removed' && event.profileId === account.id) {
+    return void forgetDeletedAccount(account);
+  }
+  if (event.type === 'post.changed') applyChangedPost(account, event.post);
+  else if (event.type !== 'pong') liveCache.apply(event);
+
+  if ('post' in event) outbox.noteArrived(event.post);
+  switch (event.type) {
+    case 'ready':
+      useConnectivity.setState({ stream: 'live' });
+      unreadReplies.set(event.unreadCount ?? 0);
+      outbox.wake();
+      void retryEndedTokens(account.device);
+      return void resync(account);
+    case 'resync':
+      return void resync(account);
+    case 'comment.changed':
+      return outbox.noteArrived(event.comment);
+    case 'comment.removed':
+    case 'post.removed':
+    case 'profile.removed':
+      return refetch(account, queryKeys.replies);
+    case 'like.changed':
+      return refetch(account, queryKeys.feed({ filter: 'liked' }));
+    case 'replies.unread':
+      return unreadReplies.set(event.unreadCount);
+    case 'profile.changed':
+      return updateOwnProfile(event.author);
+    case 'catalog.changed':
+      return refetch(account, queryKeys.catalog, queryKeys.taken);
+  }
+}

@@ -1,0 +1,16 @@
+const METERS_PER_MILE = 1609.344;
+
+export function durationText(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  const rest = minutes % 60;
+  return [hours > 0 && `${hours} h`, rest > 0 && `${rest} min`].filter(Boolean).join(' ');
+}
+
+export function lengthText(km: number): string {
+  return `${km.toFixed(1)} km (${((km * 1000) / METERS_PER_MILE).toFixed(1)} mi)`;
+}
+
+export function awayText(meters: number): string {
+  const rounded = Math.round(meters / 10) * 10;
+  return rounded < 1000 ? `${rounded} m away` : `${(meters / 1000).toFixed(1)} km away`;
+}
