@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { eraseAccount, accountPrefix, sweepStrayPhotos, writeRecord } from './records';
+import { accountPrefix, eraseAccount, sweepStrayPhotos, writeRecord } from './records';
 import { postOf } from './testing/phone';
 import { withRealServer } from './testing/server';
 
