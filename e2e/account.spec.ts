@@ -48,7 +48,7 @@ test('after using every screen and signing out, nothing of the account is left',
   await button(page, 'Leave Guided Mode').click();
   await back();
   await button(page, 'Filters').click();
-  await button(page, 'Paddling').click();
+  await page.getByText('Paddling').click();
   await button(page, 'Done').click();
   await page.getByRole('textbox', { name: 'Search outings' }).fill('secret search');
 

@@ -113,6 +113,10 @@ for (const [link, sent] of [
     await expect(commentBox(phone)).toHaveValue('Which ramp?');
     await button(phone, 'Send comment').click();
     await continueWithGoogle(phone, link);
+    if (sent.length === 0) {
+      await expect(phone.getByText('Rin has 1 unsent item here')).toBeVisible();
+      await button(phone, 'Discard and continue').click();
+    }
     await expect(commentBox(phone)).toHaveValue('');
 
     // The queue sends in order, so anything held from before would arrive ahead of this.

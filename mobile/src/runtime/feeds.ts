@@ -1,17 +1,14 @@
 import { LIMITS, type FeedPage, type FeedScope } from '@nature-guide/contract';
 import type { FetchQueryOptions, Query } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/api/queryKeys';
-import { applyToFeed, catchUp, partToSave, restoreFeed, type Feed } from '@/lib/live/feed';
-import type { CopyFormat } from '@/lib/storage/savedCopies';
+import { applyToFeed, catchUp, partToSave, type Feed } from '@/lib/live/feed';
 import type { Account } from './account';
 
 const STREAM: FeedScope = { filter: 'all' };
 const SAVED_FILTERS = ['all', 'questions', 'naturalists', 'mine'];
 const SAVED_LENGTH = 80_000;
-const SAVED_FORMAT: CopyFormat<Feed> = {
-  trim: (feed) => partToSave(feed, SAVED_LENGTH),
-  restore: restoreFeed,
-};
+
+const trimFeed = (feed: Feed): Feed => partToSave(feed, SAVED_LENGTH);
 
 export function isSavedFeed({ filter, ...narrowing }: FeedScope): boolean {
   return SAVED_FILTERS.includes(filter) && !Object.values(narrowing).some(Boolean);
@@ -22,7 +19,7 @@ function findFeedQuery({ queryClient }: Account, scope: FeedScope): Query | unde
 }
 
 export function saveFeed(account: Account, scope: FeedScope): Promise<void> {
-  return account.savedCopies.saveQuery(findFeedQuery(account, scope), SAVED_FORMAT);
+  return account.savedCopies.saveQuery(findFeedQuery(account, scope), trimFeed);
 }
 
 export async function fetchFeedPage(
@@ -58,7 +55,7 @@ export function feedQuery(
         () => catchUp(source, view),
         (feed, change) => applyToFeed(feed, change, view),
       ),
-    persister: isSavedFeed(scope) ? savedCopies.persister(SAVED_FORMAT) : undefined,
+    persister: isSavedFeed(scope) ? savedCopies.persister(trimFeed) : undefined,
     // Comparing by position would copy every post that moved down, and so render every card.
     structuralSharing: false,
   };

@@ -1,6 +1,5 @@
-import type { Profile } from '@nature-guide/contract';
+import { ACCOUNT_DELETED, type Profile } from '@nature-guide/contract';
 import { createStore } from 'zustand/vanilla';
-import { ACCOUNT_DELETED } from '@/lib/api/client';
 import { eraseAccount } from '@/lib/outbox/records';
 import { readState, writeState } from '@/lib/storage/storedState';
 import { useSession, type Session } from '@/store/session';

@@ -1,6 +1,6 @@
 // Opens every route through the real root layout, with stand-ins for the device and the network.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
@@ -185,7 +185,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await endProcess();
 });
 

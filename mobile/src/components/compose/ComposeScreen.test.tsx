@@ -2,7 +2,7 @@ import type { Profile } from '@nature-guide/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   renderHook,
@@ -60,9 +60,9 @@ async function openComposer(editKey?: string) {
 }
 
 async function killApp() {
-  cleanup();
+  await cleanupAsync();
   await endProcess();
-  await openStoredAccount(device);
+  await (await openStoredAccount(device)).outbox.idle();
 }
 
 beforeEach(async () => {
@@ -73,7 +73,7 @@ beforeEach(async () => {
   await signInAs('rin');
 });
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await endProcess();
 });
 

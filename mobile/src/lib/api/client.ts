@@ -41,9 +41,7 @@ export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 }
 
-/** The code of a 401, and the socket's reason for closing, when the token's account is gone. */
-export const ACCOUNT_DELETED = 'account_deleted';
-
+/** `code` is the 401's, or the reason with which the socket was closed. */
 export type TokenRefusalHandler = (token: string, code?: string) => void;
 
 export interface ClientOptions {

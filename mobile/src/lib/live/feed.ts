@@ -144,8 +144,3 @@ export function partToSave(feed: Feed, maxLength: number): Feed {
     ? { ...feed, posts: newestFirst, newPosts: [] }
     : { ...EMPTY, posts: newestFirst.slice(0, overflow) };
 }
-
-/** A copy that release 0.1.0 saved has no `newPosts`. */
-export function restoreFeed({ posts, nextCursor, isComplete }: Feed): Feed {
-  return { posts, newPosts: [], nextCursor, isComplete };
-}

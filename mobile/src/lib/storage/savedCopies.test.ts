@@ -1,8 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { expect, it, vi } from 'vitest';
-import { samplePost } from '@/testing/records';
 import { queryKeys } from '../api/queryKeys';
-import { restoreFeed } from '../live/feed';
 import { Disk, ManualClock, Process } from '../outbox/testing/hardware';
 import { SavedCopies } from './savedCopies';
 
@@ -22,11 +20,11 @@ function newDevice() {
       client.setQueryData(queryKey, data);
       await copies.saveQuery(client.getQueryCache().find({ queryKey }));
     },
-    startOffline: (queryKey, format?) =>
+    startOffline: (queryKey) =>
       new QueryClient().fetchQuery({
         queryKey,
         queryFn: vi.fn().mockRejectedValue(new Error('No signal')),
-        persister: copies.persister(format),
+        persister: copies.persister(),
       }),
   };
 }
@@ -58,16 +56,30 @@ it('keeps one copy, in AsyncStorage whenever it fits', async () => {
   }
 });
 
-it('opens the stream as release 0.1.0 saved it', async () => {
+it('opens the copies that release 0.1.0 saved, in the shape of today', async () => {
   const device = newDevice();
-  const queryKey = ['feed', { filter: 'all' }];
-  const queryHash = JSON.stringify(queryKey);
-  const data = { posts: [samplePost(1)], held: [], nextCursor: null, isComplete: true };
-  device.small.set(
-    `saved/rin/query-${queryHash}`,
-    JSON.stringify({ buster: '1', queryKey, queryHash, state: { data, dataUpdatedAt: 1 } }),
-  );
-  expect(
-    await device.startOffline(queryKeys.feed({ filter: 'all' }), { restore: restoreFeed }),
-  ).toMatchObject({ posts: data.posts, newPosts: [], isComplete: true });
+  function storeOld(queryKey, data) {
+    const queryHash = JSON.stringify(queryKey);
+    device.small.set(
+      `saved/${queryKey[0] === 'everyone' ? 'everyone' : 'rin'}/query-${queryHash}`,
+      JSON.stringify({ buster: '1', queryKey, queryHash, state: { data, dataUpdatedAt: 1 } }),
+    );
+  }
+  const heron = { id: 'heron', commonName: 'Green Heron' };
+  const post = { species: heron, answer: { text: 'A heron' }, createdAt: '2026-05-02T11:00:00Z' };
+  const end = { nextCursor: null, isComplete: true };
+  storeOld(['feed', { filter: 'all' }], { posts: [post], held: [], ...end });
+  storeOld(['everyone', 'catalog', 'species'], [heron]);
+  storeOld(['everyone', 'catalog', 'outings'], [{ id: 'loop', species: [heron] }]);
+  storeOld(['taken'], [{ count: 2 }]);
+
+  const tag = { ...heron, alsoCalled: [], sensitive: false };
+  expect(await device.startOffline(queryKeys.feed({ filter: 'all' }))).toMatchObject({
+    posts: [{ ...post, authorSpecies: heron, isAnswered: true, answerCount: 1, editedAt: null }],
+    newPosts: [],
+    ...end,
+  });
+  expect(await device.startOffline(queryKeys.species)).toEqual([tag]);
+  expect(await device.startOffline(queryKeys.outings)).toEqual([{ id: 'loop', species: [heron] }]);
+  expect(await device.startOffline(queryKeys.taken)).toEqual([{ count: 2 }]);
 });

@@ -6,9 +6,8 @@ import type { Query } from '@tanstack/react-query';
 import { EVERYONE, isPublicKey } from '../api/queryKeys';
 import type { KeyValueStorage } from '../outbox/ports';
 import { keysUnder } from '../outbox/records';
+import { COPIES_VERSION, upgradeCopy } from './upgradeCopies';
 
-/** A copy of another version is dropped and fetched again. `restore` spares people that. */
-const VERSION = '1';
 const ROOT = 'saved/';
 /**
  * In UTF-16 units, of 3 bytes at worst. Android gives AsyncStorage 2 MB an entry and 6 MB in all,
@@ -22,19 +21,15 @@ export interface CopyStores {
   largeStorage: KeyValueStorage;
 }
 
-export interface CopyFormat<Data> {
-  /** Picks the part worth keeping. */
-  trim?: (data: Data) => Data;
-  /** Fills in what a copy from an earlier release lacks. */
-  restore?: (saved: Data) => Data;
-}
+/** Picks the part of a query's data that is worth keeping. */
+type Trim<Data> = (data: Data) => Data;
 
 type Persister = ReturnType<typeof experimental_createQueryPersister<string>>;
 
 const folderOf = (owner: string): string => `${ROOT}${owner}/`;
 
-function mapData<Data>(query: PersistedQuery, map?: (data: Data) => Data): PersistedQuery {
-  return map ? { ...query, state: { ...query.state, data: map(query.state.data as Data) } } : query;
+function trimmed<Data>(copy: PersistedQuery, trim?: Trim<Data>): PersistedQuery {
+  return trim ? { ...copy, state: { ...copy.state, data: trim(copy.state.data as Data) } } : copy;
 }
 
 /** Server data kept on the device, to show at once on the next start and without a signal. */
@@ -48,14 +43,14 @@ export class SavedCopies {
   ) {}
 
   /** As a query's `persister`, it starts the query from its copy and saves every answer. */
-  persister<Data>(format: CopyFormat<Data> = {}): Persister['persisterFn'] {
+  persister<Data>(trim?: Trim<Data>): Persister['persisterFn'] {
     return (queryFn, context, query) =>
-      this.persisterFor(query, format).persisterFn(queryFn, context, query);
+      this.persisterFor(query, trim).persisterFn(queryFn, context, query);
   }
 
   /** Saves data that has changed with no fetch, as by a live event. */
-  async saveQuery<Data>(query: Query | undefined, format: CopyFormat<Data> = {}): Promise<void> {
-    if (query?.state.data) await this.persisterFor(query, format).persistQuery(query);
+  async saveQuery<Data>(query: Query | undefined, trim?: Trim<Data>): Promise<void> {
+    if (query?.state.data) await this.persisterFor(query, trim).persistQuery(query);
   }
 
   async read(name: string, owner = this.accountId): Promise<string | null> {
@@ -97,15 +92,15 @@ export class SavedCopies {
     await other.removeItem(key);
   }
 
-  private persisterFor<Data>({ queryKey }: Query, { trim, restore }: CopyFormat<Data>): Persister {
+  private persisterFor<Data>({ queryKey }: Query, trim?: Trim<Data>): Persister {
     const owner = isPublicKey(queryKey) ? EVERYONE : this.accountId;
     return experimental_createQueryPersister<string>({
-      buster: VERSION,
+      buster: COPIES_VERSION,
       prefix: 'query',
       maxAge: Infinity,
       refetchOnRestore: 'always',
-      serialize: (query) => JSON.stringify(mapData(query, trim)),
-      deserialize: (text) => mapData(JSON.parse(text), restore),
+      serialize: (copy) => JSON.stringify(trimmed(copy, trim)),
+      deserialize: (text) => upgradeCopy(JSON.parse(text)),
       storage: {
         getItem: (name) => this.read(name, owner),
         setItem: (name, text) => this.write(name, text, owner),
