@@ -6,6 +6,7 @@ import {
   commentBox,
   draftPost,
   expect,
+  fastForwardUntil,
   importPondWalk,
   postsOf,
   publish,
@@ -22,7 +23,7 @@ test('an open thread whose catch-up failed says so, and mends itself', async ({
   const rin = await product.signIn('Rin');
   const guide = await product.signIn('Sample guide', { role: 'naturalist' });
   const { id } = await publish(rin, { text: 'What is this?', isQuestion: true });
-  const phone = await openPhone(rin);
+  const phone = await openPhone(rin, { hasFakeClock: true });
   await waitUntilLive(phone);
   await card(phone, 'What is this?').getByRole('link').press('Enter');
   await expect(phone.getByText(/^No comments yet/)).toBeVisible();
@@ -32,9 +33,9 @@ test('an open thread whose catch-up failed says so, and mends itself', async ({
   await guide.post('/comments', { postId: id, text: 'A newt.' });
   await phone.route('**/comments?*', (route) => route.abort());
   await phone.context().setOffline(false);
-  await expect(phone.getByText(NO_CONNECTION)).toBeVisible();
+  await fastForwardUntil(phone, phone.getByText(NO_CONNECTION));
   await phone.unrouteAll();
-  await expect(button(card(phone, 'A newt.'), 'Comment menu')).toBeVisible({ timeout: 60_000 });
+  await fastForwardUntil(phone, button(card(phone, 'A newt.'), 'Comment menu'));
   await expect(phone.getByText(NO_CONNECTION)).toBeHidden();
 });
 
@@ -45,13 +46,13 @@ test('Replies says when a refresh failed, and Try again brings the new reply', a
   const [rin, walker] = [await product.signIn('Rin'), await product.signIn('Sample walker')];
   const { id } = await publish(rin, { text: 'Otters!' });
   await walker.post('/comments', { postId: id, text: 'Lovely.' });
-  const phone = await openPhone(rin);
+  const phone = await openPhone(rin, { hasFakeClock: true });
   await button(phone, 'Replies, 1 unread').click();
   await expect(phone.getByText('No earlier replies.')).toBeVisible();
 
   await phone.route('**/replies*', (route) => route.abort());
   await walker.post('/comments', { postId: id, text: 'Where?' });
-  await expect(phone.getByText(NO_CONNECTION)).toBeVisible();
+  await fastForwardUntil(phone, phone.getByText(NO_CONNECTION));
   await phone.unrouteAll();
   await button(phone, 'Try again').click();
   await expect(phone.getByRole('link', { name: /Where\?/ })).toBeVisible();

@@ -2,6 +2,7 @@ import {
   button,
   card,
   expect,
+  fastForwardUntil,
   fillStream,
   fingers,
   publish,
@@ -15,6 +16,9 @@ import {
 const topNumbers = async (page, count) =>
   (await sightingsOnScreen(page)).slice(0, count).map(([number]) => number);
 const expectStill = (page, place) => expect.poll(() => sightingsOnScreen(page)).toEqual(place);
+
+// These are about what moves, so they run with the app's animations.
+test.use({ reducedMotion: 'no-preference' });
 
 test('nothing moves under a reader, and the count is what a tap reveals under each filter', async ({
   product,
@@ -126,7 +130,7 @@ test('the saved stream and its posts open with no server, and the app then catch
   openPhone,
 }) => {
   await fillStream(product, 3);
-  const phone = await openPhone(await product.signIn('Rin'));
+  const phone = await openPhone(await product.signIn('Rin'), { hasFakeClock: true });
   await waitUntilLive(phone);
   await fillStream(product, 1, 4);
   await phone.waitForFunction(() => JSON.stringify(localStorage).includes('Sighting 4.'));
@@ -144,12 +148,13 @@ test('the saved stream and its posts open with no server, and the app then catch
   await expect(phone.getByText('Offline – showing saved posts')).toBeVisible();
   // By keyboard: a click that is retried scrolls the list, and the reader must stay at the top.
   await card(phone, 'Sighting 4.').getByRole('link').press('Enter');
-  await expect(phone.getByText('Could not load comments')).toBeVisible();
+  await fastForwardUntil(phone, phone.getByText('Could not load comments'));
   await expect(card(phone, 'Sighting 4.')).toBeVisible();
   await button(phone, 'Back').click();
 
   await fillStream(product, 1, 5);
   hasSignal = true;
+  await fastForwardUntil(phone, phone.getByText(/^Live · /));
   await expect.poll(() => topNumbers(phone, 2)).toEqual([5, 4]);
   await expect(phone.getByText('Offline – showing saved posts')).toBeHidden();
 });

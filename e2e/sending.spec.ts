@@ -7,6 +7,7 @@ import {
   draftPost,
   expect,
   expectAccessible,
+  fastForwardUntil,
   localPhotoWidths,
   postsOf,
   postText,
@@ -57,11 +58,14 @@ test('a queued post keeps its photos over a reload, reads "Not sent", and goes o
   openPhone,
 }) => {
   const rin = await product.signIn('Rin');
-  const page = await openPhone(rin, { prepare: (phone) => phone.route('**/media', cutOff) });
+  const page = await openPhone(rin, {
+    hasFakeClock: true,
+    prepare: (phone) => phone.route('**/media', cutOff),
+  });
   await writePost(page, 'Newt', await twoPhotos());
   await page.reload();
   await expect.poll(() => localPhotoWidths(unsentPost(page))).toEqual([300, 400]);
-  await expect(button(page, NOT_SENT)).toBeVisible({ timeout: 60_000 });
+  await fastForwardUntil(page, button(page, NOT_SENT));
   await expectAccessible(page);
 
   await page.unroute('**/media');
@@ -180,7 +184,7 @@ test('two tabs that queue offline lose nothing, though one is closed', async ({
 
   await second.context().setOffline(false);
   await expect
-    .poll(() => postsOf(rin), { timeout: 60_000 })
+    .poll(() => postsOf(rin))
     .toMatchObject([
       { text: 'From the second tab' },
       { text: 'From the first tab', photos: [{}, {}] },

@@ -5,6 +5,7 @@ import {
   choosePhotos,
   commentBox,
   expect,
+  fastForwardUntil,
   fillStream,
   fingers,
   publish,
@@ -114,7 +115,7 @@ test('an author deletes a comment and a post, and both leave another’s open sc
   const { id } = await publish(rin, { text: 'Otters!' }, 1);
   await rin.post('/comments', { postId: id, text: 'By the ramp.' });
   const [author, reader] = [
-    await openPhone(rin, { path: `/post/${id}` }),
+    await openPhone(rin, { path: `/post/${id}`, reducedMotion: 'no-preference' }),
     await openPhone('guest', { path: `/post/${id}` }),
   ];
   await expect(card(reader, 'By the ramp.')).toBeVisible();
@@ -182,6 +183,7 @@ test('the feed shows that it is loading, that it failed, and its end, and refres
   let fail;
   const failing = new Promise((resolve) => (fail = resolve));
   const phone = await openPhone('guest', {
+    hasFakeClock: true,
     prepare: async (page) => {
       await page.routeWebSocket('**/stream', (socket) => socket.close());
       await page.route('**/posts?*', (route) => failing.then(() => route.abort()));
@@ -189,7 +191,7 @@ test('the feed shows that it is loading, that it failed, and its end, and refres
   });
   await expect(phone.getByRole('progressbar', { name: 'Loading posts' })).toBeVisible();
   fail();
-  await expect(phone.getByText('Could not load posts')).toBeVisible();
+  await fastForwardUntil(phone, phone.getByText('Could not load posts'));
   await phone.unrouteAll({ behavior: 'ignoreErrors' });
   await button(phone, 'Try again').click();
   await expect(phone.getByText('Nothing spotted yet')).toBeVisible();

@@ -13,7 +13,7 @@ import {
 import { setRole } from '../../server/src/accounts/profiles';
 import { importCatalog } from '../../server/src/catalog/import';
 import { PACKAGED } from '../../server/src/config/paths';
-import { startDemo, type Demo } from '../../server/src/demo/start';
+import { startDemo, type Demo, type DemoOptions } from '../../server/src/demo/start';
 import { createClient, type Client } from '../../server/src/testing/client';
 import { signInAt, type Person } from '../../server/src/testing/server';
 import { storedSession } from './stored-session';
@@ -33,6 +33,8 @@ export interface Product extends Demo {
 interface PhoneOptions extends BrowserContextOptions {
   /** Where the app opens. The stream, unless given. */
   path?: string;
+  /** Puts the page's timers under `page.clock`. Time still passes by itself. */
+  hasFakeClock?: boolean;
   /** Runs before the app loads, to set up routes or scripts. */
   prepare?: (page: Page) => Promise<unknown>;
 }
@@ -43,12 +45,27 @@ export type OpenPhone = (
   options?: PhoneOptions,
 ) => Promise<Page>;
 
-export const test = base.extend<{ samples: boolean; product: Product; openPhone: OpenPhone }>({
-  samples: [false, { option: true }],
+interface Fixtures {
+  samples: boolean;
+  limits: DemoOptions['limits'];
+  dataDir: string;
+  product: Product;
+  openPhone: OpenPhone;
+}
 
-  product: async ({ samples }, provide) => {
+export const test = base.extend<Fixtures>({
+  samples: [false, { option: true }],
+  limits: [{}, { option: true }],
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
+  dataDir: async ({}, provide) => {
     const dataDir = await mkdtemp(join(tmpdir(), 'nature-guide-e2e-'));
-    const demo = await startDemo({ dataDir, port: 0, samples });
+    await provide(dataDir);
+    await rm(dataDir, { recursive: true, force: true });
+  },
+
+  product: async ({ dataDir, samples, limits }, provide) => {
+    const demo = await startDemo({ dataDir, port: 0, samples, limits });
     await provide({
       ...demo,
       guest: createClient(demo.url),
@@ -62,19 +79,19 @@ export const test = base.extend<{ samples: boolean; product: Product; openPhone:
         void (await importCatalog(demo.context, folder)),
     });
     await demo.close();
-    await rm(dataDir, { recursive: true, force: true });
   },
 
   openPhone: async ({ browser, product }, provide) => {
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
-    await provide(async (who, { path = '/', prepare, ...options } = {}) => {
+    await provide(async (who, { path = '/', hasFakeClock, prepare, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: product.url,
         storageState: who === 'newcomer' ? undefined : storedSession(product.url, who),
         ...options,
       });
       contexts.push(context);
+      if (hasFakeClock) await context.clock.install();
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
       await prepare?.(page);

@@ -1,3 +1,5 @@
+export * from './accessibility';
+export * from './clock';
 export * from './composing';
 export * from './feeds';
 export * from './fixtures';

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { NewPost, Post } from '@nature-guide/contract';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { makePhoto } from '../../server/src/testing/pictures';
@@ -47,23 +46,6 @@ export async function publish(author: Person, fields: NewPost, photoCount = 0): 
   const { status, body } = await author.post('/posts', { photoUrls, ...fields });
   expect(status).toBe(201);
   return body;
-}
-
-export async function expectAccessible(page: Page): Promise<void> {
-  // A colour that is still fading in would be read as poor contrast.
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every(
-        ({ playState, effect }) =>
-          playState !== 'running' || effect?.getTiming().iterations === Infinity,
-      ),
-  );
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(
-    grave.map(({ id, nodes }) => [id, nodes.map((node) => `${node.html} ${node.failureSummary}`)]),
-  ).toEqual([]);
 }
 
 /** Lets requests reach the server, and keeps its answers back until the result is called. */
