@@ -139,6 +139,16 @@ describe('after a 401', () => {
     expect(app.stored).not.toContain(me.id);
     expect(await other.texts()).toEqual([]);
   });
+
+  it('someone else is not asked when nothing is unsent, and finds no avatar photo', async () => {
+    const { me, app } = await startSignedIn();
+    await app.takePhoto(512);
+    await me.post('/auth/sign-out');
+    await app.until(() => expect(useSession.getState().token).toBeNull());
+    await acceptSignIn(await signIn());
+    expect(app.disk.photos.size).toBe(0);
+    expect(app.stored).not.toContain(me.id);
+  });
 });
 
 describe('a deleted account is cleared, with a word,', () => {

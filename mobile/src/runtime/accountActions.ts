@@ -1,11 +1,17 @@
 import type { SignInResult } from '@nature-guide/contract';
-import { eraseAccount, ownersOfRecords } from '@/lib/outbox/records';
+import { ownersOfRecords } from '@/lib/outbox/records';
 import { useSession } from '@/store/session';
 import { counted } from '@/utils/wording';
 import { GUEST, type Account } from './account';
 import { endToken } from './endedTokens';
 import { askToConfirm } from './screen';
-import { changeSession, currentAccount, forgetAccount, forgetDeletedAccount } from './session';
+import {
+  changeSession,
+  currentAccount,
+  eraseFromDevice,
+  forgetAccount,
+  forgetDeletedAccount,
+} from './session';
 
 /**
  * Opens the account that has signed in. Unsent work that another account left here after a 401
@@ -18,12 +24,12 @@ export async function acceptSignIn({
   const { device } = currentAccount();
   const owners = await ownersOfRecords(device.storage).catch(() => []);
   const others = owners.filter((id) => id !== profile.id && id !== GUEST);
-  const last = useSession.getState().profile;
+  const { profile: last, token: lastToken } = useSession.getState();
   const name = last && others.includes(last.id) ? last.displayName : 'Someone else';
   const question = {
     title: `${name} has ${counted(others.length, 'unsent item')} here`,
     message:
-      'Going on with a different account discards that work. To keep it, cancel and let them sign in again.',
+      'If you go on with a different account, their unsent work is discarded. To keep it, cancel and let them sign in first.',
     action: 'Discard and continue',
   };
   if (others.length > 0 && !(await askToConfirm(question))) {
@@ -31,7 +37,9 @@ export async function acceptSignIn({
     return false;
   }
   await changeSession({ token, profile, hasSeenWelcome: true });
-  await Promise.allSettled([...new Set(others)].map((id) => eraseAccount(device, id)));
+  if (lastToken) await endToken(device, { token: lastToken, discardedKeys: [] });
+  const replaced = new Set(last && last.id !== profile.id ? [...others, last.id] : others);
+  await Promise.allSettled([...replaced].map((id) => eraseFromDevice(device, id)));
   return true;
 }
 

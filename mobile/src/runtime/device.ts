@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Image } from 'expo-image';
 import { API_ORIGIN } from '@/lib/api/origin';
 import { systemClock, type Device } from '@/lib/outbox';
 import { photoFiles } from '@/lib/photos/files';
 import type { PhotoStore } from '@/lib/photos/types';
+import { clearImageCache } from '@/lib/storage/imageCache';
 import { largeStorage } from '@/lib/storage/largeStorage';
 import type { CopyStores } from '@/lib/storage/savedCopies';
 
@@ -11,7 +11,7 @@ import type { CopyStores } from '@/lib/storage/savedCopies';
 export interface AppDevice extends Device, CopyStores {
   serverOrigin: string;
   photos: PhotoStore;
-  clearImageCache(): Promise<unknown>;
+  clearImageCache(): Promise<void>;
 }
 
 export const device: AppDevice = {
@@ -20,5 +20,5 @@ export const device: AppDevice = {
   largeStorage,
   photos: photoFiles,
   clock: systemClock,
-  clearImageCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+  clearImageCache,
 };

@@ -65,17 +65,25 @@ export function updateOwnProfile(changes: Partial<Profile> & Pick<Profile, 'id'>
   if (profile?.id === changes.id) void changeSession({ profile: { ...profile, ...changes } });
 }
 
+/** Removes what a closed account has left on the device. Its saved copies went when it closed. */
+export async function eraseFromDevice(device: AppDevice, profileId: string): Promise<void> {
+  await eraseAccount(device, profileId);
+  await device.clearImageCache();
+}
+
 /** Closes the account, removes all that the device has of it, and then shows `message`. */
 export async function forgetAccount(account: Account, message: string): Promise<void> {
   if (account !== currentAccount()) return;
   useSignInGate.setState(useSignInGate.getInitialState());
   await changeSession({ profile: null, token: null });
-  await eraseAccount(account.device, account.id).then(
+  await eraseFromDevice(account.device, account.id).then(
     () => showToast(message),
     () =>
-      showToast(`${message}, but some drafts could not be removed from this device.`, 'problem'),
+      showToast(
+        `${message}, but some drafts or photos could not be removed from this device.`,
+        'problem',
+      ),
   );
-  await account.device.clearImageCache();
 }
 
 export function forgetDeletedAccount(account: Account): Promise<void> {

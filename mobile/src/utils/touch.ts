@@ -1,19 +1,19 @@
-// A touch that ends on a view that has meanwhile gone is never reported.
-const LONGEST_REST_MS = 10_000;
+// The end of a touch is never reported if its view has gone, so the wait needs a limit.
+const LONGEST_WAIT_MS = 10_000;
 
 let waiting: (() => void)[] | null = null;
-let restTimer: ReturnType<typeof setTimeout> | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 function fingerDown(): void {
   waiting ??= [];
-  clearTimeout(restTimer);
-  restTimer = setTimeout(fingerUp, LONGEST_REST_MS);
+  clearTimeout(timer);
+  timer = setTimeout(fingerUp, LONGEST_WAIT_MS);
 }
 
 function fingerUp(): void {
-  clearTimeout(restTimer);
+  clearTimeout(timer);
   // A moment later, so that a tap lands on what was under the finger.
-  restTimer = setTimeout(() => {
+  timer = setTimeout(() => {
     const steps = waiting ?? [];
     waiting = null;
     for (const step of steps) step();

@@ -17,7 +17,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
   const layer = (
-    // A view that only has a layout is left out on iOS, and VoiceOver's escape would go with it.
+    // iOS flattens a layout-only view away, which would lose VoiceOver's escape handler.
     <GestureHandlerRootView
       collapsable={false}
       style={StyleSheet.absoluteFill}

@@ -42,7 +42,7 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
 
 interface ScreenProps {
   title: string;
-  /** A task is closed; a page is gone back from. */
+  /** Which button leaves the screen: Close for a form, Back for a page. */
   leave?: 'back' | 'close';
   /** Takes the place of going back, for the button and for the phone's own Back. */
   onLeave?: () => void;
@@ -64,7 +64,7 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   useSystemBack(onLeave);
   return (
-    // The keyboard covers the home bar, so the room kept for that is given back.
+    // The keyboard covers the home bar, so the bar's padding is not needed above it.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
       <View
         className="flex-1 bg-page"

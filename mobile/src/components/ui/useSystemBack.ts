@@ -3,7 +3,7 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /**
- * Keeps a phone's own ways back from passing by `onBack`, which may have a question to ask.
+ * Sends the phone's own Back through `onBack`, which may ask before leaving.
  * Android's Back calls it. The swipe on iOS cannot wait for an answer, so it is turned off.
  */
 export function useSystemBack(onBack: (() => void) | undefined): void {

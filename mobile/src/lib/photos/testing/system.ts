@@ -57,6 +57,12 @@ class File extends Entry {
   get size() {
     return system.files.get(this.uri)?.size ?? 0;
   }
+  async text() {
+    return system.files.get(this.uri)!.head;
+  }
+  write(text: string) {
+    system.files.set(this.uri, { head: text, size: text.length });
+  }
   open() {
     const { head } = system.files.get(this.uri)!;
     const bytes = Uint8Array.from(head, (character) => character.charCodeAt(0));
@@ -82,6 +88,10 @@ class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error('Folder exists');
     system.folders.add(this.uri);
   }
+  delete() {
+    for (const file of this.list()) file.delete();
+    if (!system.folders.delete(this.uri)) throw new Error('No such folder');
+  }
   list() {
     return [...system.files.keys()]
       .filter((uri) => uri.startsWith(this.uri))
@@ -94,13 +104,14 @@ export const fileSystemModule = {
   Directory,
   FileMode: { ReadOnly: 'r' },
   Paths: {
+    cache: new Directory('file:///cache'),
     get document() {
       return new Directory(system.documents);
     },
   },
 };
 
-function held<Parts>(parts: Parts) {
+function releasable<Parts>(parts: Parts) {
   system.unreleased += 1;
   return { ...parts, release: () => void (system.unreleased -= 1) };
 }
@@ -111,7 +122,7 @@ export const manipulatorModule = {
     manipulate(source: string | { file: FakeFile }) {
       const file = typeof source === 'string' ? system.files.get(source)! : source.file;
       let { picture } = file;
-      return held({
+      return releasable({
         resize: (size: FakeFile['picture']) => (picture = size),
         async renderAsync() {
           if (!picture) throw new Error('Could not load the image');
@@ -121,7 +132,7 @@ export const manipulatorModule = {
             system.files.set(uri, { head: '', size, picture, savedAs });
             return { uri, ...picture };
           }
-          return held({ ...picture, file, saveAsync });
+          return releasable({ ...picture, file, saveAsync });
         },
       });
     },
