@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { TEXT_RULES } from '../text';
-import { editSchema, idSchema, textSchema } from './common';
+import { editSchema, idSchema, pageQuerySchema, textSchema } from './common';
 import { contributionSchema, newPostSchema } from './posts';
 
 export const commentSchema = contributionSchema.extend({ postId: idSchema, isAnswer: z.boolean() });
@@ -22,9 +22,14 @@ export const newCommentSchema = editSchema.extend({
 });
 export type NewComment = z.input<typeof newCommentSchema>;
 
+export const threadQuerySchema = pageQuerySchema.extend({
+  from: z.coerce.number().int().min(0).default(0).describe('The `sequence` at which to begin.'),
+});
+
 export const commentPageSchema = z.object({
   comments: z.array(commentSchema).describe('Oldest first.'),
   nextCursor: z.string().nullable(),
+  nextSequence: z.int().nullable().describe('That of the comment after this page.'),
 });
 export type CommentPage = z.infer<typeof commentPageSchema>;
 
@@ -39,6 +44,12 @@ const replySchema = z.object({
   unread: z.boolean(),
 });
 export type Reply = z.infer<typeof replySchema>;
+
+export const readMarkSchema = z.object({
+  postId: idSchema.optional().describe('Left out, it marks every post.'),
+  through: z.int().min(0).optional().describe('Replies with a later `sequence` stay unread.'),
+});
+export type ReadMark = z.infer<typeof readMarkSchema>;
 
 export const unreadRepliesSchema = z.object({ unreadCount: z.int() });
 export type UnreadReplies = z.infer<typeof unreadRepliesSchema>;

@@ -14,14 +14,14 @@ interface FeedState {
   error: Error | null;
   refresh: () => Promise<unknown>;
   reveal: () => void;
-  nextPage: NextPage;
+  nextPage: NextPage<string>;
 }
 
-export function useFeed(scope: FeedScope, isScrolledDown: () => boolean): FeedState {
+export function useFeed(scope: FeedScope, keepsPlace: () => boolean): FeedState {
   const account = useAccount();
   const queryKey = queryKeys.feed(scope);
   const view = account.liveCache.viewOf(scope);
-  const { data: feed, error, refetch } = useQuery(feedQuery(account, scope, isScrolledDown));
+  const { data: feed, error, refetch } = useQuery(feedQuery(account, scope, keepsPlace));
 
   const { filter } = scope;
   const isSaved = isSavedFeed(scope);
@@ -41,8 +41,10 @@ export function useFeed(scope: FeedScope, isScrolledDown: () => boolean): FeedSt
       ),
     nextPage: useNextPage({
       queryKey,
-      fetchPage: (cursor) => fetchFeedPage(account, scope, cursor),
-      append: appendPage,
+      fetchPage: (cursor: string) => fetchFeedPage(account, scope, cursor),
+      // After a refetch, the page may no longer join on to the list.
+      add: (list: Feed, cursor, page) =>
+        list.nextCursor === cursor ? appendPage(list, page) : list,
       apply: (list, change) => applyToFeed(list, change, view),
     }),
   };

@@ -2,47 +2,46 @@ import { useMutation, type QueryKey } from '@tanstack/react-query';
 import type { Change } from '@/lib/live/changes';
 import { useAccount } from './useAccount';
 
-export interface NextPage {
-  load: () => void;
+export interface NextPage<Start> {
+  load: (start: Start) => void;
+  /** Where the page that is loading, or has failed, starts. */
+  start: Start | undefined;
   isLoading: boolean;
   error: Error | null;
 }
 
-interface Paging<List, Page> {
+interface Paging<List, Page, Start> {
   queryKey: QueryKey;
-  fetchPage: (cursor: string) => Promise<Page>;
-  append: (list: List, page: Page) => List;
+  fetchPage: (start: Start) => Promise<Page>;
+  add: (list: List, start: Start, page: Page) => List;
   apply: (list: List, change: Change) => List;
 }
 
 /** Extends a cached list that live events also write to. */
-export function useNextPage<List extends { nextCursor: string | null }, Page>({
+export function useNextPage<List, Page, Start>({
   queryKey,
   fetchPage,
-  append,
+  add,
   apply,
-}: Paging<List, Page>): NextPage {
+}: Paging<List, Page, Start>): NextPage<Start> {
   const { liveCache, queryClient } = useAccount();
-  const current = (): List | undefined => queryClient.getQueryData<List>(queryKey);
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error, variables } = useMutation({
     mutationKey: queryKey,
     gcTime: 0,
-    mutationFn: async (cursor: string) => {
+    mutationFn: async (start: Start) => {
       const extended = await liveCache.fetchAndReplay(
         async () => {
-          const page = await fetchPage(cursor);
-          const list = current();
-          // After a refetch, the page may no longer join on to the list.
-          return list?.nextCursor === cursor ? append(list, page) : undefined;
+          const page = await fetchPage(start);
+          const list = queryClient.getQueryData<List>(queryKey);
+          return list && add(list, start, page);
         },
         (list, change) => list && apply(list, change),
       );
       queryClient.setQueryData(queryKey, extended);
     },
   });
-  const load = (): void => {
-    const cursor = current()?.nextCursor;
-    if (cursor && !queryClient.isMutating({ mutationKey: queryKey, exact: true })) mutate(cursor);
+  const load = (start: Start): void => {
+    if (!queryClient.isMutating({ mutationKey: queryKey, exact: true })) mutate(start);
   };
-  return { load, isLoading: isPending, error };
+  return { load, start: variables, isLoading: isPending, error };
 }

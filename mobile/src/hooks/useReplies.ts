@@ -12,35 +12,49 @@ export function useUnreadCount(): number {
   return useStore(useAccount().unreadReplies.store, ({ count }) => count);
 }
 
-export function useReplies(): UseInfiniteQueryResult<Reply[]> {
+export interface PostReplies {
+  post: Reply['post'];
+  replies: Reply[];
+}
+
+function groupByPost(replies: Reply[]): PostReplies[] {
+  const groups: Record<string, PostReplies> = {};
+  for (const reply of replies) {
+    (groups[reply.post.id] ??= { post: reply.post, replies: [] }).replies.push(reply);
+  }
+  return Object.values(groups);
+}
+
+/** The post with the newest reply comes first. */
+export function useReplies(): UseInfiniteQueryResult<PostReplies[]> {
   const account = useAccount();
   return useInfiniteQuery({
     queryKey: queryKeys.replies,
     queryFn: ({ pageParam }) => account.api.getReplies(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.replies),
+    select: ({ pages }) => groupByPost(pages.flatMap((page) => page.replies)),
     refetchOnMount: 'always',
   });
 }
 
-/** Marks a post's replies as read while its comments are on screen, those that arrive too. */
-export function useMarkRepliesRead(postId: string, areCommentsShown: boolean): void {
+/** Marks a post's replies as read, up to the sequence `through`, while they are on screen. */
+export function useMarkRepliesRead(postId: string, through: number | undefined): void {
   const account = useAccount();
   const unread = useUnreadCount();
   const token = useSession((session) => session.token);
   const isPresent = useConnectivity(({ isOnline, isForeground }) => isOnline && isForeground);
-  const isReading = useIsFocused() && isPresent && areCommentsShown;
+  const isReading = useIsFocused() && isPresent && through !== undefined;
   useEffect(() => {
     if (!isReading || !token || unread === 0) return;
     let isCurrent = true;
     account.api
-      .markRepliesRead(postId)
+      .markRepliesRead({ postId, through })
       .then(({ unreadCount }) => isCurrent && account.unreadReplies.set(unreadCount))
       // They stay unread, and the next visit tries again.
       .catch(() => undefined);
     return () => {
       isCurrent = false;
     };
-  }, [account, isReading, token, unread, postId]);
+  }, [account, isReading, token, unread, postId, through]);
 }

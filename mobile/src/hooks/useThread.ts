@@ -2,7 +2,7 @@ import { LIMITS, type CommentPage } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Change } from '@/lib/live/changes';
-import { appendComments, applyToThread, EMPTY_THREAD, type Thread } from '@/lib/live/thread';
+import { addPage, applyToThread, readThread, type Thread } from '@/lib/live/thread';
 import { useAccount } from './useAccount';
 import { useNextPage, type NextPage } from './useNextPage';
 
@@ -10,40 +10,34 @@ export interface ThreadState {
   thread: Thread | undefined;
   error: Error | null;
   refresh: () => Promise<unknown>;
-  nextPage: NextPage;
+  nextPage: NextPage<number>;
 }
 
-export function useThread(postId: string): ThreadState {
+/** A post's first comments, and those from the sequence `target` on. */
+export function useThread(postId: string, target = 0): ThreadState {
   const account = useAccount();
   const { liveCache, outbox, queryClient } = account;
   const queryKey = queryKeys.thread(postId);
   const apply = (thread: Thread, change: Change): Thread => applyToThread(thread, change, postId);
-  const fetchPage = async (cursor: string | null): Promise<CommentPage> => {
-    const page = await account.api.getComments(postId, cursor, LIMITS.maxPageSize);
+  const fetchPage = async (from: number): Promise<CommentPage> => {
+    const page = await account.api.getComments(postId, from, LIMITS.maxPageSize);
     for (const comment of page.comments) outbox.noteArrived(comment);
     return page;
   };
-  const fetchAsFarAsRead = async (): Promise<Thread> => {
-    const lastRead = queryClient.getQueryData<Thread>(queryKey)?.comments.at(-1)?.sequence ?? 0;
-    let thread = EMPTY_THREAD;
-    do thread = appendComments(thread, await fetchPage(thread.nextCursor));
-    while (thread.nextCursor && (thread.comments.at(-1)?.sequence ?? 0) < lastRead);
-    return thread;
-  };
+  const shown = (): number[] =>
+    queryClient.getQueryData<Thread>(queryKey)?.comments.map(({ sequence }) => sequence) ?? [];
 
-  const {
-    data: thread,
-    error,
-    refetch,
-  } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey,
-    queryFn: () => liveCache.fetchAndReplay(fetchAsFarAsRead, apply),
+    queryFn: () =>
+      liveCache.fetchAndReplay(() => readThread(fetchPage, [...shown(), target]), apply),
+    refetchOnMount: () => (target && !shown().includes(target) ? 'always' : true),
     structuralSharing: false,
   });
   return {
-    thread,
+    thread: data,
     error,
     refresh: refetch,
-    nextPage: useNextPage({ queryKey, fetchPage, append: appendComments, apply }),
+    nextPage: useNextPage({ queryKey, fetchPage, add: addPage, apply }),
   };
 }

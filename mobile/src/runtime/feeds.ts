@@ -33,11 +33,11 @@ export async function fetchFeedPage(
   return page;
 }
 
-/** `isScrolledDown` tells a refetch whether it must keep the reader's place. */
+/** `keepsPlace` tells a refetch whether new posts must wait, so that nothing moves. */
 export function feedQuery(
   account: Account,
   scope: FeedScope,
-  isScrolledDown: () => boolean = () => false,
+  keepsPlace: () => boolean = () => false,
 ): FetchQueryOptions<Feed> {
   const { liveCache, queryClient, savedCopies } = account;
   const queryKey = queryKeys.feed(scope);
@@ -45,8 +45,7 @@ export function feedQuery(
   const source = {
     fetchPage: (cursor: string | null, limit: number) =>
       fetchFeedPage(account, scope, cursor, limit),
-    postsBeingRead: () =>
-      (isScrolledDown() && queryClient.getQueryData<Feed>(queryKey)?.posts) || [],
+    postsBeingRead: () => (keepsPlace() && queryClient.getQueryData<Feed>(queryKey)?.posts) || [],
   };
   return {
     queryKey,

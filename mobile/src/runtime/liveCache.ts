@@ -1,12 +1,18 @@
-import type { FeedScope, Post } from '@nature-guide/contract';
-import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
+import type { FeedScope, Post, ReplyPage } from '@nature-guide/contract';
+import type { InfiniteData, QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 import { postIdOfThreadKey, queryKeys, scopeOfFeedKey } from '@/lib/api/queryKeys';
-import { applyToPost, type Change, type LivePost } from '@/lib/live/changes';
+import {
+  applyToPost,
+  applyToReplies,
+  updateEach,
+  type Change,
+  type LivePost,
+} from '@/lib/live/changes';
 import { applyToFeed, findPost, type Feed, type FeedView } from '@/lib/live/feed';
 import { applyToThread, type Thread } from '@/lib/live/thread';
 import { afterTouch } from '@/utils/touch';
 
-/** The feeds, posts and threads in one account's query cache, which live events keep current. */
+/** The feeds, posts, threads and replies in one account's query cache, which live events keep current. */
 export class LiveCache {
   /** For each fetch under way, the changes that have come since it began. */
   private readonly changeLogs = new Set<Change[]>();
@@ -20,7 +26,7 @@ export class LiveCache {
     return { ...scope, viewerId: this.viewerId };
   }
 
-  /** Applies a change to every feed, post and thread, so that all screens agree. */
+  /** Applies a change to every copy of what it is about, so that all screens agree. */
   apply(change: Change): void {
     for (const log of this.changeLogs) log.push(change);
     this.update<Feed>({ queryKey: queryKeys.allFeeds }, (feed, key) =>
@@ -30,6 +36,10 @@ export class LiveCache {
     this.update<Thread>({ queryKey: queryKeys.allThreads }, (thread, key) =>
       applyToThread(thread, change, postIdOfThreadKey(key)),
     );
+    this.update<InfiniteData<ReplyPage>>({ queryKey: queryKeys.replies }, (data) => {
+      const pages = updateEach(data.pages, (page) => applyToReplies(page, change));
+      return pages === data.pages ? data : { ...data, pages };
+    });
   }
 
   /** An answer can be older than events that overtook it, so those are applied to it again. */

@@ -39,6 +39,7 @@ function applyChangedPost(account: Account, post: Post): void {
       .getPost(post.id)
       .then((mine) => liveCache.apply({ type: 'post.read', post: mine }), ignoreFailure);
   }
+  refetch(account, queryKeys.namings(post.id), queryKeys.openQuestions);
   const wasRestored = queryClient.getQueryData(queryKeys.post(post.id)) === null;
   if (wasRestored) refetch(account, queryKeys.post(post.id), queryKeys.thread(post.id));
 }
@@ -64,15 +65,17 @@ export function handleEvent(account: Account, event: StreamEvent): void {
       return void resync(account);
     case 'comment.changed':
       return outbox.noteArrived(event.comment);
-    case 'comment.removed':
+    case 'post.new':
+      return event.post.isQuestion ? refetch(account, queryKeys.openQuestions) : undefined;
     case 'post.removed':
     case 'profile.removed':
-      return refetch(account, queryKeys.replies);
+      return refetch(account, queryKeys.replies, queryKeys.openQuestions);
     case 'like.changed':
       return refetch(account, queryKeys.feed({ filter: 'liked' }));
     case 'replies.unread':
       return unreadReplies.set(event.unreadCount);
     case 'profile.changed':
+      refetch(account, queryKeys.allNamings);
       return updateOwnProfile(event.author);
     case 'catalog.changed':
       return refetch(account, queryKeys.catalog, queryKeys.taken);

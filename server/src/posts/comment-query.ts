@@ -66,11 +66,12 @@ export async function readThread(
   db: Db,
   postId: string,
   viewerId: string | null,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, from }: PageQuery & { from: number },
 ): Promise<CommentPage> {
-  const [after = 0] = readCursor(cursor);
+  const [after = from - 1] = readCursor(cursor);
   await requirePost(db, postId, viewerId);
   const found = await selectThread(db, { postId, viewerId, after, limit: limit + 1 });
   const { rows, nextCursor } = toPage(found, limit, ({ sequence }) => [sequence]);
-  return { comments: rows.map((row) => toComment(row, viewerId)), nextCursor };
+  const comments = rows.map((row) => toComment(row, viewerId));
+  return { comments, nextCursor, nextSequence: found[limit]?.sequence ?? null };
 }

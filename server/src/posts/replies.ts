@@ -104,18 +104,21 @@ export async function readReplies(
   return { replies, nextCursor, unreadCount: await countUnread(db, profileId) };
 }
 
-/** Marks one post's replies, or with no post all of them. */
+/** Marks one post's replies, or with no post all of them, up to a comment's sequence. */
 export function markRepliesRead(
   { write }: Storage,
   profileId: string,
   postId?: string,
+  through = NEWEST,
 ): Promise<UnreadReplies> {
   return write(async (tx, announce) => {
+    const unread = sql`from comments where "postId" = "readMarks"."postId" and sequence > "readThrough"`;
     const readThrough = sql<number>`coalesce(
-      (select max(sequence) from comments where "postId" = "readMarks"."postId"), "readThrough")`;
+      (select max(sequence) ${unread} and sequence <= ${through}), "readThrough")`;
+    const hasUnread = sql<boolean>`exists (select 1 ${unread} and sequence > ${through})`;
     const marks = tx
       .updateTable('readMarks')
-      .set({ hasUnread: false, readThrough })
+      .set({ hasUnread, readThrough })
       .where('profileId', '=', profileId)
       .where(HAS_UNREAD);
     const chosen = postId ? marks.where('postId', '=', postId) : marks;

@@ -4,7 +4,6 @@ import {
   feedPageSchema,
   feedQuerySchema,
   idParamsSchema,
-  idSchema,
   likeResultSchema,
   likeWishSchema,
   namingListSchema,
@@ -13,8 +12,10 @@ import {
   openQuestionsSchema,
   pageQuerySchema,
   postSchema,
+  readMarkSchema,
   replyPageSchema,
   submissionKeySchema,
+  threadQuerySchema,
   unreadRepliesSchema,
 } from '@nature-guide/contract/schemas';
 import { z } from 'zod';
@@ -105,7 +106,7 @@ export const postRoutes: Routes = async (app, { context }) => {
         summary: "A page of a post's comments",
         tags,
         params,
-        querystring: pageQuerySchema,
+        querystring: threadQuerySchema,
         response: { 200: commentPageSchema },
       },
     },
@@ -214,10 +215,11 @@ export const postRoutes: Routes = async (app, { context }) => {
       schema: {
         summary: "Mark a post's replies as read, or with no post all of them",
         tags,
-        body: z.object({ postId: idSchema.optional() }).nullish(),
+        body: readMarkSchema.nullish(),
         response: { 200: unreadRepliesSchema },
       },
     },
-    (request) => markRepliesRead(context, accountOf(request).id, request.body?.postId),
+    (request) =>
+      markRepliesRead(context, accountOf(request).id, request.body?.postId, request.body?.through),
   );
 };

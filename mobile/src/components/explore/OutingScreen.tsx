@@ -5,7 +5,6 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PostButton } from '@/components/stream/PostButton';
 import { PostFeed } from '@/components/stream/PostFeed';
 import { Button, IconButton, Screen, Segments } from '@/components/ui';
 import { useTakenMark } from '@/hooks/useTaken';
@@ -21,17 +20,26 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('about');
   const { record, mark } = useTakenMark(outing.id);
   const isOffered = outing.status === 'published';
-  const footer = (
-    <View className="flex-row flex-wrap gap-2">
-      <Button className="grow" weight="outline" tone="river" label="Mark as taken" onPress={mark} />
-      <Button
-        className="grow-[6]"
-        glyph={Navigation}
-        label="Start"
-        onPress={() => router.push(`${outingPath(outing.id)}/guide`)}
-      />
-    </View>
-  );
+  const footer =
+    tab === 'stream' ? (
+      <Button glyph={Camera} label="Post" onPress={() => postAbout(outing)} />
+    ) : (
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          className="grow"
+          weight="outline"
+          tone="river"
+          label="Mark as taken"
+          onPress={mark}
+        />
+        <Button
+          className="grow-[6]"
+          glyph={Navigation}
+          label="Start"
+          onPress={() => router.push(`${outingPath(outing.id)}/guide`)}
+        />
+      </View>
+    );
   return (
     <Screen
       title={tab === 'about' ? 'Outing' : outing.title}
@@ -43,7 +51,7 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
           onPress={() => shareOuting(outing, 'An outing to try')}
         />
       }
-      footer={isOffered && tab === 'about' && footer}
+      footer={isOffered && footer}
     >
       <View className="px-4 pb-3">
         <Segments options={TABS} value={tab} onChange={setTab} />
@@ -51,17 +59,14 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
       {tab === 'about' ? (
         <OutingAbout outing={outing} record={record} />
       ) : (
-        <>
-          <PostFeed
-            scope={{ filter: 'all', outingId: outing.id }}
-            empty={{
-              glyph: Camera,
-              title: 'No posts from here yet',
-              message: 'Share what you see on this outing.',
-            }}
-          />
-          {isOffered && <PostButton onPress={() => postAbout(outing)} />}
-        </>
+        <PostFeed
+          scope={{ filter: 'all', outingId: outing.id }}
+          empty={{
+            glyph: Camera,
+            title: 'No posts from here yet',
+            message: 'Share what you see on this outing.',
+          }}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
-import { DefaultTheme, router, Stack, ThemeProvider, useIsFocused } from 'expo-router';
+import { SIGNED_IN_ROUTE } from '@nature-guide/contract';
+import { DefaultTheme, router, Stack, ThemeProvider, useIsFocused, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
@@ -6,7 +7,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAccount, useScreenState } from '@/hooks/useAccount';
 import { useAppReady } from '@/hooks/useAppReady';
+import { changeSession } from '@/runtime/session';
 import { startApp } from '@/runtime/startApp';
+import { useSession } from '@/store/session';
 import { usePalette } from '@/theme';
 import { TOUCH_WATCHERS } from '@/utils/touch';
 import { AccountScope } from './AccountScope';
@@ -31,6 +34,18 @@ function StackLayer({ children }: { children: ReactElement }): ReactElement {
 function Viewer(): ReactElement | null {
   const viewing = useScreenState((state) => state.viewing);
   return viewing && <PhotoViewer {...viewing} />;
+}
+
+const BEFORE_BROWSING = ['/', '/welcome', `/${SIGNED_IN_ROUTE}`];
+
+/** Someone who came by a link is already browsing, so no way to the stream leads them to Welcome. */
+function SkipWelcome(): null {
+  const isBrowsing = !BEFORE_BROWSING.includes(usePathname());
+  useEffect(() => {
+    if (isBrowsing && !useSession.getState().hasSeenWelcome)
+      void changeSession({ hasSeenWelcome: true });
+  }, [isBrowsing]);
+  return null;
 }
 
 function useAccountChanges(): void {
@@ -76,6 +91,7 @@ function App({ children }: AppShellProps): ReactElement {
           <ToastHost />
         </View>
       </View>
+      <SkipWelcome />
       <AccountScope>
         <OfflinePrefetch />
         <Viewer />

@@ -1,11 +1,18 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable, AppText } from '@/components/ui';
 
 const FOLDED_LINES = 6;
 // A rough count of lines, made without measuring so that a card has its height on first layout.
 const UNITS_PER_LINE = 40;
+
+// Few texts have a link, so the library that finds them is fetched for the first that does.
+const LinkedText = lazy(() =>
+  import('./LinkedText').catch(() => ({
+    default: ({ text }: { text: string }): ReactNode => text,
+  })),
+);
 
 function isLong(text: string): boolean {
   const lines = text
@@ -16,24 +23,33 @@ function isLong(text: string): boolean {
 
 interface FoldedTextProps {
   text: string;
+  /** Never folds. */
+  isWhole?: boolean;
   /** A shortcut for fingers. Screen readers skip the text: they get it from the link that does the same. */
   onPress?: () => void;
 }
 
 /** What a person wrote, folded when it is long. */
-export function FoldedText({ text, onPress }: FoldedTextProps): ReactElement {
+export function FoldedText({ text, isWhole, onPress }: FoldedTextProps): ReactElement {
   const [unfolded, setUnfolded] = useRecyclingState(false, [text]);
-  const folds = isLong(text);
+  const folds = !isWhole && isLong(text);
+  const hasLink = /https?:\/\//i.test(text);
   return (
     <View>
       <AppText
         numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined}
         className="overflow-hidden"
         onPress={onPress}
-        aria-hidden={Boolean(onPress)}
+        aria-hidden={Boolean(onPress) && !hasLink}
         suppressHighlighting
       >
-        {text}
+        {hasLink ? (
+          <Suspense fallback={text}>
+            <LinkedText text={text} />
+          </Suspense>
+        ) : (
+          text
+        )}
       </AppText>
       {folds && (
         <Touchable

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Camera from 'lucide-react-native/icons/camera';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import User from 'lucide-react-native/icons/user';
@@ -13,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Icon, Touchable, AppText, type Glyph } from '@/components/ui';
 import { useUnreadCount } from '@/hooks/useReplies';
+import { withAccount } from '@/runtime/signInGate';
 import { SPRING } from '@/theme';
 import { UnreadDot } from './UnreadDot';
 
@@ -35,14 +38,10 @@ function BouncingIcon({ glyph, isChosen }: { glyph: Glyph; isChosen: boolean }):
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+function Tabs({ state, navigation }: BottomTabBarProps): ReactElement {
   const unreadReplies = useUnreadCount();
   return (
-    <View
-      role="tablist"
-      className="flex-row border-t border-line bg-paper"
-      style={{ paddingBottom: insets.bottom }}
-    >
+    <View role="tablist" className="flex-1 flex-row">
       {TABS.map(({ name, label, glyph }) => {
         const route = state.routes.find((each) => each.name === name);
         const isChosen = route === state.routes[state.index];
@@ -68,13 +67,46 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <AppText
               kind="captionLabel"
               tone={isChosen ? 'fern' : 'faded'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.3}
+              className="web:text-[length:min(0.75rem,16px)] web:leading-[1.35]"
             >
               {label}
             </AppText>
           </Touchable>
         );
       })}
+    </View>
+  );
+}
+
+/** The Post button stands in the bar, where it is always under the thumb and never over a post. */
+export function TabBar(bar: BottomTabBarProps): ReactElement {
+  const compose = (): void =>
+    withAccount('post', () => {
+      // So that closing the composer shows the post on its way.
+      bar.navigation.navigate('index');
+      router.navigate('/compose');
+    });
+  return (
+    <View
+      className="flex-row items-center border-t border-line bg-paper pr-3"
+      style={{ paddingBottom: bar.insets.bottom }}
+    >
+      <Tabs {...bar} />
+      <Touchable
+        onPress={compose}
+        className="ml-1 min-h-11 flex-row items-center gap-1.5 rounded-full bg-fern px-4"
+      >
+        <Icon glyph={Camera} tone="onFill" />
+        <AppText
+          kind="label"
+          tone="onFill"
+          maxFontSizeMultiplier={1.15}
+          className="web:text-[length:min(1rem,18px)]"
+        >
+          Post
+        </AppText>
+      </Touchable>
     </View>
   );
 }

@@ -1,34 +1,46 @@
 import type { Comment } from '@nature-guide/contract';
-import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
-import { Badge, IconButton } from '@/components/ui';
+import { PhotoGrid } from '@/components/shared/PhotoGrid';
+import { AppText, IconButton } from '@/components/ui';
 import { HiddenBanner } from './HiddenBanner';
 import { openItemMenu } from './itemActions';
 import { PostTags } from './PostTags';
 
-export function AnswerBadge(): ReactElement {
-  return <Badge glyph={Check} label="Answer" tone="fern" />;
+/** Plain words, since its author already wears a green badge. */
+export function AnswerMark(): ReactElement {
+  return <AppText kind="captionLabel">Answer</AppText>;
+}
+
+interface CommentRowProps {
+  comment: Comment;
+  /** The reader has just been brought to it. */
+  isMarked: boolean;
 }
 
 export const CommentRow = memo(function CommentRow({
   comment,
-}: {
-  comment: Comment;
-}): ReactElement {
+  isMarked,
+}: CommentRowProps): ReactElement {
+  const surface = comment.isAnswer ? 'border-line bg-paper pb-3' : 'border-transparent';
   return (
     <View
       role="article"
-      className={`gap-1.5 rounded-card border px-3 py-2 ${comment.isAnswer ? 'border-fern bg-paper pb-3' : 'border-transparent'}`}
+      aria-current={isMarked}
+      className={`gap-1.5 rounded-card border px-3 py-2 ${surface}`}
     >
+      {isMarked && (
+        <View className="pointer-events-none absolute -inset-px rounded-card border-2 border-amber" />
+      )}
       <View className="flex-row items-center">
         <Byline
           author={comment.author}
           time={comment.createdAt}
-          badges={comment.isAnswer && <AnswerBadge />}
+          notes={[comment.editedAt && 'Edited']}
+          badges={comment.isAnswer && <AnswerMark />}
         />
         <IconButton
           glyph={Ellipsis}
@@ -39,7 +51,8 @@ export const CommentRow = memo(function CommentRow({
       </View>
       <HiddenBanner hidden={comment.hidden} />
       <View className="gap-2.5 pl-13">
-        <FoldedText text={comment.text} />
+        <FoldedText text={comment.text} isWhole />
+        {!comment.hidden && <PhotoGrid photos={comment.photos} />}
         <PostTags species={comment.species} />
       </View>
     </View>

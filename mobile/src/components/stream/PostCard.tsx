@@ -8,13 +8,15 @@ import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
-import { Badge, Card, IconButton, Touchable, AppText } from '@/components/ui';
+import { Badge, Card, IconButton, Touchable } from '@/components/ui';
+import { useAppConfig } from '@/hooks/useAppConfig';
 import { useNow } from '@/hooks/useNow';
 import { useSession, type Session } from '@/store/session';
+import { AnswerPreview } from './AnswerPanel';
 import { HiddenBanner } from './HiddenBanner';
 import { openItemMenu } from './itemActions';
 import { PostActions } from './PostActions';
-import { postSummary } from './postSummary';
+import { earlierTime, postSummary } from './postSummary';
 import { PostTags } from './PostTags';
 
 export function mayAnswer({ profile }: Session, post: Post): boolean {
@@ -23,7 +25,7 @@ export function mayAnswer({ profile }: Session, post: Post): boolean {
 
 function QuestionBadge({ post }: { post: Post }): ReactElement | null {
   if (!post.isQuestion) return null;
-  if (post.answer) return <Badge glyph={Check} label="Answered" tone="fern" />;
+  if (post.isAnswered) return <Badge glyph={Check} label="Answered" tone="fern" />;
   return <Badge glyph={CircleQuestionMark} label="Open question" tone="amber" />;
 }
 
@@ -35,15 +37,21 @@ interface PostCardProps {
 
 export const PostCard = memo(function PostCard({ post, onComment }: PostCardProps): ReactElement {
   const now = useNow();
-  const awaitsMyAnswer = useSession((session) => !post.answer && mayAnswer(session, post));
+  const awaitsMyAnswer = useSession((session) => !post.isAnswered && mayAnswer(session, post));
+  const timeZone = useAppConfig({ enabled: false })?.region.timeZone;
   const isInFeed = !onComment;
   const open = (): void => router.navigate(postPath(post.id));
-  const openToWrite = (): void => router.navigate(`${postPath(post.id)}?write=1`);
+  const openToWrite = (as: 'answer' | 'comment') => (): void =>
+    router.navigate(`${postPath(post.id)}?write=${as}`);
   const byline = (
     <Byline
       author={post.author}
       time={post.createdAt}
-      writtenAt={post.writtenAt}
+      notes={[
+        earlierTime(post, now, timeZone),
+        post.editedAt && 'Edited',
+        post.hidePlace && !post.outing && 'Private place',
+      ]}
       badges={<QuestionBadge post={post} />}
     />
   );
@@ -75,29 +83,20 @@ export const PostCard = memo(function PostCard({ post, onComment }: PostCardProp
         />
       </View>
       <HiddenBanner hidden={post.hidden} />
-      <FoldedText text={post.text} onPress={isInFeed ? open : undefined} />
+      <FoldedText text={post.text} isWhole={!isInFeed} onPress={isInFeed ? open : undefined} />
       {!post.hidden && <PhotoGrid photos={post.photos} />}
-      <PostTags outing={post.outing} species={post.species} />
-      {isInFeed && post.answer && (
-        <Touchable
-          aria-hidden
-          tabIndex={-1}
-          onPress={open}
-          className="gap-1.5 rounded-chip bg-page p-2.5"
-        >
-          <View className="flex-row">
-            <Byline author={post.answer.author} compact />
-          </View>
-          <AppText kind="small" numberOfLines={4}>
-            {post.answer.text}
-          </AppText>
-        </Touchable>
-      )}
+      <PostTags
+        outing={post.outing}
+        hidePlace={post.hidePlace}
+        species={post.namingCount === 0 ? post.species : null}
+        isGuess={post.isQuestion}
+      />
+      {isInFeed && <AnswerPreview post={post} onPress={open} />}
       {!post.hidden && (
         <PostActions
           post={post}
-          onComment={onComment ?? (post.commentCount > 0 ? open : openToWrite)}
-          onAnswer={isInFeed && awaitsMyAnswer ? openToWrite : undefined}
+          onComment={onComment ?? (post.commentCount > 0 ? open : openToWrite('comment'))}
+          onAnswer={isInFeed && awaitsMyAnswer ? openToWrite('answer') : undefined}
         />
       )}
     </Card>

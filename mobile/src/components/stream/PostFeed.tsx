@@ -1,8 +1,8 @@
 import type { FeedScope } from '@nature-guide/contract';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PendingPostCard } from '@/components/compose/PendingPostCard';
 import { ListEnd } from '@/components/shared/ListEnd';
@@ -10,6 +10,7 @@ import { PullToRefresh } from '@/components/shared/PullToRefresh';
 import { EmptyState, LoadFailure, type EmptyStateProps } from '@/components/ui';
 import { useFeed } from '@/hooks/useFeed';
 import { useDiscardedKeys, usePendingPosts, useStuckComments } from '@/hooks/useOutbox';
+import { TOP_TOLERANCE, useReaderPlace } from '@/hooks/useReaderPlace';
 import { useIsCutOff } from '@/store/connectivity';
 import { afterTouch, DRAG_WATCHERS } from '@/utils/touch';
 import { feedRows, type FeedRow } from './feedRows';
@@ -19,7 +20,6 @@ import { PendingCommentRow } from './PendingCommentRow';
 import { PostCard } from './PostCard';
 import { PostSkeleton } from './PostSkeleton';
 
-const TOP_TOLERANCE = 8;
 const JUST_ARRIVED_MS = 3000;
 
 function renderRow({ item: row }: ListRenderItemInfo<FeedRow>): ReactElement {
@@ -52,12 +52,8 @@ interface PostFeedProps {
 /** Every list of posts in the app: live, endless, and with the reader's unsent posts on top. */
 export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps): ReactElement {
   const list = useRef<FlashListRef<FeedRow>>(null);
-  const offset = useRef(0);
-  const [isAtTop, setIsAtTop] = useState(true);
-  const { feed, error, refresh, reveal, nextPage } = useFeed(
-    scope,
-    () => offset.current > TOP_TOLERANCE,
-  );
+  const place = useReaderPlace(useIsFocused() && isShown);
+  const { feed, error, refresh, reveal, nextPage } = useFeed(scope, place.mustBeKept);
   const pendingPosts = usePendingPosts();
   const stuckComments = useStuckComments();
   const discardedKeys = useDiscardedKeys();
@@ -72,20 +68,32 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     isCutOff: isCutOff || Boolean(error),
   });
   const newPostCount = feed?.newPosts.length ?? 0;
+  const { followsNews, noteNews, release } = place;
+  useEffect(() => noteNews(newPostCount), [noteNews, newPostCount]);
 
-  const jumpToTop = (): void =>
-    list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
-  useScrollToTop(isShown ? list : NO_LIST);
+  const showNewest = useCallback(
+    (animated = false): void => {
+      release();
+      list.current?.scrollToOffset({ offset: 0, animated, skipFirstItemOffset: true });
+    },
+    [release],
+  );
+  useScrollToTop(
+    useMemo(
+      () => ({ current: isShown ? { scrollToTop: () => showNewest(true) } : null }),
+      [isShown, showNewest],
+    ),
+  );
 
   useEffect(() => {
-    if (!isAtTop || newPostCount === 0) return;
+    if (!followsNews || newPostCount === 0) return;
     afterTouch(() => {
-      if (offset.current > TOP_TOLERANCE) return;
+      if (place.mustBeKept()) return;
       // A phone's list holds its place and then slides up to the new post. This skips both.
       if (reducesMotion) list.current?.prepareForLayoutAnimationRender();
       reveal();
     });
-  }, [isAtTop, newPostCount, reveal, reducesMotion]);
+  });
 
   // The author is taken to a post that they have just written.
   const newestWrittenAt = rows.find((row) => row.type === 'pending')?.pending.item.createdAt ?? 0;
@@ -93,13 +101,10 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
   useEffect(() => {
     if (newestWrittenAt <= lastJumpedFor.current) return;
     lastJumpedFor.current = newestWrittenAt;
-    jumpToTop();
-  }, [newestWrittenAt]);
+    showNewest();
+  }, [newestWrittenAt, showNewest]);
 
-  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    offset.current = nativeEvent.contentOffset.y;
-    setIsAtTop(offset.current <= TOP_TOLERANCE);
-  };
+  const loadMore = (): void => void (feed?.nextCursor && nextPage.load(feed.nextCursor));
 
   const footer = (): ReactElement => {
     if (!feed && error) return <LoadFailure subject="posts" error={error} onRetry={refresh} />;
@@ -115,14 +120,14 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
         endNote={feed.isComplete ? 'You have reached the end of the trail.' : null}
         // A failed refresh of a whole feed is told by the banner at its top.
         error={feed.isComplete ? null : (nextPage.error ?? error)}
-        onRetry={feed.nextCursor ? nextPage.load : refresh}
+        onRetry={feed.nextCursor ? loadMore : refresh}
       />
     );
   };
 
   return (
     <View className="flex-1">
-      <NewPostsPill count={isAtTop || !isShown ? 0 : newPostCount} onPress={jumpToTop} />
+      <NewPostsPill count={place.hasRoomForPill ? newPostCount : 0} onPress={() => showNewest()} />
       <FlashList
         ref={list}
         data={rows}
@@ -133,14 +138,14 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
         // this on, since iOS scrolls by a stale anchor when it is switched off and on again.
         maintainVisibleContentPosition={
           Platform.OS === 'web'
-            ? { disabled: isAtTop }
+            ? { disabled: place.isAtTop }
             : { autoscrollToTopThreshold: TOP_TOLERANCE }
         }
-        onScroll={onScroll}
+        onScroll={place.onScroll}
         scrollEventThrottle={16}
-        onEndReached={nextPage.load}
+        onEndReached={loadMore}
         onEndReachedThreshold={2}
-        refreshControl={<PullToRefresh onPull={refresh} />}
+        refreshControl={<PullToRefresh onPull={() => refresh().finally(release)} />}
         ListHeaderComponent={header}
         ListFooterComponent={<View className="pb-20">{footer()}</View>}
         {...DRAG_WATCHERS}
@@ -148,5 +153,3 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
     </View>
   );
 }
-
-const NO_LIST = { current: null };

@@ -5,17 +5,16 @@ import { ScrollView } from 'react-native';
 import { EmptyState, LoadFailure, Screen } from '@/components/ui';
 import { usePost } from '@/hooks/usePost';
 import { PostSkeleton } from './PostSkeleton';
-import { PostThread } from './PostThread';
+import { PostThread, type ThreadEntry } from './PostThread';
 import { StrandedDraft } from './StrandedDraft';
 
-interface PostScreenProps {
+interface PostScreenProps extends ThreadEntry {
   postId: string;
-  startsWriting: boolean;
 }
 
-export function PostScreen({ postId, startsWriting }: PostScreenProps): ReactElement {
+export function PostScreen({ postId, ...entry }: PostScreenProps): ReactElement {
   const { data: post, error, refetch } = usePost(postId);
-  if (post) return <PostThread post={post} startsWriting={startsWriting} />;
+  if (post) return <PostThread post={post} {...entry} />;
   return (
     <Screen title="Post">
       <ScrollView contentContainerClassName="gap-2 px-4 pb-4">

@@ -1,15 +1,40 @@
-import { outingPath, type Post } from '@nature-guide/contract';
+import { outingPath, type Post, type SpeciesLabel } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Leaf from 'lucide-react-native/icons/leaf';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui';
 
+interface SpeciesChipProps {
+  species: SpeciesLabel;
+  isGuess?: boolean;
+}
+
+export function SpeciesChip({ species, isGuess }: SpeciesChipProps): ReactElement {
+  const label = isGuess ? `Guess: ${species.commonName}` : species.commonName;
+  return (
+    <Chip
+      glyph={Leaf}
+      tone="fern"
+      label={label}
+      spokenLabel={isGuess ? label : `Species: ${label}`}
+      onPress={() => router.navigate(`/sightings/${species.id}`)}
+    />
+  );
+}
+
+type PostTagsProps = Partial<Pick<Post, 'outing' | 'species' | 'hidePlace'>> & {
+  isGuess?: boolean;
+};
+
 export function PostTags({
   outing,
   species,
-}: Partial<Pick<Post, 'outing' | 'species'>>): ReactElement | null {
+  hidePlace,
+  isGuess,
+}: PostTagsProps): ReactElement | null {
   if (!outing && !species) return null;
   const outingLabel =
     outing?.status === 'retired' ? `No longer offered: ${outing.title}` : outing?.title;
@@ -17,22 +42,14 @@ export function PostTags({
     <View className="-my-2 flex-row flex-wrap gap-x-2">
       {outing && outingLabel && (
         <Chip
-          glyph={MapPin}
+          glyph={hidePlace ? Lock : MapPin}
           tone="river"
-          label={outingLabel}
-          spokenLabel={`Outing: ${outingLabel}`}
+          label={hidePlace ? `Only you: ${outingLabel}` : outingLabel}
+          spokenLabel={`${hidePlace ? 'Outing, shown only to you' : 'Outing'}: ${outingLabel}`}
           onPress={() => router.navigate(outingPath(outing.id))}
         />
       )}
-      {species && (
-        <Chip
-          glyph={Leaf}
-          tone="fern"
-          label={species.commonName}
-          spokenLabel={`Species: ${species.commonName}`}
-          onPress={() => router.navigate(`/sightings/${species.id}`)}
-        />
-      )}
+      {species && <SpeciesChip species={species} isGuess={isGuess} />}
     </View>
   );
 }

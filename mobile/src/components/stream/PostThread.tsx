@@ -1,92 +1,100 @@
-import type { Comment, Post } from '@nature-guide/contract';
+import { postPath, type Post } from '@nature-guide/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
-import { ListEnd } from '@/components/shared/ListEnd';
-import { Skeleton, Button, LoadFailure, RowSkeleton, Screen, AppText } from '@/components/ui';
+import { AppText, Button, Screen } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { useNextQuestion } from '@/hooks/useAnswers';
+import type { NextPage } from '@/hooks/useNextPage';
 import { useDiscardedKeys, usePendingComments } from '@/hooks/useOutbox';
 import { useMarkRepliesRead } from '@/hooks/useReplies';
 import { useThread } from '@/hooks/useThread';
 import { messageOf } from '@/lib/api/client';
-import type { PendingComment } from '@/lib/outbox';
+import { lastReached } from '@/lib/live/thread';
+import { useSession } from '@/store/session';
+import { AnswerPanel } from './AnswerPanel';
 import { CommentBox } from './CommentBox';
 import { CommentRow } from './CommentRow';
 import { PendingCommentRow } from './PendingCommentRow';
-import { PostCard } from './PostCard';
+import { mayAnswer, PostCard } from './PostCard';
+import { ThreadEnd } from './ThreadEnd';
+import { threadRows, type ThreadRow } from './threadRows';
 
-type ThreadRow =
-  | { type: 'comment'; key: string; comment: Comment }
-  | { type: 'gap'; key: string }
-  | { type: 'pending'; key: string; pending: PendingComment };
+const MARKED_MS = 3000;
 
-interface PostThreadProps {
-  post: Post;
-  startsWriting: boolean;
+function MoreComments({
+  from,
+  nextPage,
+}: {
+  from: number;
+  nextPage: NextPage<number>;
+}): ReactElement {
+  const isAsked = nextPage.start === from;
+  return (
+    <>
+      <Button
+        weight="outline"
+        label="Show more comments"
+        busy={isAsked && nextPage.isLoading}
+        onPress={() => nextPage.load(from)}
+      />
+      {isAsked && nextPage.error && (
+        <AppText role="alert" kind="small" tone="berry" className="pt-2 text-center">
+          {messageOf(nextPage.error)}
+        </AppText>
+      )}
+    </>
+  );
 }
 
-export function PostThread({ post, startsWriting }: PostThreadProps): ReactElement {
+function NextQuestion({ answered }: { answered: Post }): ReactElement | null {
+  const next = useNextQuestion(answered);
+  if (!next) return null;
+  const goOn = (): void => router.replace(`${postPath(next.id)}?write=answer`);
+  return <Button weight="text" label="Next question" onPress={goOn} />;
+}
+
+/** How the reader came to the post. */
+export interface ThreadEntry {
+  opensAs?: 'answer' | 'comment';
+  /** The sequence of the comment to land on. */
+  target?: number;
+}
+
+export function PostThread({ post, opensAs, target }: ThreadEntry & { post: Post }): ReactElement {
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const input = useRef<TextInput>(null);
-  const { thread, error, refresh, nextPage } = useThread(post.id);
+  const { id: readerId } = useAccount();
+  const state = useThread(post.id, target);
+  const { thread, error, nextPage } = state;
   const pendingComments = usePendingComments(post.id);
-  const discardedKeys = useDiscardedKeys();
-  useMarkRepliesRead(post.id, thread !== undefined && !error);
+  const rows = threadRows(thread, pendingComments, useDiscardedKeys());
+  useMarkRepliesRead(post.id, thread && !error ? lastReached(thread) : undefined);
+  const hasAnswered =
+    useSession((session) => mayAnswer(session, post)) &&
+    (pendingComments.some(({ item }) => item.content.isAnswer) ||
+      thread?.comments.some(({ isAnswer, profileId }) => isAnswer && profileId === readerId));
 
-  const rowsOf = (comments: Comment[] = []): ThreadRow[] =>
-    comments
-      .filter(({ submissionKey }) => !submissionKey || !discardedKeys.includes(submissionKey))
-      .map((comment) => ({ type: 'comment', key: comment.id, comment }));
-  const rows: ThreadRow[] = [
-    ...rowsOf(thread?.comments),
-    ...(thread?.nextCursor ? [{ type: 'gap', key: 'gap' } as const] : []),
-    ...rowsOf(thread?.latest),
-    ...pendingComments.map(
-      (pending) => ({ type: 'pending', key: pending.item.key, pending }) as const,
-    ),
-  ];
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [marked, setMarked] = useState(target);
+  const markedIndex = rows.findIndex((row) => row.type === 'comment' && row.sequence === marked);
+  useEffect(() => {
+    if (!isLaidOut || markedIndex < 0) return;
+    void list.current?.scrollToIndex({ index: markedIndex, viewPosition: 0.3, animated: false });
+    const timer = setTimeout(() => setMarked(undefined), MARKED_MS);
+    return () => clearTimeout(timer);
+  }, [isLaidOut, markedIndex]);
 
   const renderRow = ({ item: row }: { item: ThreadRow }): ReactElement => (
     <View className="px-4 pb-2">
-      {row.type === 'comment' && <CommentRow comment={row.comment} />}
-      {row.type === 'pending' && <PendingCommentRow key={row.key} pending={row.pending} />}
-      {row.type === 'gap' && (
-        <>
-          <Button
-            weight="outline"
-            label="Show more comments"
-            busy={nextPage.isLoading}
-            onPress={nextPage.load}
-          />
-          {nextPage.error && (
-            <AppText role="alert" kind="small" tone="berry" className="pt-2 text-center">
-              {messageOf(nextPage.error)}
-            </AppText>
-          )}
-        </>
+      {row.type === 'comment' && (
+        <CommentRow comment={row.comment} isMarked={row.sequence === marked} />
       )}
+      {row.type === 'pending' && <PendingCommentRow key={row.key} pending={row.pending} />}
+      {row.type === 'gap' && <MoreComments from={row.sequence} nextPage={nextPage} />}
     </View>
   );
-
-  const footer = (): ReactElement => {
-    if (!thread && error) return <LoadFailure subject="comments" error={error} onRetry={refresh} />;
-    if (!thread) {
-      return (
-        <Skeleton label="Loading comments">
-          <RowSkeleton />
-          <RowSkeleton />
-        </Skeleton>
-      );
-    }
-    if (error) return <ListEnd endNote={null} error={error} onRetry={refresh} />;
-    const emptyNote = post.isQuestion
-      ? 'No comments yet. Local naturalists can see this question.'
-      : 'No comments yet. Be the first.';
-    return (
-      <AppText kind="small" tone="faded" className="text-center">
-        {thread.nextCursor ? '' : rows.length === 0 ? emptyNote : 'That is every comment so far.'}
-      </AppText>
-    );
-  };
 
   // After the frame in which the new row is laid out.
   const showNewComment = (): void => void requestAnimationFrame(() => list.current?.scrollToEnd());
@@ -94,12 +102,13 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
   return (
     <Screen
       title={post.isQuestion ? 'Question' : 'Post'}
+      actions={hasAnswered && <NextQuestion answered={post} />}
       footer={
         !post.hidden && (
           <CommentBox
             post={post}
             inputRef={input}
-            autoFocus={startsWriting}
+            autoFocus={opensAs !== undefined}
             onAdded={showNewComment}
           />
         )
@@ -112,15 +121,21 @@ export function PostThread({ post, startsWriting }: PostThreadProps): ReactEleme
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         keyboardShouldPersistTaps="handled"
+        onLoad={() => setIsLaidOut(true)}
         ListHeaderComponent={
-          <View className="gap-4 px-4 pb-2">
+          <View className="gap-3 px-4 pb-2">
             <PostCard post={post} onComment={() => input.current?.focus()} />
-            <AppText role="heading" aria-level={2} kind="subheading">
+            <AnswerPanel post={post} />
+            <AppText role="heading" aria-level={2} kind="subheading" className="pt-1">
               Comments
             </AppText>
           </View>
         }
-        ListFooterComponent={<View className="px-4 pb-6 pt-2">{footer()}</View>}
+        ListFooterComponent={
+          <View className="px-4 pb-6 pt-2">
+            <ThreadEnd post={post} isEmpty={rows.length === 0} {...state} />
+          </View>
+        }
       />
     </Screen>
   );

@@ -1,65 +1,13 @@
-import { postPath, type Reply } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Byline } from '@/components/shared/Byline';
-import { PagedList } from '@/components/shared/PagedList';
-import { Picture } from '@/components/shared/Picture';
-import {
-  EmptyState,
-  Card,
-  Screen,
-  Touchable,
-  AppText,
-  type EmptyStateProps,
-} from '@/components/ui';
-import { useReplies } from '@/hooks/useReplies';
-import { serverUrl } from '@/lib/api/serverUrl';
+import { ListEnd } from '@/components/shared/ListEnd';
+import { QueryList } from '@/components/shared/QueryList';
+import { Button, EmptyState, Screen, type EmptyStateProps } from '@/components/ui';
+import { useReplies, useUnreadCount } from '@/hooks/useReplies';
 import { withAccount } from '@/runtime/signInGate';
 import { useSession } from '@/store/session';
-import { excerpt } from '@/utils/wording';
-import { AnswerBadge } from './CommentRow';
-
-function ReplyCard({ reply: { comment, post, unread } }: { reply: Reply }): ReactElement {
-  return (
-    <Touchable
-      role="link"
-      onPress={() => router.navigate(postPath(post.id))}
-      className="rounded-card"
-    >
-      <Card edge={unread ? 'highlighted' : 'plain'} className="gap-2 p-3">
-        <View className="flex-row items-start gap-2">
-          <Byline
-            author={comment.author}
-            time={comment.createdAt}
-            badges={comment.isAnswer && <AnswerBadge />}
-          />
-          {unread && (
-            <View
-              accessible
-              role="img"
-              aria-label="Unread"
-              className="mt-2 size-2.5 rounded-full bg-berry"
-            />
-          )}
-        </View>
-        <AppText numberOfLines={4}>{comment.text}</AppText>
-        <View className="flex-row items-center gap-2 rounded-chip bg-page p-2">
-          {post.thumbUrl && (
-            <Picture
-              source={serverUrl(post.thumbUrl)}
-              style={{ width: 40, height: 40, borderRadius: 6 }}
-            />
-          )}
-          <AppText kind="small" tone="faded" numberOfLines={2} className="flex-1">
-            {post.isMine ? 'On your post' : 'On a post you commented on'}: {excerpt(post.text, 120)}
-          </AppText>
-        </View>
-      </Card>
-    </Touchable>
-  );
-}
+import { ReplyGroup } from './ReplyGroup';
 
 const NO_REPLIES: EmptyStateProps = {
   glyph: Bell,
@@ -69,22 +17,45 @@ const NO_REPLIES: EmptyStateProps = {
 };
 
 function ReplyList(): ReactElement {
+  const query = useReplies();
+  // A page may add only to groups that are folded, so the list's end cannot call for the next.
+  const footer =
+    query.hasNextPage && !query.error ? (
+      <Button
+        weight="text"
+        label="Show earlier replies"
+        busy={query.isFetchingNextPage}
+        onPress={() => void query.fetchNextPage()}
+      />
+    ) : (
+      <ListEnd endNote="No earlier replies." error={query.error} onRetry={query.refetch} />
+    );
   return (
-    <PagedList
+    <QueryList
       subject="replies"
-      query={useReplies()}
-      keyOf={({ comment }) => comment.id}
-      renderItem={(reply) => <ReplyCard reply={reply} />}
+      query={query}
+      keyOf={({ post }) => post.id}
+      renderItem={(group) => <ReplyGroup {...group} />}
       empty={NO_REPLIES}
-      endNote="No earlier replies."
+      footer={footer}
     />
+  );
+}
+
+function markAllRead(): void {
+  withAccount('replies', async ({ api, unreadReplies }) =>
+    unreadReplies.set((await api.markRepliesRead()).unreadCount),
   );
 }
 
 export function RepliesScreen(): ReactElement {
   const isSignedIn = useSession(({ token }) => token !== null);
+  const hasUnread = useUnreadCount() > 0;
   return (
-    <Screen title="Replies">
+    <Screen
+      title="Replies"
+      actions={hasUnread && <Button weight="text" label="Mark all read" onPress={markAllRead} />}
+    >
       {isSignedIn ? (
         <ReplyList />
       ) : (

@@ -1,3 +1,4 @@
+import { LIMITS, withThousands } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Binoculars from 'lucide-react-native/icons/binoculars';
@@ -6,10 +7,10 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
+import { useOpenQuestionCount } from '@/hooks/useAnswers';
 import { usePendingPosts } from '@/hooks/useOutbox';
 import { withAccount } from '@/runtime/signInGate';
 import { LiveStatus } from './LiveStatus';
-import { PostButton } from './PostButton';
 import { PostFeed } from './PostFeed';
 import { RepliesBell } from './RepliesBell';
 
@@ -19,7 +20,8 @@ const SEGMENTS = [
   { value: 'naturalists', label: 'Naturalists' },
 ] as const;
 
-type StreamFilter = (typeof SEGMENTS)[number]['value'] | 'unanswered';
+type Segment = (typeof SEGMENTS)[number]['value'];
+type StreamFilter = Segment | 'unanswered';
 
 const compose = (): void => withAccount('post', () => router.navigate('/compose'));
 
@@ -50,30 +52,43 @@ const EMPTY_STATES: Record<StreamFilter, EmptyStateProps> = {
   },
 };
 
+function NeedsAnswerChip({ isOn, onPress }: { isOn: boolean; onPress: () => void }): ReactElement {
+  const count = useOpenQuestionCount();
+  const figure =
+    count === undefined
+      ? ''
+      : ` · ${withThousands(count)}${count < LIMITS.countedQuestions ? '' : '+'}`;
+  return (
+    <Chip
+      glyph={isOn ? Check : CircleQuestionMark}
+      tone="amber"
+      label={`Needs an answer${figure}`}
+      selected={isOn}
+      onPress={onPress}
+    />
+  );
+}
+
 export function StreamScreen(): ReactElement {
-  const [filter, setFilter] = useState<StreamFilter>('all');
-  const [visited, setVisited] = useState<StreamFilter[]>(['all']);
-  const show = (next: StreamFilter): void => {
-    setFilter(next);
-    if (!visited.includes(next)) setVisited([...visited, next]);
-  };
+  const [segment, setSegment] = useState<Segment>('all');
+  const [needsAnswer, setNeedsAnswer] = useState(false);
+  const filter = segment === 'questions' && needsAnswer ? 'unanswered' : segment;
+  const [visited, setVisited] = useState<StreamFilter[]>([filter]);
+  if (!visited.includes(filter)) setVisited([...visited, filter]);
 
   // A post just written is shown to its author, whichever filter they wrote it from.
   const newestWrittenAt = usePendingPosts()[0]?.item.createdAt ?? 0;
   const [seenWrittenAt, setSeenWrittenAt] = useState(newestWrittenAt);
   if (newestWrittenAt > seenWrittenAt) {
     setSeenWrittenAt(newestWrittenAt);
-    setFilter('all');
+    setSegment('all');
   }
 
-  const needsAnswer = filter === 'unanswered';
-  const segment = needsAnswer ? 'questions' : filter;
   return (
     <TabScreen title="Stream" subtitle={<LiveStatus />} actions={<RepliesBell />}>
       <View className="px-4 pb-3">
-        <Segments options={SEGMENTS} value={segment} onChange={show} />
+        <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
-      <PostButton onPress={compose} />
       <View className="flex-1">
         {visited.map((each) => {
           const isShown = each === filter;
@@ -85,14 +100,13 @@ export function StreamScreen(): ReactElement {
               className={`absolute inset-0 ${isShown ? '' : 'pointer-events-none opacity-0 web:invisible'}`}
             >
               {(each === 'questions' || each === 'unanswered') && (
-                <View className="-mt-2 flex-row px-4 pb-1">
-                  <Chip
-                    glyph={each === 'unanswered' ? Check : CircleQuestionMark}
-                    tone="amber"
-                    label="Needs an answer"
-                    selected={each === 'unanswered'}
-                    onPress={() => show(needsAnswer ? 'questions' : 'unanswered')}
-                  />
+                <View className="-mt-2 min-h-12 flex-row px-4 pb-1">
+                  {isShown && (
+                    <NeedsAnswerChip
+                      isOn={needsAnswer}
+                      onPress={() => setNeedsAnswer(!needsAnswer)}
+                    />
+                  )}
                 </View>
               )}
               <PostFeed scope={{ filter: each }} empty={EMPTY_STATES[each]} isShown={isShown} />

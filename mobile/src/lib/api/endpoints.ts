@@ -111,8 +111,16 @@ export class Api implements OutboxApi {
 
   // Comments and replies
 
-  getComments(postId: string, cursor: Cursor, limit: number): Promise<Wire.CommentPage> {
-    return this.get(path`/posts/${postId}/comments`, { cursor, limit });
+  getComments(postId: string, from: number, limit: number): Promise<Wire.CommentPage> {
+    return this.get(path`/posts/${postId}/comments`, { from, limit });
+  }
+
+  getNamings(postId: string): Promise<Wire.NamingList> {
+    return this.get(path`/posts/${postId}/namings`);
+  }
+
+  countOpenQuestions(): Promise<Wire.OpenQuestions> {
+    return this.get('/questions/open');
   }
 
   sendComment(key: string, comment: Wire.NewComment, signal: AbortSignal): Promise<Wire.Comment> {
@@ -128,8 +136,8 @@ export class Api implements OutboxApi {
     return this.get('/replies', { cursor });
   }
 
-  markRepliesRead(postId: string): Promise<Wire.UnreadReplies> {
-    return this.request('POST', '/replies/read', { data: { postId } });
+  markRepliesRead(mark: Wire.ReadMark = {}): Promise<Wire.UnreadReplies> {
+    return this.request('POST', '/replies/read', { data: mark });
   }
 
   // Blocks and moderation

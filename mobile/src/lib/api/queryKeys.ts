@@ -22,6 +22,9 @@ export const queryKeys = {
   post: (postId: string): QueryKey => ['post', postId],
   allThreads: ['thread'],
   thread: (postId: string): QueryKey => ['thread', postId],
+  allNamings: ['namings'],
+  namings: (postId: string): QueryKey => ['namings', postId],
+  openQuestions: ['open-questions'],
   replies: ['replies'],
 
   taken: ['taken'],

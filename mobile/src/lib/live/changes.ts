@@ -1,4 +1,4 @@
-import type { Comment, Post, StreamEvent } from '@nature-guide/contract';
+import type { Comment, Post, PostAnswer, ReplyPage, StreamEvent } from '@nature-guide/contract';
 
 /** Anything that alters posts and comments already on the device. */
 export type Change =
@@ -49,18 +49,31 @@ export function applyToPost(post: LivePost, change: Change): LivePost | null {
     const { liked, likeCount, revision } = change.result;
     return withNewerCopy(withLiked(post, liked, revision), { ...post, likeCount, revision });
   }
-  return applyToPostOrComment(applyToAnswer(post, change), change);
+  return applyToPostOrComment(applyToAnswers(post, change), change);
 }
 
-function applyToAnswer(post: LivePost, change: Change): LivePost {
-  const { answer } = post;
+function applyToAnswer(answer: PostAnswer | null, change: Change): PostAnswer | null {
   if (change.type === 'profile.changed' && answer?.author.id === change.author.id) {
-    return { ...post, answer: { ...answer, author: change.author } };
+    return { ...answer, author: change.author };
   }
-  const isGone =
-    (change.type === 'profile.removed' && answer?.author.id === change.profileId) ||
-    (change.type === 'comment.removed' && answer?.commentId === change.commentId);
-  return isGone ? { ...post, answer: null } : post;
+  return change.type === 'profile.removed' && answer?.author.id === change.profileId
+    ? null
+    : answer;
+}
+
+function applyToAnswers(post: LivePost, change: Change): LivePost {
+  const answer = applyToAnswer(post.answer, change);
+  const latestAnswer = applyToAnswer(post.latestAnswer, change);
+  const isSame = answer === post.answer && latestAnswer === post.latestAnswer;
+  return isSame ? post : { ...post, answer, latestAnswer };
+}
+
+export function applyToReplies(page: ReplyPage, change: Change): ReplyPage {
+  const replies = updateEach(page.replies, (reply) => {
+    const comment = applyToComment(reply.comment, change);
+    return comment === reply.comment ? reply : comment && { ...reply, comment };
+  });
+  return replies === page.replies ? page : { ...page, replies };
 }
 
 export function applyToComment(comment: Comment, change: Change): Comment | null {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { AUTHOR, samplePost } from '@/testing/records';
 import { applyToPost } from './changes';
-import { appendPage, applyToFeed, catchUp, partToSave, revealNewPosts } from './feed';
+import { appendPage, applyToFeed, catchUp, nextQuestion, partToSave, revealNewPosts } from './feed';
 
 const view = (filter = 'all', more = {}) => ({ filter, viewerId: 'reader', ...more });
 const feedOf = (posts, isComplete = true) => ({
@@ -36,6 +36,25 @@ describe('arrivals', () => {
     ).toEqual([2]);
   });
 
+  it('gives an older post that enters a feed its place, live or on catching up, and does not count it', async () => {
+    const all = [9, 7, 5, 3].map((sequence) => samplePost(sequence));
+    const shown = [all[1], all[3]];
+    const live = [all[2], all[0]].reduce(
+      (feed, post) => applyToFeed(feed, arrival(post, 'post.changed'), view()),
+      feedOf(shown),
+    );
+    const fetchPage = async () => ({ posts: all, nextCursor: null });
+    for (const feed of [live, await catchUp({ fetchPage, postsBeingRead: () => shown }, view())]) {
+      expect([sequences(feed.newPosts), sequences(feed.posts)]).toEqual([[9], [7, 5, 3]]);
+    }
+  });
+
+  it('goes on to the next open question, and from the last to the first', () => {
+    const open = [1, 3, 5].map((sequence) => samplePost(sequence));
+    expect(sequences([2, 3, 5].map((at) => nextQuestion(open, samplePost(at))))).toEqual([3, 5, 1]);
+    expect(nextQuestion([open[0]], open[0])).toBeUndefined();
+  });
+
   it('stops counting a new post that is removed', () => {
     const feed = applyToFeed(feedOf([]), arrival(samplePost(1)), view());
     expect(applyToFeed(feed, { type: 'post.removed', postId: 'post-1' }, view()).newPosts).toEqual(
@@ -54,7 +73,7 @@ describe('arrivals', () => {
     const scope = view('unanswered');
     const answered = applyToFeed(
       feedOf([first, second]),
-      arrival({ ...first, revision: 2, answer }, 'post.changed'),
+      arrival({ ...first, revision: 2, answer, isAnswered: true }, 'post.changed'),
       scope,
     );
     expect(sequences(answered.posts)).toEqual([2]);

@@ -3,7 +3,7 @@ import { applyToPost, updateEach, type Change, type LivePost } from './changes';
 
 export interface Feed {
   posts: LivePost[];
-  /** Arrived while the reader was further down. "N new posts" counts exactly these. */
+  /** They wait to go above all of `posts`. "N new posts" counts exactly these. */
   newPosts: LivePost[];
   nextCursor: string | null;
   /** False with no cursor means that this is only the part that was saved on the device. */
@@ -18,12 +18,13 @@ export interface FeedView extends FeedScope {
 function belongsIn(post: Post, view: FeedView): boolean {
   if (view.outingId && post.outingId !== view.outingId) return false;
   if (view.speciesTagId && post.speciesTagId !== view.speciesTagId) return false;
+  if (view.profileId && post.profileId !== view.profileId) return false;
   if (view.filter === 'mine') return post.profileId === view.viewerId && post.status !== 'deleted';
   const matches = {
     all: true,
     questions: post.isQuestion,
     naturalists: post.hasNaturalist,
-    unanswered: post.isQuestion && !post.answer,
+    unanswered: post.isQuestion && !post.isAnswered,
     liked: post.liked,
   };
   return post.status === 'visible' && matches[view.filter];
@@ -32,7 +33,7 @@ function belongsIn(post: Post, view: FeedView): boolean {
 const RECENT_MS = LIMITS.recentQuestionDays * 24 * 60 * 60 * 1000;
 
 /** A post's place in the server's order, lowest first. Not for Liked, which goes by the like's time. */
-function rankOf(post: Post, view: FeedView): number {
+function rankOf(post: Post, view: FeedScope): number {
   if (view.filter !== 'unanswered') return -post.sequence;
   const isRecent = Date.now() - Date.parse(post.createdAt) < RECENT_MS;
   return isRecent ? post.sequence : Number.MAX_SAFE_INTEGER - post.sequence;
@@ -40,6 +41,13 @@ function rankOf(post: Post, view: FeedView): number {
 
 function inOrder(posts: LivePost[], view: FeedView): LivePost[] {
   return [...posts].sort((one, other) => rankOf(one, view) - rankOf(other, view));
+}
+
+/** The open question that follows this one in "Needs an answer", or else the first. */
+export function nextQuestion(open: Post[], current: Post): Post | undefined {
+  const rank = (post: Post): number => rankOf(post, { filter: 'unanswered' });
+  const others = open.filter(({ id }) => id !== current.id);
+  return others.find((post) => rank(post) > rank(current)) ?? others[0];
 }
 
 const countsNewPosts = (view: FeedView): boolean =>
@@ -70,10 +78,27 @@ export function applyToFeed(feed: Feed, change: Change, view: FeedView): Feed {
 function addPost(feed: Feed, post: Post, view: FeedView): Feed {
   if (view.filter === 'liked' || !belongsIn(post, view) || !isWithinLoadedPages(feed, post, view))
     return feed;
-  // The reader's own post takes the place of its queued card, so it is no news to them.
-  if (countsNewPosts(view) && post.profileId !== view.viewerId)
-    return { ...feed, newPosts: [...feed.newPosts, post] };
-  return { ...feed, posts: inOrder([...feed.posts, post], view) };
+  const all = inOrder([...feed.newPosts, ...feed.posts, post], view);
+  if (!countsNewPosts(view)) return { ...feed, posts: all };
+  const { posts, newPosts } = holdBackNews(all, feed.posts, view);
+  return { ...feed, posts: posts.length === feed.posts.length ? feed.posts : posts, newPosts };
+}
+
+/**
+ * Only what is newer than all that the reader has is news. An older post that enters a feed takes
+ * its place, and so does the reader's own, which stands where its queued card stood.
+ */
+function holdBackNews(
+  newestFirst: LivePost[],
+  shown: Post[],
+  { viewerId }: FeedView,
+): Pick<Feed, 'posts' | 'newPosts'> {
+  const newestOwn = newestFirst.find((post) => post.profileId === viewerId);
+  const top = Math.max(shown[0]?.sequence ?? 0, newestOwn?.sequence ?? 0);
+  return {
+    posts: newestFirst.filter(({ sequence }) => sequence <= top),
+    newPosts: newestFirst.filter(({ sequence }) => sequence > top),
+  };
 }
 
 export function revealNewPosts(feed: Feed, view: FeedView): Feed {
@@ -97,7 +122,7 @@ const MOST_PAGES = 40;
 
 export interface CatchUpSource {
   fetchPage: (cursor: string | null, limit: number) => Promise<FeedPage>;
-  /** The posts on show to a reader who has scrolled down, or none. It is asked after each page. */
+  /** The posts on show to a reader whose place is kept, or none. It is asked after each page. */
   postsBeingRead: () => Post[];
 }
 
@@ -117,14 +142,7 @@ export async function catchUp(
     if (!countsNewPosts(view)) {
       if (fresh.isComplete || fresh.posts.length >= shown.length) break;
     } else if (fresh.isComplete || fresh.posts.some((post) => post.sequence <= last.sequence)) {
-      const shownIds = new Set(shown.map((post) => post.id));
-      const isNews = (post: Post): boolean =>
-        post.sequence > last.sequence && !shownIds.has(post.id) && post.profileId !== view.viewerId;
-      return {
-        ...fresh,
-        posts: fresh.posts.filter((post) => !isNews(post)),
-        newPosts: fresh.posts.filter(isNews),
-      };
+      return { ...fresh, ...holdBackNews(fresh.posts, shown, view) };
     }
     fresh = appendPage(fresh, await fetchPage(fresh.nextCursor, LIMITS.maxPageSize));
   }

@@ -1,25 +1,38 @@
 import { expect, it } from 'vitest';
 import { sampleComment } from '@/testing/records';
-import { appendComments, applyToThread, EMPTY_THREAD } from './thread';
+import { addPage, applyToThread, lastReached, readThread } from './thread';
 
 const arrival = (comment) => ({ type: 'comment.changed', postId: comment.postId, comment });
-const page = (sequences, nextCursor) => ({
-  comments: sequences.map((each) => sampleComment(each)),
-  nextCursor,
-});
-const sequences = (comments) => comments.map((comment) => comment.sequence);
+const sequences = ({ comments }) => comments.map((comment) => comment.sequence);
+const ON_SERVER = [10, 20, 30, 40, 50, 60, 70, 80, 90];
 
-it('shows a new comment after the unread pages, and once when paging reaches it', () => {
-  const firstPage = appendComments(EMPTY_THREAD, page([1, 2], 'next'));
-  const live = applyToThread(firstPage, arrival(sampleComment(5)), 'post-1');
-  expect(sequences(live.latest)).toEqual([5]);
-  const whole = appendComments(appendComments(live, page([3], 'last')), page([4, 5], null));
-  expect(sequences(whole.comments)).toEqual([1, 2, 3, 4, 5]);
-  expect(whole.latest).toEqual([]);
+async function fetchPage(from) {
+  const [first, second, nextSequence = null] = ON_SERVER.filter((sequence) => sequence >= from);
+  return {
+    comments: [first, second].filter(Boolean).map((each) => sampleComment(each)),
+    nextSequence,
+  };
+}
+
+it('reaches a reply without reading what lies before it, and fills the gaps once each', async () => {
+  let thread = await readThread(fetchPage, [60]);
+  expect([sequences(thread), lastReached(thread)]).toEqual([[10, 20, 60, 70], 70]);
+  thread = applyToThread(thread, arrival(sampleComment(90)), 'post-1');
+  expect(lastReached(thread)).toBe(70);
+  while (thread.gaps.length > 0) {
+    thread = addPage(thread, thread.gaps[0].from, await fetchPage(thread.gaps[0].from));
+  }
+  expect([sequences(thread), lastReached(thread)]).toEqual([ON_SERVER, 90]);
+});
+
+it('keeps a new comment beyond the unread pages when it is read afresh, and drops one that has gone', async () => {
+  const thread = await readThread(fetchPage, [10, 15, 20, 30, 40, 90]);
+  expect(sequences(thread)).toEqual([10, 20, 30, 40, 90]);
+  expect(thread.gaps).toEqual([{ from: 50, before: 90 }]);
 });
 
 it('ignores the comments of other posts, and an older edition', () => {
-  const thread = { ...EMPTY_THREAD, comments: [sampleComment(1, { edition: 2 })] };
+  const thread = { gaps: [], comments: [sampleComment(1, { edition: 2 })] };
   expect(applyToThread(thread, arrival(sampleComment(2, { postId: 'other' })), 'post-1')).toBe(
     thread,
   );
@@ -31,6 +44,6 @@ it.each([
   { type: 'profile.removed', profileId: 'author' },
   { type: 'submission.withdrawn', key: 'mine' },
 ])('drops a comment on $type', (change) => {
-  const thread = { ...EMPTY_THREAD, comments: [sampleComment(1, { submissionKey: 'mine' })] };
+  const thread = { gaps: [], comments: [sampleComment(1, { submissionKey: 'mine' })] };
   expect(applyToThread(thread, change, 'post-1').comments).toEqual([]);
 });

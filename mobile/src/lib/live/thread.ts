@@ -1,48 +1,67 @@
 import type { Comment, CommentPage } from '@nature-guide/contract';
 import { applyToComment, updateEach, type Change } from './changes';
 
-export interface Thread extends CommentPage {
-  /** Arrived live while earlier pages were still unread. They show after the gap. */
-  latest: Comment[];
+/** A stretch of a thread that has not been read: the sequences from `from` up to `before`. */
+export interface Gap {
+  from: number;
+  before: number;
 }
 
-export const EMPTY_THREAD: Thread = { comments: [], latest: [], nextCursor: null };
-
-function oldestFirst(comments: Comment[]): Comment[] {
-  return [...comments].sort((one, other) => one.sequence - other.sequence);
+/** A long thread is held in parts: its start, the reply that led here, and what arrived live. */
+export interface Thread {
+  /** Oldest first. */
+  comments: Comment[];
+  gaps: Gap[];
 }
 
-export function appendComments(thread: Thread, { comments, nextCursor }: CommentPage): Thread {
-  const known = new Set([...thread.comments, ...thread.latest].map((comment) => comment.id));
-  const reached = nextCursor ? (comments.at(-1)?.sequence ?? 0) : Infinity;
+export const UNREAD_THREAD: Thread = { comments: [], gaps: [{ from: 0, before: Infinity }] };
+
+function withComments({ comments }: Thread, arrivals: Comment[]): Comment[] {
+  const known = new Set(comments.map(({ id }) => id));
+  return [...comments, ...arrivals.filter(({ id }) => !known.has(id))].sort(
+    (one, other) => one.sequence - other.sequence,
+  );
+}
+
+/** Adds the page that was read from the sequence `from` on. */
+export function addPage(thread: Thread, from: number, page: CommentPage): Thread {
+  const end = page.nextSequence ?? Infinity;
+  const gaps = thread.gaps.flatMap((gap) => [
+    { from: gap.from, before: Math.min(gap.before, from) },
+    { from: Math.max(gap.from, end), before: gap.before },
+  ]);
   return {
-    comments: oldestFirst([
-      ...thread.comments,
-      ...comments.filter((comment) => !known.has(comment.id)),
-      ...thread.latest.filter((comment) => comment.sequence <= reached),
-    ]),
-    latest: thread.latest.filter((comment) => comment.sequence > reached),
-    nextCursor,
+    comments: withComments(thread, page.comments),
+    gaps: gaps.filter((gap) => gap.from < gap.before),
   };
 }
 
-export function applyToThread(thread: Thread, change: Change, postId: string): Thread {
-  if (
-    change.type === 'comment.changed' &&
-    change.postId === postId &&
-    change.comment.status !== 'deleted'
-  ) {
-    const { comment } = change;
-    if (![...thread.comments, ...thread.latest].some(({ id }) => id === comment.id)) {
-      const isPastGap =
-        thread.nextCursor !== null && comment.sequence > (thread.comments.at(-1)?.sequence ?? 0);
-      const part = isPastGap ? 'latest' : 'comments';
-      return { ...thread, [part]: oldestFirst([...thread[part], comment]) };
+/** Reads a thread afresh: its start, and the page of each of these sequences. */
+export async function readThread(
+  fetchPage: (from: number) => Promise<CommentPage>,
+  wanted: number[],
+): Promise<Thread> {
+  let thread = UNREAD_THREAD;
+  for (const sequence of [0, ...wanted].sort((one, other) => one - other)) {
+    if (thread.gaps.some(({ from, before }) => from <= sequence && sequence < before)) {
+      thread = addPage(thread, sequence, await fetchPage(sequence));
     }
   }
-  const comments = updateEach(thread.comments, (comment) => applyToComment(comment, change));
-  const latest = updateEach(thread.latest, (comment) => applyToComment(comment, change));
-  return comments === thread.comments && latest === thread.latest
-    ? thread
-    : { ...thread, comments, latest };
+  return thread;
+}
+
+/** The sequence of the last comment that the reader was brought to. Later replies stay unread. */
+export function lastReached({ comments, gaps }: Thread): number | undefined {
+  const end = gaps.find(({ before }) => before === Infinity)?.from ?? Infinity;
+  return comments.findLast(({ sequence }) => sequence < end)?.sequence;
+}
+
+export function applyToThread(thread: Thread, change: Change, postId: string): Thread {
+  const isAboutThread = change.type === 'comment.changed' && change.postId === postId;
+  const all =
+    isAboutThread && !thread.comments.some(({ id }) => id === change.comment.id)
+      ? withComments(thread, [change.comment])
+      : thread.comments;
+  const comments = updateEach(all, (comment) => applyToComment(comment, change));
+  return comments === thread.comments ? thread : { ...thread, comments };
 }

@@ -1,0 +1,42 @@
+import type { Post } from '@nature-guide/contract';
+import type { ReactElement } from 'react';
+import { ListEnd } from '@/components/shared/ListEnd';
+import { AppText, LoadFailure, RowSkeleton, Skeleton } from '@/components/ui';
+import type { ThreadState } from '@/hooks/useThread';
+
+function emptyNote({ commentCount, hidden, isQuestion }: Post): string {
+  if (commentCount > 0) return 'The comments here are from people you have blocked.';
+  if (hidden) return 'No comments.';
+  return `No comments yet. ${isQuestion ? 'Local naturalists can see this question.' : 'Be the first.'}`;
+}
+
+interface ThreadEndProps extends ThreadState {
+  post: Post;
+  isEmpty: boolean;
+}
+
+/** The foot of a thread: loading, failed, empty, or at its end. */
+export function ThreadEnd({
+  post,
+  isEmpty,
+  thread,
+  error,
+  refresh,
+}: ThreadEndProps): ReactElement | null {
+  if (!thread && error) return <LoadFailure subject="comments" error={error} onRetry={refresh} />;
+  if (!thread) {
+    return (
+      <Skeleton label="Loading comments">
+        <RowSkeleton />
+        <RowSkeleton />
+      </Skeleton>
+    );
+  }
+  if (error) return <ListEnd endNote={null} error={error} onRetry={refresh} />;
+  if (thread.gaps.length > 0) return null;
+  return (
+    <AppText kind="small" tone="faded" className="text-center">
+      {isEmpty ? emptyNote(post) : 'That is every comment so far.'}
+    </AppText>
+  );
+}
