@@ -16,6 +16,7 @@ interface ReaderPlace {
   /** Lets the posts in that came while the reader was away. */
   release: () => void;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  onContentSizeChange: (width: number, height: number) => void;
 }
 
 /** Where the reader of a feed is, and so whether new posts may move it. */
@@ -25,19 +26,24 @@ export function useReaderPlace(isOnScreen: boolean): ReaderPlace {
   // Someone who comes back finds the same cards, at the very top too.
   const [hasMissedNews, setHasMissedNews] = useState(false);
   const isWatching = isOnScreen && !hasMissedNews;
-  const latest = useRef({ offset: 0, height: 0, isWatching });
+  const latest = useRef({ offset: 0, height: 0, viewport: 0, isWatching });
   useLayoutEffect(() => void (latest.current.isWatching = isWatching), [isWatching]);
+
+  const moveTo = (offset: number): void => {
+    latest.current.offset = offset;
+    setIsAtTop(offset <= TOP_TOLERANCE);
+    if (offset > TOP_TOLERANCE) setHasMissedNews(false);
+  };
 
   const onScroll: ReaderPlace['onScroll'] = ({ nativeEvent }) => {
     const [offset, height] = [nativeEvent.contentOffset.y, nativeEvent.contentSize.height];
     const moved = offset - latest.current.offset;
     // The list also scrolls by itself, by the height of a row that comes or goes above the reader.
     const isOwnCorrection = Math.abs(moved - (height - latest.current.height)) < 2;
-    Object.assign(latest.current, { offset, height });
+    Object.assign(latest.current, { height, viewport: nativeEvent.layoutMeasurement.height });
     if (!isOwnCorrection && Math.abs(moved) >= 2)
       setIsReadingOn(moved > 0 && offset > TOP_TOLERANCE);
-    setIsAtTop(offset <= TOP_TOLERANCE);
-    if (offset > TOP_TOLERANCE) setHasMissedNews(false);
+    moveTo(offset);
   };
 
   return {
@@ -54,5 +60,9 @@ export function useReaderPlace(isOnScreen: boolean): ReaderPlace {
     ),
     release: useCallback(() => setHasMissedNews(false), []),
     onScroll,
+    // A list that shrinks to fit the screen is at its top, and sends no scroll event to say so.
+    onContentSizeChange: (_width, height) => {
+      if (height > 0 && height <= latest.current.viewport) moveTo(0);
+    },
   };
 }

@@ -125,6 +125,24 @@ describe.each(ENGINES)('replies on %s', (engine) => {
     expect((await rin.get('/replies')).body.unreadCount).toBe(1);
   });
 
+  it('reads a thread from a reply on, and leaves later replies unread', async () => {
+    const [rin, other] = [await server.signIn(), await server.signIn()];
+    const thread = await post(rin);
+    const [, second, third] = [
+      await comment(other, thread),
+      await comment(other, thread),
+      await comment(other, thread),
+    ];
+    const page = (await rin.get(`/posts/${thread.id}/comments?limit=1&from=${second.sequence}`))
+      .body;
+    expect(page).toMatchObject({ comments: [{ id: second.id }], nextSequence: third.sequence });
+    const mark = async (through) =>
+      (await rin.post('/replies/read', { postId: thread.id, through })).body.unreadCount;
+    expect([await mark(second.sequence), await mark(0), await mark(third.sequence)]).toEqual([
+      1, 1, 0,
+    ]);
+  });
+
   it('stops when I delete my last comment, and starts again with my next', async () => {
     const [rin, other] = [await server.signIn(), await server.signIn()];
     const thread = await post(other);

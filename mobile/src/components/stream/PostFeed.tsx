@@ -142,6 +142,7 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
             : { autoscrollToTopThreshold: TOP_TOLERANCE }
         }
         onScroll={place.onScroll}
+        onContentSizeChange={place.onContentSizeChange}
         scrollEventThrottle={16}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
