@@ -41,6 +41,12 @@ export const editSchema = z.object({
   device: deviceIdSchema.optional().describe("A device's own earlier edits are no conflict."),
 });
 
+export const fieldProblemSchema = z.object({
+  field: z.string().describe('Such as `waypoints[0].name`.'),
+  message: z.string(),
+});
+export type FieldProblem = z.infer<typeof fieldProblemSchema>;
+
 export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string().describe('Fit to show to a person.'),
@@ -49,5 +55,6 @@ export const errorBodySchema = z.object({
     .array(z.string())
     .optional()
     .describe('With `photos_missing`: the photos to upload again.'),
+  problems: z.array(fieldProblemSchema).optional().describe('With `incomplete_outing`.'),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

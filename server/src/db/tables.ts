@@ -120,6 +120,10 @@ export interface Tables {
     profileId: string;
     state: ProposalState;
     outing: Json;
+    /** `outing` as it was last published. */
+    published: Json | null;
+    /** Its author has taken it back since the last decision, so a moderator's copy may be stale. */
+    wasWithdrawn: Flag;
     note: string | null;
     outingId: string | null;
     revision: Generated<number>;
@@ -185,6 +189,8 @@ export interface Tables {
     postId: string | null;
     commentId: string | null;
     proposalId: string | null;
+    /** Its proposal's published outing shows it. */
+    isPublished: Flag;
     /** The reported item that had it. It stays for the moderators until that case is closed. */
     caseTargetId: string | null;
     isAvatar: Flag;

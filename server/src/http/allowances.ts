@@ -9,6 +9,9 @@ const RATES = {
   editsPerHour: { windowMs: HOUR_MS, what: 'edits' },
   reportsPerHour: { windowMs: HOUR_MS, what: 'reports' },
   profileChangesPerHour: { windowMs: HOUR_MS, what: 'profile changes' },
+  proposalsPerHour: { windowMs: HOUR_MS, what: 'new outings' },
+  proposalSavesPerMinute: { windowMs: MINUTE_MS, what: 'saves' },
+  submissionsPerHour: { windowMs: HOUR_MS, what: 'outings sent for review' },
 } satisfies Partial<Record<keyof Limits, unknown>>;
 
 interface Spending {

@@ -13,6 +13,12 @@ export const DEFAULT_LIMITS = {
   editsPerHour: 300,
   reportsPerHour: 60,
   profileChangesPerHour: 60,
+  proposalsPerHour: 60,
+  /** The authors' site saves at most once a second. */
+  proposalSavesPerMinute: 120,
+  submissionsPerHour: 60,
+  /** How many outings an account can have that were never published. */
+  unpublishedProposals: 100,
   sockets: 10_000,
   /** A mobile carrier can put a whole town behind one address. */
   socketsPerAddress: 6000,

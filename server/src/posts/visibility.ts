@@ -44,5 +44,6 @@ export const IS_PUBLIC_PHOTO = sql<SqlBool>`case
   when photos."commentId" is not null then exists (
     select 1 from comments join posts on posts.id = comments."postId"
     where comments.id = photos."commentId" and ${canSee('comments', null)} and ${canSee('posts', null)})
-  else photos."proposalId" is null and photos."caseTargetId" is null
+  when photos."proposalId" is not null then photos."isPublished"
+  else photos."caseTargetId" is null
     and not exists (select 1 from profiles where profiles.id = photos."profileId" and "hideAll") end`;

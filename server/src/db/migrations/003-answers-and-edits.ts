@@ -39,7 +39,9 @@ const catalog = (): string => `
     "outingId" text references outings,
     revision integer not null default 0,
     "updatedAt" bigint not null,
-    outing text not null
+    "wasWithdrawn" boolean not null default false,
+    outing text not null,
+    published text
   );
   create index "proposalsByAuthor" on proposals ("profileId");
   create index "proposalsByState" on proposals (state, "updatedAt");`;
@@ -99,6 +101,7 @@ const readMarks = (engine: EngineName): string => `
 const media = (): string => `
   alter table photos add column "commentId" text references comments (id) on delete cascade;
   alter table photos add column "proposalId" text references proposals on delete cascade;
+  alter table photos add column "isPublished" boolean not null default false;
   alter table photos add column "caseTargetId" text references cases ("targetId") on delete cascade;
   create index "photosByComment" on photos ("commentId") where "commentId" is not null;
   create index "photosByProposal" on photos ("proposalId") where "proposalId" is not null;
