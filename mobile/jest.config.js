@@ -8,6 +8,7 @@ const TRANSFORMED = [
   'nativewind',
   'standard-navigation',
   'nanoid',
+  'cheap-ruler',
 ];
 
 const project = (platform) => ({

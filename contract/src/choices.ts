@@ -63,3 +63,6 @@ export const SPECIES_GROUPS = [
   'other',
 ] as const;
 export type SpeciesGroup = (typeof SPECIES_GROUPS)[number];
+
+export const DISTANCE_UNITS = ['miles', 'kilometers'] as const;
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number];

@@ -2,8 +2,10 @@
 export type * from './schemas';
 export * from './choices';
 export * from './comments';
+export * from './distances';
 export * from './eating';
 export * from './events';
+export * from './geometry';
 export * from './limits';
 export * from './links';
 export * from './outings';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   ACTIVITIES,
+  DISTANCE_UNITS,
   DURATION_BUCKETS,
   OUTING_STATUSES,
   SPECIES_GROUPS,
@@ -11,6 +12,7 @@ import { idSchema, timestampSchema } from './common';
 export const regionSchema = z.object({
   name: z.string(),
   timeZone: z.string(),
+  distanceUnit: z.enum(DISTANCE_UNITS).default('kilometers'),
   bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
   districts: z.array(z.object({ name: z.string(), lat: z.number(), lng: z.number() })),
 });
@@ -25,6 +27,7 @@ export const appConfigSchema = z.object({
     redirectUri: z.string(),
   }),
   mapboxToken: z.string().nullable(),
+  mapboxPhoneToken: z.string().nullable().describe('MAPBOX_PHONE_TOKEN, or else MAPBOX_TOKEN.'),
   authorSiteUrl: z.string().describe("AUTHOR_SITE_URL, or else the server's own page."),
   isDemo: z.boolean(),
 });

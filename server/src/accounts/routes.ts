@@ -40,6 +40,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
         redirectUri: `${settings.publicUrl}/auth/callback`,
       },
       mapboxToken: settings.mapboxToken,
+      mapboxPhoneToken: settings.mapboxPhoneToken,
       authorSiteUrl: settings.authorSiteUrl ?? settings.publicUrl + SERVER_PAGES.authoring,
       isDemo: settings.isDemo,
     }),

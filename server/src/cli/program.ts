@@ -11,8 +11,8 @@ Settings come from the environment, or from --settings. docs/server.md explains 
   Every command but demo:  DATA_DIR, and optionally DATABASE_URL, REGION_FILE
   serve:                   PUBLIC_URL, GOOGLE_CLIENT_ID, and optionally PORT (${DEFAULT_PORT}),
                            HOST (127.0.0.1), TRUST_PROXY, CONTACT_EMAIL, AUTHOR_SITE_URL,
-                           MAPBOX_TOKEN, OIDC_ISSUER, LOG_LEVEL, APPLE_APP_ID,
-                           ANDROID_PACKAGE, ANDROID_CERT_SHA256`;
+                           MAPBOX_TOKEN, MAPBOX_PHONE_TOKEN, OIDC_ISSUER, LOG_LEVEL,
+                           APPLE_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256`;
 
 export const program = new Command('nature-guide')
   .description(description)

@@ -49,6 +49,7 @@ describe('settings', () => {
     expect(settings).toMatchObject({
       port: 9000,
       mapboxToken: null,
+      mapboxPhoneToken: null,
       logLevel: 'warn',
       trustProxy: ['loopback', '10.0.0.0/8'],
       androidApp: { fingerprints: [fingerprint.toUpperCase()] },
@@ -66,6 +67,7 @@ describe('settings', () => {
     ['DATABASE_URL', 'mysql://localhost/guide'],
     ['DATABASE_URL', 'postgres://guide:pass#word@localhost/guide'],
     ['MAPBOX_TOKEN', 'sk.secret'],
+    ['MAPBOX_PHONE_TOKEN', 'sk.secret'],
     ['AUTHOR_SITE_URL', 'javascript:alert(1)'],
     ['CONTACT_EMAIL', 'nobody'],
     ['TRUST_PROXY', 'true'],
@@ -86,6 +88,13 @@ describe('settings', () => {
   });
 });
 
+it("gives phones the web's Mapbox token, unless they have their own", () => {
+  const read = (MAPBOX_PHONE_TOKEN) =>
+    readSettings({ ...required, MAPBOX_TOKEN: 'pk.web', MAPBOX_PHONE_TOKEN });
+  expect(read('')).toMatchObject({ mapboxToken: 'pk.web', mapboxPhoneToken: 'pk.web' });
+  expect(read('pk.phone')).toMatchObject({ mapboxToken: 'pk.web', mapboxPhoneToken: 'pk.phone' });
+});
+
 describe('a region file', () => {
   const folder = mkdtempSync(join(tmpdir(), 'region-'));
   const packaged = JSON.parse(readFileSync(PACKAGED.region, 'utf8'));
@@ -101,8 +110,15 @@ describe('a region file', () => {
     expect(read(`\ufeff${text.replaceAll('\n', '\r\n')}`).name).toBe('Elsewhere');
   });
 
+  it('measures in kilometers unless it names a unit', () => {
+    const unitOf = (distanceUnit) =>
+      read(JSON.stringify({ ...packaged, distanceUnit })).distanceUnit;
+    expect([undefined, 'miles'].map(unitOf)).toEqual(['kilometers', 'miles']);
+  });
+
   it.each([
     [{ timeZone: 'Pacific' }, 'timeZone'],
+    [{ distanceUnit: 'leagues' }, /distanceUnit.*miles.*kilometers/],
     [{ bounds: { south: -123, west: 45, north: -122, east: 46 } }, 'bounds'],
     [{ districts: [] }, 'at least one'],
     [{ districts: [{ name: 'Far', lat: 0, lng: 0 }] }, 'Far lies outside'],

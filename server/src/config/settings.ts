@@ -26,6 +26,7 @@ export interface Settings extends StorageSettings {
   googleClientId: string;
   oidcIssuer: string;
   mapboxToken: string | null;
+  mapboxPhoneToken: string | null;
   authorSiteUrl: string | null;
   contactEmail: string | null;
   /** The proxies whose forwarded addresses are believed, as Fastify's `trustProxy` takes them. */
@@ -83,6 +84,7 @@ export function readSettings(environment: Environment): Settings {
     googleClientId: variables.GOOGLE_CLIENT_ID,
     oidcIssuer: variables.OIDC_ISSUER,
     mapboxToken: variables.MAPBOX_TOKEN ?? null,
+    mapboxPhoneToken: variables.MAPBOX_PHONE_TOKEN ?? variables.MAPBOX_TOKEN ?? null,
     authorSiteUrl: variables.AUTHOR_SITE_URL ?? null,
     contactEmail: variables.CONTACT_EMAIL ?? null,
     trustProxy: variables.TRUST_PROXY ?? false,

@@ -22,6 +22,10 @@ const path = (advice?: string): z.ZodType<string> =>
   z.string(advice).transform((text) => resolve(text));
 
 const PORT_ADVICE = 'Give a whole number up to 65535, such as 8080.';
+
+const mapboxToken = z
+  .string()
+  .startsWith('pk.', 'Give a public token (pk.…), never a secret one (sk.…): every phone gets it.');
 const PROXY_ADVICE =
   'Give the addresses of your proxy, such as 127.0.0.1 or 10.0.0.0/8, or the word loopback.';
 
@@ -52,13 +56,8 @@ export const presentationVariables = z.object({
     .transform(Number)
     .refine((port) => port <= 65_535, PORT_ADVICE)
     .optional(),
-  MAPBOX_TOKEN: z
-    .string()
-    .startsWith(
-      'pk.',
-      'Give a public token (pk.…), never a secret one (sk.…): every phone gets it.',
-    )
-    .optional(),
+  MAPBOX_TOKEN: mapboxToken.optional(),
+  MAPBOX_PHONE_TOKEN: mapboxToken.optional(),
   AUTHOR_SITE_URL: address(
     'Give a web address, such as https://example.org/write.',
     isWeb,

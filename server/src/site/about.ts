@@ -52,7 +52,7 @@ function rules({ region }: Settings): Markup[] {
   ];
 }
 
-function privacy({ mapboxToken }: Settings): Markup[] {
+function privacy({ mapboxToken, mapboxPhoneToken }: Settings): Markup[] {
   const maps = 'Mapbox sends the base map, and so sees your network address and the area shown.';
   return [
     lead('This guide keeps what it needs to work, shows no advertising, and does not track you.'),
@@ -77,7 +77,7 @@ function privacy({ mapboxToken }: Settings): Markup[] {
       'Other companies',
       list([
         'Google handles sign-in, and learns that you use this guide.',
-        ...(mapboxToken ? [maps] : []),
+        ...(mapboxToken || mapboxPhoneToken ? [maps] : []),
       ]),
     ),
     section(

@@ -72,6 +72,7 @@ it('opens the copies that release 0.1.0 saved, in the shape of today', async () 
   storeOld(['everyone', 'catalog', 'species'], [heron]);
   storeOld(['everyone', 'catalog', 'outings'], [{ id: 'loop', species: [heron] }]);
   storeOld(['taken'], [{ count: 2 }]);
+  storeOld(['everyone', 'config'], { region: { name: 'Here' }, mapboxToken: 'pk.a' });
 
   const tag = { ...heron, alsoCalled: [], sensitive: false };
   expect(await device.startOffline(queryKeys.feed({ filter: 'all' }))).toMatchObject({
@@ -82,4 +83,8 @@ it('opens the copies that release 0.1.0 saved, in the shape of today', async () 
   expect(await device.startOffline(queryKeys.species)).toEqual([tag]);
   expect(await device.startOffline(queryKeys.outings)).toEqual([{ id: 'loop', species: [heron] }]);
   expect(await device.startOffline(queryKeys.taken)).toEqual([{ count: 2 }]);
+  expect(await device.startOffline(queryKeys.config)).toMatchObject({
+    region: { name: 'Here', distanceUnit: 'kilometers' },
+    mapboxPhoneToken: 'pk.a',
+  });
 });

@@ -1,4 +1,4 @@
-import { calendarDay, type Post, type SpeciesTag } from '@nature-guide/contract';
+import { calendarDay, type AppConfig, type Post, type SpeciesTag } from '@nature-guide/contract';
 import type { PersistedQuery } from '@tanstack/query-persist-client-core';
 import { partialMatchKey } from '@tanstack/react-query';
 import { queryKeys } from '../api/queryKeys';
@@ -38,9 +38,15 @@ function upgradeSpecies(species: SpeciesTag[]): SpeciesTag[] {
   return species.map((tag) => ({ ...tag, alsoCalled: [], sensitive: false }));
 }
 
+function upgradeConfig(config: AppConfig): AppConfig {
+  const region = { ...config.region, distanceUnit: 'kilometers' as const };
+  return { ...config, region, mapboxPhoneToken: config.mapboxToken };
+}
+
 function upgradeData({ queryKey, state: { data } }: PersistedQuery): unknown {
   if (partialMatchKey(queryKey, queryKeys.allFeeds)) return upgradeFeed(data as Feed);
   if (partialMatchKey(queryKey, queryKeys.species)) return upgradeSpecies(data as SpeciesTag[]);
+  if (partialMatchKey(queryKey, queryKeys.config)) return upgradeConfig(data as AppConfig);
   return data;
 }
 
