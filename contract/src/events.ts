@@ -12,7 +12,7 @@ export type StreamEvent =
   | { type: 'post.new'; postId: string; post: Post }
   /** Its answer, species, content or status changed, or it was restored. Coalesced. */
   | { type: 'post.changed'; postId: string; post: Post }
-  /** The likes and comments of all posts, about once a second. */
+  /** For all posts, at most once a second. A count's `revision` says nothing of the rest of its post. */
   | { type: 'post.counts'; counts: PostCounts[] }
   | { type: 'post.removed'; postId: string }
   /** A comment was added, edited or restored. */
@@ -20,7 +20,7 @@ export type StreamEvent =
   | { type: 'comment.removed'; postId: string; commentId: string }
   | { type: 'profile.changed'; author: Author }
   | { type: 'profile.removed'; profileId: string }
-  /** To the account's own sockets, ahead of the `post.changed` that counts the like. */
+  /** To the account's own sockets, ahead of the `post.counts` that counts the like. */
   | { type: 'like.changed'; postId: string; result: LikeResult }
   /** To the account's own sockets. */
   | { type: 'replies.unread'; unreadCount: number }

@@ -1,6 +1,6 @@
 import type { Profile } from '@nature-guide/contract';
 import { unlessOutage } from '../db/errors';
-import type { Announce } from '../db/notices';
+import type { Announce, Notice } from '../db/notices';
 import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
 import { removeDueFiles } from '../media/removal';
@@ -50,9 +50,9 @@ function removeReadMarks(tx: Db, profileId: string): Promise<unknown[]> {
 /**
  * Removes some of a closed account's rows, and the profile with the last of them. Foreign keys take
  * what hangs on each row, and triggers put other people's counts right. Gives null while rows may
- * remain, and then the posts whose counts this last round changed.
+ * remain, and then the notices of what this last round changed on others' posts.
  */
-async function removeRound(tx: Db, profileId: string): Promise<string[] | null> {
+async function removeRound(tx: Db, profileId: string): Promise<Notice[] | null> {
   // Posts go first, so that no trigger recounts a thread that is about to go too.
   if ((await removePosts(tx, profileId)).length === ROWS_PER_ROUND) return null;
   const commented = await removeReactions(tx, 'comments', profileId);
@@ -64,7 +64,10 @@ async function removeRound(tx: Db, profileId: string): Promise<string[] | null> 
   await tx.deleteFrom('allowances').where('holder', '=', profileId).execute();
   await tx.deleteFrom('profiles').where('id', '=', profileId).execute();
   await closeCasesWithoutReports(tx);
-  return [...commented, ...liked];
+  return [
+    ...commented.map((postId) => ({ kind: 'post' as const, postId })),
+    ...liked.map((postId) => ({ kind: 'counts' as const, postId })),
+  ];
 }
 
 async function removeRest({ write }: Storage, profileId: string): Promise<void> {
@@ -89,9 +92,9 @@ export async function deleteAccount(storage: Storage, profileId: string): Promis
     await tx.updateTable('profiles').set({ authUid: null }).where('id', '=', profileId).execute();
     await endSessionsOfDeleted(tx, profileId);
     announce({ kind: 'profile', profileId });
-    const changedPostIds = await removeRound(tx, profileId);
-    for (const postId of changedPostIds ?? []) announce({ kind: 'post', postId });
-    return { profile, isGone: changedPostIds !== null };
+    const changes = await removeRound(tx, profileId);
+    for (const notice of changes ?? []) announce(notice);
+    return { profile, isGone: changes !== null };
   });
   if (!isGone) await removeRest(storage, profileId).catch(unlessOutage);
   await removeDueFiles(storage);

@@ -42,8 +42,8 @@ export async function resumeSession(
   const now = Date.now();
   if (!session || now - session.lastUsedAt > limits.idleSessionMs) return undefined;
   if (now - session.lastUsedAt > DAY_MS) {
-    // Reading must go on when the disk is full. The next request tries this again.
-    await write((tx) =>
+    // Reading goes on when the disk is slow or full. The next request tries this again.
+    void write((tx) =>
       tx
         .updateTable('sessions')
         .set({ lastUsedAt: now })

@@ -7,6 +7,8 @@ import type { LikeResult } from '@nature-guide/contract';
 export type Notice =
   | { kind: 'post.new'; postId: string }
   | { kind: 'post'; postId: string }
+  /** Nothing of the post has changed but its likes or its number of comments. */
+  | { kind: 'counts'; postId: string }
   | { kind: 'like'; postId: string; profileId: string; result: LikeResult }
   | { kind: 'comment'; postId: string; commentId: string; isNew?: boolean }
   /** The unread counts of those who take part in this post's thread may have changed. */

@@ -1,15 +1,19 @@
+import type { Socket } from 'node:net';
 import type { StreamEvent } from '@nature-guide/contract';
 import type { WebSocket } from 'ws';
 import type { Limits } from '../http/limits';
+import type { UnreadCount } from '../posts/replies';
 import type { Watcher } from '../posts/visibility';
 
 /** One open socket. It is a guest's until a token is accepted. */
 export interface Member extends Watcher {
   socket: WebSocket;
+  /** The connection under the socket. */
+  transport: Socket;
   address: string;
   tokenHash: string | null;
   /** The count that it was last told. */
-  unreadCount: number | null;
+  unread: UnreadCount | null;
 }
 
 const AS_TEXT = { binary: false };
@@ -66,15 +70,18 @@ export class Audience {
   }
 
   /** Drops a socket that has stopped reading. Its app reconnects and catches up. */
-  sendFrame({ socket }: Member, frame: Buffer): void {
+  sendFrames({ socket, transport }: Member, ...frames: Buffer[]): void {
     if (socket.readyState !== socket.OPEN) return;
-    if (socket.bufferedAmount > this.#limits.socketBacklogBytes) socket.terminate();
-    else socket.send(frame, AS_TEXT);
+    if (socket.bufferedAmount > this.#limits.socketBacklogBytes) return socket.terminate();
+    // The system call is most of a frame's cost, so they share one.
+    transport.cork();
+    for (const frame of frames) socket.send(frame, AS_TEXT);
+    transport.uncork();
   }
 
   send(members: Iterable<Member>, event: StreamEvent): void {
     const frame = toFrame(event);
-    for (const member of members) this.sendFrame(member, frame);
+    for (const member of members) this.sendFrames(member, frame);
   }
 
   #count(address: string, change: number): void {

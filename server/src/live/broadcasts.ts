@@ -1,9 +1,9 @@
 import type { ContentStatus, StreamEvent } from '@nature-guide/contract';
 import type { Db } from '../db/tables';
-import { selectComment, toComment } from '../posts/comment-query';
+import { bearsOnPost, selectComment, toComment } from '../posts/comment-query';
 import { findPost, selectPost, toPost } from '../posts/post-query';
-import { countUnread } from '../posts/replies';
-import { isSeenBy } from '../posts/visibility';
+import { readUnreadCount, selectAwaitingReaders } from '../posts/replies';
+import { isOpenTo, isSeenBy } from '../posts/visibility';
 import { toFrame, type Audience, type Member } from './audience';
 
 interface Item {
@@ -19,17 +19,14 @@ function viewOf(item: Item, member: Member): View | undefined {
   return item.status === 'visible' ? undefined : 'removed';
 }
 
-/** Sends each member the event for their view, and builds each view's frame once. */
-function sendViews(
-  audience: Audience,
-  pick: (member: Member) => View | undefined,
-  eventFor: (view: View) => StreamEvent,
-): void {
-  const frames: Partial<Record<View, Buffer>> = {};
-  for (const member of audience.members) {
-    const view = pick(member);
-    if (view) audience.sendFrame(member, (frames[view] ??= toFrame(eventFor(view))));
-  }
+/** Builds each different frame once, when the first member needs it. */
+function framesBy<Key>(eventFor: (key: Key) => StreamEvent): (key: Key) => Buffer {
+  const frames = new Map<Key, Buffer>();
+  return (key) => {
+    let frame = frames.get(key);
+    if (!frame) frames.set(key, (frame = toFrame(eventFor(key))));
+    return frame;
+  };
 }
 
 export async function broadcastPost(
@@ -43,19 +40,18 @@ export async function broadcastPost(
   if (!row) return;
   const post = toPost(row, null);
   const answererIds = [post.answer, post.latestAnswer].flatMap((answer) => answer?.author.id ?? []);
+  const frameFor = framesBy<View>((view) =>
+    view === 'removed' ? { type: 'post.removed', postId } : { type, postId, post },
+  );
   // Its author, and those who have blocked an answerer, each see a post of their own.
   const readerIds = new Set<string>();
-  sendViews(
-    audience,
-    (member) => {
-      const view = viewOf(row, member);
-      const isPersonal =
-        view === 'own' ||
-        (view === 'public' && answererIds.some((id) => member.blockedIds.has(id)));
-      return isPersonal && member.profileId ? void readerIds.add(member.profileId) : view;
-    },
-    (view) => (view === 'removed' ? { type: 'post.removed', postId } : { type, postId, post }),
-  );
+  for (const member of audience.members) {
+    const view = viewOf(row, member);
+    const isPersonal =
+      view === 'own' || (view === 'public' && answererIds.some((id) => member.blockedIds.has(id)));
+    if (isPersonal && member.profileId) readerIds.add(member.profileId);
+    else if (view) audience.sendFrames(member, frameFor(view));
+  }
   for (const readerId of readerIds) {
     const theirs = await findPost(db, postId, readerId);
     if (theirs)
@@ -63,35 +59,66 @@ export async function broadcastPost(
   }
 }
 
+export async function broadcastCounts(
+  db: Db,
+  audience: Audience,
+  postIds: string[],
+): Promise<void> {
+  const counts = await db
+    .selectFrom('posts')
+    .select(['id as postId', 'likeCount', 'commentCount', 'revision'])
+    .where('id', 'in', postIds)
+    .where(isOpenTo('posts', null))
+    .execute();
+  if (counts.length > 0) audience.send(audience.members, { type: 'post.counts', counts });
+}
+
+/**
+ * A new comment adds one to the unread count of those whom it replies to, which spares counting a
+ * long thread again for each of them. Gives whether more of the post has changed than its counts.
+ */
 export async function broadcastComment(
   db: Db,
   audience: Audience,
-  commentId: string,
-): Promise<void> {
+  { commentId, isNew }: { commentId: string; isNew?: boolean },
+): Promise<boolean> {
   const [row] = await selectComment(db, { id: commentId });
   const [post] = row ? await selectPost(db, { id: row.postId, viewerId: null }) : [];
-  if (!row || !post) return;
+  if (!row || !post) return false;
   const { postId } = row;
-  sendViews(
-    audience,
-    (member) => (isSeenBy(post, member) ? viewOf(row, member) : undefined),
-    (view) => {
-      if (view === 'removed') return { type: 'comment.removed', postId, commentId };
-      const comment = toComment(row, view === 'own' ? row.profileId : null);
-      return { type: 'comment.changed', postId, comment };
-    },
-  );
+  const isReply = isNew && row.status === 'visible' && post.status === 'visible';
+  const readers = isReply ? await selectAwaitingReaders(db, row) : [];
+  const recipientIds = new Set<string | null>(readers.map(({ profileId }) => profileId));
+  recipientIds.delete(row.profileId);
+
+  const countFrame = framesBy<number>((unreadCount) => ({ type: 'replies.unread', unreadCount }));
+  const frameFor = framesBy<View>((view) => {
+    if (view === 'removed') return { type: 'comment.removed', postId, commentId };
+    const comment = toComment(row, view === 'own' ? row.profileId : null);
+    return { type: 'comment.changed', postId, comment };
+  });
+  for (const member of audience.members) {
+    const view = isSeenBy(post, member) && viewOf(row, member);
+    if (!view) continue;
+    const { unread } = member;
+    if (unread && unread.countedThrough < row.sequence && recipientIds.has(member.profileId)) {
+      audience.sendFrames(member, frameFor(view), countFrame(++unread.count));
+    } else audience.sendFrames(member, frameFor(view));
+  }
+  // A hidden post's counts are no one's news but its author's, who gets it whole.
+  return bearsOnPost(row) || post.status !== 'visible';
 }
 
-/** Tells those of the account's sockets whose count is out of date. */
+/** Counts afresh, and tells those of the account's sockets whose count was out of date. */
 export async function sendUnreadCount(
   db: Db,
   audience: Audience,
   profileId: string,
 ): Promise<void> {
   if (audience.of(profileId).length === 0) return;
-  const unreadCount = await countUnread(db, profileId);
-  const behind = audience.of(profileId).filter((member) => member.unreadCount !== unreadCount);
-  for (const member of behind) member.unreadCount = unreadCount;
-  audience.send(behind, { type: 'replies.unread', unreadCount });
+  const unread = await readUnreadCount(db, profileId);
+  const members = audience.of(profileId);
+  const behind = members.filter((member) => member.unread?.count !== unread.count);
+  for (const member of members) member.unread = { ...unread };
+  audience.send(behind, { type: 'replies.unread', unreadCount: unread.count });
 }

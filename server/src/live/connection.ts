@@ -26,17 +26,18 @@ function readMessage(data: RawData): StreamMessage | undefined {
 export function handleConnection(
   hub: Hub,
   socket: WebSocket,
-  { address, tokenHash }: Pick<Member, 'address' | 'tokenHash'>,
+  { transport, address, tokenHash }: Pick<Member, 'transport' | 'address' | 'tokenHash'>,
   limits: Limits,
 ): void {
   const { audience } = hub;
   const member: Member = {
     socket,
+    transport,
     address,
     tokenHash: null,
     profileId: null,
     blockedIds: NO_ONE,
-    unreadCount: null,
+    unread: null,
   };
   let heardSinceBeat = 0;
   let wasPinged = false;

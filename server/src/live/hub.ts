@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { ACCOUNT_DELETED, CLOSE_SIGNED_OUT } from '@nature-guide/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import { toAuthor } from '../accounts/authors';
@@ -6,29 +7,53 @@ import { resumeSession, wasAccountDeleted } from '../accounts/sessions';
 import type { Notice } from '../db/notices';
 import type { Context } from '../http/context';
 import { listBlocked } from '../moderation/blocks';
-import { countUnread, selectParticipants } from '../posts/replies';
+import { readUnreadCount, selectParticipants } from '../posts/replies';
 import { Audience, type Member } from './audience';
-import { broadcastComment, broadcastPost, sendUnreadCount } from './broadcasts';
+import { Backlog, type Pace } from './backlog';
+import { broadcastComment, broadcastCounts, broadcastPost, sendUnreadCount } from './broadcasts';
+import { checkReachable } from './health';
 
-/** Changes to a post within this time go out as one event. */
-const COALESCE_MS = 150;
 const CLOSE_TRY_AGAIN = 1013;
+const LONG_TASK_MS = 5;
 
-function take(set: Set<string>): string[] {
-  const taken = [...set];
-  set.clear();
-  return taken;
-}
+const PACES = {
+  posts: { batchSize: 1, pauseMs: 10 },
+  counts: { batchSize: 500, pauseMs: 1000 },
+  accounts: { batchSize: 20, pauseMs: 0 },
+  /** For events that a phone answers with requests: a crowd is told a few at a time. */
+  refetches: { batchSize: 20, pauseMs: 100 },
+  recoveries: { batchSize: Infinity, pauseMs: 5000 },
+} satisfies Record<string, Pace>;
 
-/** Turns notices into events. It does one thing at a time, so events leave in commit order. */
+/**
+ * Turns notices into events. It does one short task at a time, so new posts and comments leave in
+ * commit order. All else waits in a backlog, and takes its turn between those a batch at a time.
+ */
 export class Hub {
   readonly audience: Audience;
   readonly #context: Context;
   readonly #log: FastifyBaseLogger;
-  readonly #changedPosts = new Set<string>();
-  readonly #changedThreads = new Set<string>();
-  #flushTimer: NodeJS.Timeout | undefined;
   #queue = Promise.resolve();
+  #isStopped = false;
+
+  readonly #signIns = this.#backlog<Member>(PACES.accounts, (member) => this.#greet(member));
+  readonly #resyncs = this.#backlog<Member>(PACES.refetches, (member) => this.#resync(member));
+  readonly #catalogReaders = new Backlog<Member>(PACES.refetches, async (members) =>
+    this.audience.send(members, { type: 'catalog.changed' }),
+  );
+  readonly #changedPosts = this.#backlog<string>(PACES.posts, (postId) =>
+    broadcastPost(this.#context.db, this.audience, 'post.changed', postId),
+  );
+  readonly #unreadCounts = this.#backlog<string>(PACES.accounts, (profileId) =>
+    sendUnreadCount(this.#context.db, this.audience, profileId),
+  );
+  readonly #changedCounts = new Backlog<string>(PACES.counts, (postIds) =>
+    this.#enqueue(() => broadcastCounts(this.#context.db, this.audience, postIds)),
+  );
+  /** Those who may have missed an event. They are told to catch up once that can work. */
+  readonly #recoveries = new Backlog<Member>(PACES.recoveries, (members) =>
+    this.#enqueue(() => checkReachable(this.#context.db).then(() => this.#resyncs.add(members))),
+  );
 
   constructor(context: Context, log: FastifyBaseLogger) {
     this.audience = new Audience(context.limits);
@@ -37,51 +62,39 @@ export class Hub {
   }
 
   hear(notice: Notice): void {
-    if (this.audience.members.size > 0) this.#enqueue(() => this.#handle(notice));
+    if (this.audience.members.size > 0) void this.#enqueue(() => this.#handle(notice));
   }
 
   signIn(member: Member, tokenHash: string): void {
-    this.#enqueue(async () => {
-      member.tokenHash = tokenHash;
-      const profileId = await this.#identify(member);
-      if (!profileId) return;
-      member.unreadCount = await countUnread(this.#context.db, profileId);
-      this.audience.send([member], { type: 'ready', unreadCount: member.unreadCount });
-    });
+    member.tokenHash = tokenHash;
+    this.#signIns.add([member]);
   }
 
   async stop(): Promise<void> {
+    this.#isStopped = true;
     await this.#queue;
-    clearTimeout(this.#flushTimer);
   }
 
-  #enqueue(task: () => Promise<void>): void {
-    this.#queue = this.#queue
-      .then(() => (this.audience.members.size > 0 ? task() : undefined))
-      .catch((error: unknown) => {
-        // An event has been lost. Apps catch up whenever they reconnect.
-        this.#log.error({ err: error }, 'live update failed');
-        for (const member of this.audience.members) this.#dismiss(member, CLOSE_TRY_AGAIN);
-      });
+  #enqueue(task: () => Promise<unknown>): Promise<void> {
+    const run = async (): Promise<void> => {
+      if (this.#isStopped || this.audience.members.size === 0) return;
+      const start = performance.now();
+      await task().catch((error: unknown) => this.#recoverFrom(error));
+      // SQLite answers without a turn of the event loop, so long tasks in a row would keep requests out.
+      if (performance.now() - start > LONG_TASK_MS) await nextTurn();
+    };
+    return (this.#queue = this.#queue.then(run));
   }
 
-  #dismiss(member: Member, code: number, reason?: string): void {
-    this.audience.remove(member);
-    member.socket.close(code, reason);
+  #backlog<Item>(pace: Pace, handle: (item: Item) => Promise<void>): Backlog<Item> {
+    const attempt = (item: Item): Promise<void> =>
+      handle(item).catch((error: unknown) => this.#recoverFrom(error));
+    return new Backlog(pace, (batch) => this.#enqueue(() => Promise.all(batch.map(attempt))));
   }
 
-  /** Reads a member's account and blocks afresh, and closes the socket if its token has ended. */
-  async #identify(member: Member): Promise<string | undefined> {
-    if (!member.tokenHash) return undefined;
-    const account = await resumeSession(this.#context, member.tokenHash);
-    if (!account) {
-      const isDeleted = await wasAccountDeleted(this.#context.db, member.tokenHash);
-      return void this.#dismiss(member, CLOSE_SIGNED_OUT, isDeleted ? ACCOUNT_DELETED : undefined);
-    }
-    const blocked = await listBlocked(this.#context.db, account.id);
-    member.blockedIds = new Set(blocked.map(({ id }) => id));
-    this.audience.assign(member, account.id);
-    return account.id;
+  #recoverFrom(error: unknown): void {
+    this.#log.error({ err: error }, 'live update failed');
+    this.#recoveries.add(this.audience.members);
   }
 
   async #handle(notice: Notice): Promise<void> {
@@ -91,58 +104,82 @@ export class Hub {
       case 'post.new':
         return broadcastPost(db, audience, 'post.new', notice.postId);
       case 'post':
-        return this.#defer(this.#changedPosts, notice.postId);
+        return this.#changedPosts.add([notice.postId]);
+      case 'counts':
+        return this.#changedCounts.add([notice.postId]);
       case 'like': {
         const { postId, profileId, result } = notice;
         audience.send(audience.of(profileId), { type: 'like.changed', postId, result });
-        return this.#defer(this.#changedPosts, postId);
+        return this.#changedCounts.add([postId]);
       }
-      case 'comment':
-        this.#defer(this.#changedPosts, notice.postId);
-        this.#defer(this.#changedThreads, notice.postId);
-        return broadcastComment(db, audience, notice.commentId);
+      case 'comment': {
+        const hasChangedPost = await broadcastComment(db, audience, notice);
+        (hasChangedPost ? this.#changedPosts : this.#changedCounts).add([notice.postId]);
+        return notice.isNew ? undefined : this.#recountThread(notice.postId);
+      }
       case 'thread':
-        return this.#defer(this.#changedThreads, notice.postId);
+        return this.#recountThread(notice.postId);
       case 'unread':
         return sendUnreadCount(db, audience, notice.profileId);
       case 'profile':
         return this.#announceProfile(notice.profileId);
       case 'blocks':
-        return this.#resync(audience.of(notice.profileId));
+        for (const member of audience.of(notice.profileId)) await this.#resync(member);
+        return;
       case 'session':
         for (const member of audience.members) {
           if (member.tokenHash === notice.tokenHash) this.#dismiss(member, CLOSE_SIGNED_OUT);
         }
         return;
       case 'catalog':
-        return audience.send(audience.members, { type: 'catalog.changed' });
+        return this.#catalogReaders.add(audience.members);
       case 'resync':
-        return this.#resync([...audience.members]);
+        return this.#resyncs.add(audience.members);
     }
   }
 
-  #defer(pending: Set<string>, postId: string): void {
-    pending.add(postId);
-    this.#flushTimer ??= setTimeout(() => {
-      this.#flushTimer = undefined;
-      const [posts, threads] = [take(this.#changedPosts), take(this.#changedThreads)];
-      this.#enqueue(() => this.#flush(posts, threads));
-    }, COALESCE_MS);
+  #dismiss(member: Member, code: number, reason?: string): void {
+    this.audience.remove(member);
+    member.socket.close(code, reason);
   }
 
-  async #flush(postIds: string[], threadIds: string[]): Promise<void> {
-    const { db } = this.#context;
-    for (const postId of postIds) await broadcastPost(db, this.audience, 'post.changed', postId);
-    const participants = new Set<string>();
-    for (const postId of threadIds) {
-      for (const { profileId } of await selectParticipants(db, { postId }))
-        participants.add(profileId);
+  /** Reads a member's account and blocks afresh, and closes the socket if its token has ended. */
+  async #identify(member: Member): Promise<string | undefined> {
+    const { tokenHash } = member;
+    if (!tokenHash || !this.audience.members.has(member)) return undefined;
+    const account = await resumeSession(this.#context, tokenHash);
+    if (!account) {
+      const isDeleted = await wasAccountDeleted(this.#context.db, tokenHash);
+      return void this.#dismiss(member, CLOSE_SIGNED_OUT, isDeleted ? ACCOUNT_DELETED : undefined);
     }
-    await this.#recount(participants);
+    const blocked = await listBlocked(this.#context.db, account.id);
+    member.blockedIds = new Set(blocked.map(({ id }) => id));
+    this.audience.assign(member, account.id);
+    return account.id;
   }
 
-  async #recount(profileIds: Iterable<string>): Promise<void> {
-    for (const id of profileIds) await sendUnreadCount(this.#context.db, this.audience, id);
+  /** A failure here is this socket's alone, and its app reconnects. */
+  async #greet(member: Member): Promise<void> {
+    try {
+      const profileId = await this.#identify(member);
+      if (!profileId) return;
+      member.unread = await readUnreadCount(this.#context.db, profileId);
+      this.audience.send([member], { type: 'ready', unreadCount: member.unread.count });
+    } catch (error) {
+      this.#log.error({ err: error }, 'socket sign-in failed');
+      this.#dismiss(member, CLOSE_TRY_AGAIN);
+    }
+  }
+
+  async #resync(member: Member): Promise<void> {
+    const profileId = await this.#identify(member);
+    this.audience.send([member], { type: 'resync' });
+    if (profileId) this.#unreadCounts.add([profileId]);
+  }
+
+  async #recountThread(postId: string): Promise<void> {
+    const participants = await selectParticipants(this.#context.db, { postId });
+    this.#unreadCounts.add(participants.map(({ profileId }) => profileId));
   }
 
   async #announceProfile(profileId: string): Promise<void> {
@@ -157,16 +194,6 @@ export class Hub {
     for (const member of audience.of(profileId))
       this.#dismiss(member, CLOSE_SIGNED_OUT, ACCOUNT_DELETED);
     // Its threads have gone with it, so there is no telling whose replies they held.
-    await this.#recount(audience.profileIds());
-  }
-
-  async #resync(members: Member[]): Promise<void> {
-    const profileIds = new Set<string>();
-    for (const member of members) {
-      const profileId = await this.#identify(member);
-      if (profileId) profileIds.add(profileId);
-    }
-    this.audience.send(members, { type: 'resync' });
-    await this.#recount(profileIds);
+    this.#unreadCounts.add(audience.profileIds());
   }
 }

@@ -73,12 +73,13 @@ describe.each(ENGINES)('live events on %s', (engine) => {
     const { id: postId } = await post(rin);
     const [own, guest] = [await rin.listen(), await server.guest.listen()];
     const result = (await rin.post(`/posts/${postId}/like`)).body;
-    await own.next('post.changed');
-    expect(own.events.slice(2)).toMatchObject([
+    await own.next('post.counts');
+    const counts = [{ postId, likeCount: 1, commentCount: 0, revision: result.revision }];
+    expect(own.events.slice(2)).toEqual([
       { type: 'like.changed', postId, result },
-      { post: { likeCount: 1, revision: result.revision } },
+      { type: 'post.counts', counts },
     ]);
-    await guest.next('post.changed');
+    await guest.next('post.counts');
     expect(guest.events).toHaveLength(2);
   });
 });

@@ -5,6 +5,7 @@ import type { Context, Routes } from '../http/context';
 import { ApiError, tooOften, unavailable } from '../http/errors';
 import { MINUTE_MS } from '../http/limits';
 import { handleConnection } from './connection';
+import { checkReachable } from './health';
 import { Hub } from './hub';
 
 const CLOSE_GOING_AWAY = 1001;
@@ -48,8 +49,9 @@ export const liveRoutes: Routes = async (app, { context }) => {
     handler() {
       throw new ApiError(426, 'upgrade_required', 'This address takes a WebSocket connection.');
     },
-    wsHandler(socket, { ip, viewer }) {
-      handleConnection(hub, socket, { address: ip, tokenHash: viewer?.tokenHash ?? null }, limits);
+    wsHandler(socket, { socket: transport, ip: address, viewer }) {
+      const tokenHash = viewer?.tokenHash ?? null;
+      handleConnection(hub, socket, { transport, address, tokenHash }, limits);
     },
   });
 
@@ -64,7 +66,7 @@ export const liveRoutes: Routes = async (app, { context }) => {
       },
     },
     async () => {
-      await db.selectFrom('migrations').select('version').limit(1).execute();
+      await checkReachable(db);
       if (!listener.isConnected()) throw unavailable();
       return { status: 'ok' as const };
     },

@@ -11,14 +11,17 @@ import { isOpenTo } from './visibility';
 // Spelled as the partial index spells it.
 const HAS_UNREAD = sql<SqlBool>`"readMarks"."hasUnread"`;
 
+type Mark = 'joinedAfter' | 'readThrough';
+
+/** Whether a comment lies after the mark, and came while the person was still in the thread. */
+const isPast = (mark: Mark, sequence: number | RawBuilder<unknown>): RawBuilder<SqlBool> =>
+  sql`${sequence} > ${sql.ref(`readMarks.${mark}`)}
+    and ("readMarks"."leftAfter" is null or ${sequence} <= "readMarks"."leftAfter")`;
+
 /** The FROM and WHERE of the comments that reply to the person in a read mark's thread. */
-const repliesAfter = (
-  mark: 'joinedAfter' | 'readThrough',
-  profileId: string,
-): RawBuilder<unknown> =>
+const repliesAfter = (mark: Mark, profileId: string): RawBuilder<unknown> =>
   sql`from comments as reply
-    where reply."postId" = "readMarks"."postId" and reply.sequence > ${sql.ref(`readMarks.${mark}`)}
-      and ("readMarks"."leftAfter" is null or reply.sequence <= "readMarks"."leftAfter")
+    where reply."postId" = "readMarks"."postId" and ${isPast(mark, sql`reply.sequence`)}
       and reply."profileId" <> ${profileId} and ${isOpenTo('reply', profileId)}`;
 
 const isOpenThreadOf = (profileId: string): RawBuilder<SqlBool> =>
@@ -28,20 +31,31 @@ const isOpenThreadOf = (profileId: string): RawBuilder<SqlBool> =>
 const selectUnreadCount = prepared((db, { profileId }: { profileId: string }) =>
   db
     .selectFrom('readMarks')
-    .select(
-      sql<
-        number | null
-      >`cast(sum((select count(*) ${repliesAfter('readThrough', profileId)})) as integer)`.as(
+    .select([
+      sql<number>`cast(coalesce(
+        sum((select count(*) ${repliesAfter('readThrough', profileId)})), 0) as integer)`.as(
         'count',
       ),
-    )
+      sql<number>`(select coalesce(max(sequence), 0) from comments)`.as('countedThrough'),
+    ])
     .where(HAS_UNREAD)
     .where(isOpenThreadOf(profileId)),
 );
 
-export async function countUnread(db: Db, profileId: string): Promise<number> {
+export interface UnreadCount {
+  count: number;
+  /** The sequence of the newest comment that there was. A later one is not in the count. */
+  countedThrough: number;
+}
+
+export async function readUnreadCount(db: Db, profileId: string): Promise<UnreadCount> {
   const [row] = await selectUnreadCount(db, { profileId });
-  return row?.count ?? 0;
+  if (!row) throw new Error('A sum has given no row.');
+  return row;
+}
+
+async function countUnread(db: Db, profileId: string): Promise<number> {
+  return (await readUnreadCount(db, profileId)).count;
 }
 
 interface PageValues {
@@ -131,4 +145,13 @@ export function markRepliesRead(
 /** Those whose Replies a thread can reach. */
 export const selectParticipants = prepared((db, { postId }: { postId: string }) =>
   db.selectFrom('readMarks').select('profileId').where('postId', '=', postId),
+);
+
+/** Those who were in a thread when this comment came, and have not read as far. */
+export const selectAwaitingReaders = prepared((db, comment: { postId: string; sequence: number }) =>
+  db
+    .selectFrom('readMarks')
+    .select('profileId')
+    .where('postId', '=', comment.postId)
+    .where(isPast('readThrough', comment.sequence)),
 );
