@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { accountRoutes } from './accounts/routes';
 import { requireAccount } from './accounts/sessions';
@@ -6,6 +5,7 @@ import { catalogRoutes } from './catalog/routes';
 import type { Settings } from './config/settings';
 import { openStorage } from './db/storage';
 import { guardRoutes } from './http/access';
+import { compressAnswers } from './http/compression';
 import type { Context } from './http/context';
 import { drainOnClose } from './http/draining';
 import { handleError, refusal } from './http/error-handler';
@@ -47,7 +47,7 @@ async function assemble(app: FastifyInstance, context: Context): Promise<void> {
   sweepRegularly(app, context);
   await acceptSockets(app, context);
   guardRoutes(app, (token) => requireAccount(context, token));
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await compressAnswers(app);
   await describeRoutes(app, context.settings);
   for (const routes of ROUTES) await app.register(routes, { context });
 }

@@ -14,6 +14,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { accountOf } from '../http/access';
+import { sendEncoded } from '../http/compression';
 import type { Routes } from '../http/context';
 import { notFound } from '../http/errors';
 import { PICTURES_PREFIX, picturesFolder } from './pictures';
@@ -23,14 +24,10 @@ import { listTaken, markTaken } from './taken';
 
 const tags = ['Catalog'];
 
-function sendReady(reply: FastifyReply, { etag, json, gzipped }: ReadyAnswer): FastifyReply {
-  const { headers } = reply.request;
+function sendReady(reply: FastifyReply, { etag, ...encoded }: ReadyAnswer): FastifyReply {
   reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding' });
-  if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
-  reply.type('application/json; charset=utf-8');
-  if (!/\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(headers['accept-encoding'] ?? ''))
-    return reply.send(json);
-  return reply.header('content-encoding', 'gzip').send(gzipped);
+  if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+  return sendEncoded(reply, encoded);
 }
 
 export const catalogRoutes: Routes = async (app, { context }) => {

@@ -1,15 +1,11 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import type { Outing } from '@nature-guide/contract';
 import type { Db } from '../db/tables';
+import { encodeJson, type EncodedJson } from '../http/compression';
 import { readPublishedOutings, readSpecies } from './queries';
 
-/** An answer that every phone asks for, encoded once. */
-export interface ReadyAnswer {
+export interface ReadyAnswer extends EncodedJson {
   etag: string;
-  json: Buffer;
-  gzipped: Buffer;
 }
 
 export interface CatalogSnapshot {
@@ -19,9 +15,9 @@ export interface CatalogSnapshot {
 }
 
 async function makeReady(body: object): Promise<ReadyAnswer> {
-  const json = Buffer.from(JSON.stringify(body));
-  const etag = `W/"${createHash('sha256').update(json).digest('base64url')}"`;
-  return { etag, json, gzipped: await promisify(gzip)(json) };
+  const encoded = await encodeJson(body);
+  const etag = `W/"${createHash('sha256').update(encoded.json).digest('base64url')}"`;
+  return { ...encoded, etag };
 }
 
 async function takeSnapshot(db: Db): Promise<CatalogSnapshot> {

@@ -1,4 +1,11 @@
-import type { Comment, Post, PostAnswer, ReplyPage, StreamEvent } from '@nature-guide/contract';
+import type {
+  Comment,
+  Post,
+  PostAnswer,
+  PostCounts,
+  ReplyPage,
+  StreamEvent,
+} from '@nature-guide/contract';
 
 /** Anything that alters posts and comments already on the device. */
 export type Change =
@@ -7,8 +14,13 @@ export type Change =
   | { type: 'post.read'; post: Post }
   | { type: 'submission.withdrawn'; key: string };
 
-/** Events for everyone do not carry the reader's `liked`, so it has a revision of its own. */
-export type LivePost = Post & { likedRevision?: number };
+/**
+ * The reader's `liked` and the counts each come in events of their own, so each has its own
+ * revision. Then a newer count cannot make an edit or an answer that it overtook look old.
+ */
+export type LivePost = Post & { likedRevision?: number; countsRevision?: number };
+
+type Counts = Omit<PostCounts, 'postId'>;
 
 /** Null means that the item is gone. */
 function applyToPostOrComment<Item extends Post | Comment>(
@@ -29,9 +41,22 @@ function withLiked(post: LivePost, liked: boolean, revision: number): LivePost {
   return { ...post, liked, likedRevision: revision };
 }
 
+const countsRevisionOf = (post: LivePost): number => post.countsRevision ?? post.revision;
+
+function withCounts(post: LivePost, { likeCount, commentCount, revision }: Counts): LivePost {
+  if (revision < countsRevisionOf(post)) return post;
+  return { ...post, likeCount, commentCount, countsRevision: revision };
+}
+
 function withNewerCopy(post: LivePost, copy: Post): LivePost {
   if (copy.revision < post.revision) return post;
-  return { ...copy, liked: post.liked, likedRevision: post.likedRevision ?? post.revision };
+  const updated = {
+    ...copy,
+    liked: post.liked,
+    likedRevision: post.likedRevision ?? post.revision,
+  };
+  const revision = countsRevisionOf(post);
+  return revision > copy.revision ? withCounts(updated, { ...post, revision }) : updated;
 }
 
 /** Gives the same object back when the change is about something else, and null when it is gone. */
@@ -46,8 +71,12 @@ export function applyToPost(post: LivePost, change: Change): LivePost | null {
   }
   if (change.type === 'post.removed') return change.postId === post.id ? null : post;
   if (change.type === 'like.changed' && change.postId === post.id) {
-    const { liked, likeCount, revision } = change.result;
-    return withNewerCopy(withLiked(post, liked, revision), { ...post, likeCount, revision });
+    const { result } = change;
+    return withCounts(withLiked(post, result.liked, result.revision), { ...post, ...result });
+  }
+  if (change.type === 'post.counts') {
+    const counts = change.counts.find(({ postId }) => postId === post.id);
+    return counts ? withCounts(post, counts) : post;
   }
   return applyToPostOrComment(applyToAnswers(post, change), change);
 }
