@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { importFixture } from '../server/src/catalog/fixtures';
 import { makePhoto } from '../server/src/testing/pictures';
 import {
   button,
@@ -9,7 +10,6 @@ import {
   draftPost,
   expect,
   fillStream,
-  importPondWalk,
   publish,
   scrollBy,
   sightingsOnScreen,
@@ -31,7 +31,10 @@ test('after using every screen and signing out, nothing of the account is left',
   product,
   openPhone,
 }) => {
-  await importPondWalk(product);
+  await importFixture(product.context, {
+    species: [{ commonName: 'Mallard', scientificName: 'Anas platyrhynchos', group: 'bird' }],
+    outings: { pond: { title: 'Pond walk', species: ['Mallard'] } },
+  });
   const quill = await product.signIn('Quill', { sub: 'sample-explorer', role: 'moderator' });
   const other = await product.signIn('Sample author');
   const newt = await publish(quill, { text: 'My secret newt' }, 1);
@@ -42,6 +45,9 @@ test('after using every screen and signing out, nothing of the account is left',
 
   await page.getByRole('link', { name: /^Pond walk/ }).click();
   await button(page, 'Mark as taken').click();
+  await button(page, /Mallard/).click();
+  await expect(page).toHaveURL(/sightings/);
+  await back();
   await button(page, 'Start').click();
   await page.getByRole('link', { name: 'Details and directions' }).click();
   await back();

@@ -29,7 +29,7 @@ export async function acceptSignIn({
   const question = {
     title: `${name} has ${counted(others.length, 'unsent item')} here`,
     message:
-      'If you go on with a different account, their unsent work is discarded. To keep it, cancel and let them sign in first.',
+      'Changing accounts discards their unsent work. To keep it, cancel and let them sign in first.',
     action: 'Discard and continue',
   };
   if (others.length > 0 && !(await askToConfirm(question))) {
