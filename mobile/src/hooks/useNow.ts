@@ -1,13 +1,18 @@
 import { useSyncExternalStore } from 'react';
+import { onServerTimeChange, serverNow } from '@/lib/api/serverTime';
 
 const TICK_MS = 30_000;
 
 function subscribe(onTick: () => void): () => void {
   const timer = setInterval(onTick, TICK_MS);
-  return () => clearInterval(timer);
+  const stopListening = onServerTimeChange(onTick);
+  return () => {
+    clearInterval(timer);
+    stopListening();
+  };
 }
 
-/** The time, to the half minute, so that "12 min ago" stays true on an open screen. */
+/** The server's time, to the half minute, so that "12 min ago" stays true on an open screen. */
 export function useNow(): number {
-  return useSyncExternalStore(subscribe, () => Math.ceil(Date.now() / TICK_MS) * TICK_MS);
+  return useSyncExternalStore(subscribe, () => Math.ceil(serverNow() / TICK_MS) * TICK_MS);
 }

@@ -1,6 +1,7 @@
 import { ALREADY_TAKEN_MESSAGE, type TakenOuting } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/api/queryKeys';
+import { serverNow } from '@/lib/api/serverTime';
 import { isTakenOn, withWaitingMarks } from '@/lib/catalog/taken';
 import { CANNOT_SAVE } from '@/lib/outbox';
 import { withAccount } from '@/runtime/signInGate';
@@ -56,7 +57,7 @@ export function useTakenMark(outingId: string): {
 
   const mark = (): void =>
     withAccount('taken', async ({ outbox }) => {
-      if (isTakenAt(Date.now())) return showToast(ALREADY_TAKEN_MESSAGE, 'info');
+      if (isTakenAt(serverNow())) return showToast(ALREADY_TAKEN_MESSAGE, 'info');
       const { isOnline } = useConnectivity.getState();
       await outbox.addTakenMark(outingId).then(
         () =>

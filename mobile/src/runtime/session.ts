@@ -1,5 +1,6 @@
 import { ACCOUNT_DELETED, type Profile } from '@nature-guide/contract';
 import { createStore } from 'zustand/vanilla';
+import { restoreServerTime } from '@/lib/api/serverTime';
 import { eraseAccount } from '@/lib/outbox/records';
 import { readState, writeState } from '@/lib/storage/storedState';
 import { useSession, type Session } from '@/store/session';
@@ -31,7 +32,10 @@ function openAccount(device: AppDevice, { profile, token }: Session, guest?: Acc
  * background task share one queue, whichever of them comes first.
  */
 export async function openStoredAccount(device: AppDevice): Promise<Account> {
-  const stored = await readState<Session>(device.storage, STORAGE_KEY);
+  const [stored] = await Promise.all([
+    readState<Session>(device.storage, STORAGE_KEY),
+    restoreServerTime(device.storage),
+  ]);
   const { account } = accountStore.getState();
   if (account) return account;
   useSession.setState(stored ?? useSession.getInitialState());

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Touchable, AppText } from '@/components/ui';
+import { Touchable, AppText, useDeliberateTap } from '@/components/ui';
 
 const FOLDED_LINES = 6;
 // A rough count of lines, made without measuring so that a card has its height on first layout.
@@ -32,6 +32,7 @@ interface FoldedTextProps {
 /** What a person wrote, folded when it is long. */
 export function FoldedText({ text, isWhole, onPress }: FoldedTextProps): ReactElement {
   const [unfolded, setUnfolded] = useRecyclingState(false, [text]);
+  const tap = useDeliberateTap(() => onPress?.());
   const folds = !isWhole && isLong(text);
   const hasLink = /https?:\/\//i.test(text);
   return (
@@ -39,7 +40,7 @@ export function FoldedText({ text, isWhole, onPress }: FoldedTextProps): ReactEl
       <AppText
         numberOfLines={folds && !unfolded ? FOLDED_LINES : undefined}
         className="overflow-hidden"
-        onPress={onPress}
+        onPress={onPress && tap.onPress}
         aria-hidden={Boolean(onPress) && !hasLink}
         suppressHighlighting
       >

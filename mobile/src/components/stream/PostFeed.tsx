@@ -11,6 +11,7 @@ import { EmptyState, LoadFailure, type EmptyStateProps } from '@/components/ui';
 import { useFeed } from '@/hooks/useFeed';
 import { useDiscardedKeys, usePendingPosts, useStuckComments } from '@/hooks/useOutbox';
 import { TOP_TOLERANCE, useReaderPlace } from '@/hooks/useReaderPlace';
+import { serverNow } from '@/lib/api/serverTime';
 import { useIsCutOff } from '@/store/connectivity';
 import { afterTouch, DRAG_WATCHERS } from '@/utils/touch';
 import { feedRows, type FeedRow } from './feedRows';
@@ -25,7 +26,7 @@ const JUST_ARRIVED_MS = 3000;
 function renderRow({ item: row }: ListRenderItemInfo<FeedRow>): ReactElement {
   const hasJustArrived =
     row.type === 'post' &&
-    Date.now() - Date.parse(row.post.createdAt) < JUST_ARRIVED_MS &&
+    serverNow() - Date.parse(row.post.createdAt) < JUST_ARRIVED_MS &&
     !row.post.submissionKey;
   return (
     <View className={`px-4 pb-3 ${hasJustArrived ? 'web:motion-safe:animate-arrive' : ''}`}>

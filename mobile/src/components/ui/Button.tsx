@@ -37,6 +37,7 @@ export function Button({
   const surface = { filled: FILLS[tone], outline: OUTLINES[tone], text: '' }[weight];
   return (
     <Touchable
+      purpose={label}
       {...tap}
       disabled={disabled || busy}
       aria-busy={busy}

@@ -7,9 +7,12 @@ import {
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
+import { useDeliberateTap } from './useDeliberateTap';
 
 export interface TouchableProps extends Omit<SpringPressableProps, 'onPress'> {
   onPress: () => void;
+  /** When a tap changes this, as from Next to Finish, a double tap does not do both. */
+  purpose?: string;
 }
 
 function tick(): void {
@@ -21,15 +24,16 @@ function tick(): void {
 /** Everything that can be pressed is built on this. */
 export function Touchable({
   onPress,
+  purpose,
   role = 'button',
   className = '',
   ...pressable
 }: TouchableProps): ReactElement {
-  const press = (): void => {
+  const tap = useDeliberateTap(() => {
     tick();
     onPress();
-  };
+  }, purpose);
   // iOS has no trait for a tab, so VoiceOver would read one as plain text.
   const spokenRole = Platform.OS === 'ios' && role === 'tab' ? 'button' : role;
-  return <SpringPressable {...pressable} role={spokenRole} className={className} onPress={press} />;
+  return <SpringPressable {...pressable} role={spokenRole} className={className} {...tap} />;
 }

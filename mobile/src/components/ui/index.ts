@@ -20,3 +20,4 @@ export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Touchable } from './Touchable';
 export { AppText, type TextTone } from './AppText';
+export { useDeliberateTap } from './useDeliberateTap';

@@ -52,6 +52,39 @@ it("answers a tap with the system's own touch feedback", () => {
   expect(performAndroidHapticsAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
 });
 
+describe('a double tap', () => {
+  let time = 0;
+  const tap = (name, { after, at = 100 }) =>
+    fireEvent.press(screen.getByRole('button', { name }), {
+      nativeEvent: { pageX: at, pageY: 500, timestamp: (time += after) },
+    });
+
+  it('does not reach what its first tap put under the finger', () => {
+    const finish = jest.fn();
+    const { rerender } = render(<Button label="Next" onPress={jest.fn()} />);
+    tap('Next', { after: 1000 });
+    rerender(<Button label="Finish" onPress={finish} />);
+    tap('Finish', { after: 180, at: 108 });
+    expect(finish).not.toHaveBeenCalled();
+    tap('Finish', { after: 250 });
+    expect(finish).toHaveBeenCalledTimes(1);
+  });
+
+  it('counts twice on one control, and a quick tap elsewhere counts too', () => {
+    const [like, share] = [jest.fn(), jest.fn()];
+    render(
+      <>
+        <Touchable aria-label="Like" onPress={like} />
+        <Touchable aria-label="Share" onPress={share} />
+      </>,
+    );
+    tap('Like', { after: 1000 });
+    tap('Like', { after: 120 });
+    tap('Share', { after: 120, at: 150 });
+    expect([like.mock.calls.length, share.mock.calls.length]).toEqual([2, 1]);
+  });
+});
+
 it("gives a tab a role that the phone's screen reader knows", () => {
   render(<Touchable role="tab" aria-label="Stream" aria-selected onPress={jest.fn()} />);
   expect(screen.getByRole(isIos ? 'button' : 'tab', { selected: true })).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import type { Clock, OutboxApi, UploadOptions } from '../outbox/ports';
 import { transferPhoto } from '../photos/transfer';
 import type { PhotoStore } from '../photos/types';
 import { ApiError } from './client';
+import { learnServerTime } from './serverTime';
 
 export type ReportState = 'open' | 'actioned';
 
@@ -183,9 +184,12 @@ export class Api implements OutboxApi {
     url: string,
     config?: AxiosRequestConfig,
   ): Promise<Answer> {
-    const { data, status } = await this.client.request<Answer>({ ...config, method, url });
+    const askedAt = Date.now();
+    const { data, status, headers } = await this.client.request<Answer>({ ...config, method, url });
     // An answer that is cut short on its way reaches us as text.
     if (status !== 204 && typeof data !== 'object') throw new ApiError('network');
+    // Any other answer may have come out of a cache, with an old date.
+    if (headers['cache-control'] === 'no-store') learnServerTime(String(headers.date), askedAt);
     return data;
   }
 }

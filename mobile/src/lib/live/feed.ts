@@ -1,4 +1,5 @@
 import { LIMITS, type FeedPage, type FeedScope, type Post } from '@nature-guide/contract';
+import { serverNow } from '../api/serverTime';
 import { applyToPost, updateEach, type Change, type LivePost } from './changes';
 
 export interface Feed {
@@ -35,7 +36,7 @@ const RECENT_MS = LIMITS.recentQuestionDays * 24 * 60 * 60 * 1000;
 /** A post's place in the server's order, lowest first. Not for Liked, which goes by the like's time. */
 function rankOf(post: Post, view: FeedScope): number {
   if (view.filter !== 'unanswered') return -post.sequence;
-  const isRecent = Date.now() - Date.parse(post.createdAt) < RECENT_MS;
+  const isRecent = serverNow() - Date.parse(post.createdAt) < RECENT_MS;
   return isRecent ? post.sequence : Number.MAX_SAFE_INTEGER - post.sequence;
 }
 

@@ -1,4 +1,5 @@
 import type { Comment, Post } from '@nature-guide/contract';
+import { toServerTime } from '../api/serverTime';
 import {
   isWritten,
   likeKey,
@@ -157,7 +158,7 @@ export class Outbox {
   }
 
   private stamp(key: string): { key: string; edition: number; createdAt: number } {
-    this.lastCreatedAt = Math.max(this.device.clock.now(), this.lastCreatedAt + 1);
+    this.lastCreatedAt = Math.max(toServerTime(this.device.clock.now()), this.lastCreatedAt + 1);
     return { key, edition: 0, createdAt: this.lastCreatedAt };
   }
 }

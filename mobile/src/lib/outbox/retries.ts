@@ -1,4 +1,5 @@
 import { ApiError } from '../api/client';
+import { toServerTime } from '../api/serverTime';
 import { isWritten, type OutboxItem, type SendState } from './items';
 
 /** The waits before the three retries. */
@@ -57,8 +58,11 @@ export function waitForRateLimit(
   { message, body }: ApiError,
   now: number,
 ): void {
-  const until = body?.retryAt ? Date.parse(body.retryAt) : now;
-  const wait = Math.min(Math.max(until - now, LIMIT_WAIT_MS.least), LIMIT_WAIT_MS.most);
+  const until = body?.retryAt ? Date.parse(body.retryAt) : toServerTime(now);
+  const wait = Math.min(
+    Math.max(until - toServerTime(now), LIMIT_WAIT_MS.least),
+    LIMIT_WAIT_MS.most,
+  );
   Object.assign(retryState, newRetryState(retryState.edition, now + wait), {
     limit: { message, until },
   });

@@ -1,4 +1,5 @@
 import { ApiError, hasStatus } from '../api/client';
+import { toServerTime } from '../api/serverTime';
 import { deliver } from './delivery';
 import { isWritten, type Delivery, type OutboxItem, type Pending } from './items';
 import type { Device, OutboxApi } from './ports';
@@ -157,7 +158,7 @@ export class Sender {
         api,
         signal,
         onProgress,
-        now: () => clock.now(),
+        now: () => toServerTime(clock.now()),
         deviceId: this.host.deviceId,
         remember: (advanced) => this.queue.amend(advanced),
       });
