@@ -9,4 +9,6 @@ export * from './geometry';
 export * from './limits';
 export * from './links';
 export * from './outings';
+export * from './search';
+export * from './sightings';
 export * from './text';

@@ -22,6 +22,7 @@ describe('filterOutings', () => {
     [{ activity: ['biking', 'hammocking'] }, ['Island paddle']],
     [{ speciesTagId: 'anna' }, ['Island paddle']],
     [{ q: 'CAFE' }, ['Café loop']],
+    [{ q: 'land' }, []],
     [{ q: 'anna’s island' }, ['Island paddle']],
     [{ area: 'North', duration: 'full' }, []],
   ])('with %j lists %j', (filter, titles) => {

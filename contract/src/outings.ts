@@ -1,6 +1,14 @@
 import type { Activity, DurationBucket } from './choices';
 import type { Outing } from './schemas';
-import { matchesSearch } from './text';
+import {
+  bestFirst,
+  scoreMatch,
+  tagFields,
+  termsOf,
+  wordsOf,
+  type NamedSpecies,
+  type Term,
+} from './search';
 
 /** The query of GET /outings. A part that is absent or empty lets every outing through. */
 export interface OutingFilter {
@@ -13,22 +21,37 @@ export interface OutingFilter {
 
 export const ALREADY_TAKEN_MESSAGE = 'Already marked today';
 
-function searchableText({ title, species }: Outing): string {
-  return [title, ...species.map(({ commonName }) => commonName)].join('\n');
+/** The words may stand in the title and in one species: a red bird and a heron are no "red heron". */
+function scoreOuting(outing: Outing, terms: Term[], catalog: readonly NamedSpecies[]): number {
+  const title = wordsOf(outing.title);
+  const withEach = outing.species.map((tag) =>
+    scoreMatch(terms, [title, ...tagFields(tag, catalog)]),
+  );
+  return Math.max(scoreMatch(terms, [title]), ...withEach);
 }
 
-/** The one rule for which outings are listed, on the server and from a phone's cache alike. */
-export function filterOutings(outings: readonly Outing[], filter: OutingFilter): Outing[] {
-  const { duration, area, activity = [], speciesTagId, q } = filter;
-  return outings.filter(
+/**
+ * The one rule for which outings are listed, on the server and from a phone's cache alike. A search
+ * puts the best match first, and knows a species by all the names that the catalog gives it.
+ */
+export function filterOutings(
+  outings: readonly Outing[],
+  filter: OutingFilter,
+  catalog: readonly NamedSpecies[] = [],
+): Outing[] {
+  const { duration, area, activity = [], speciesTagId, q = '' } = filter;
+  const terms = termsOf(q);
+  const listed = outings.filter(
     (outing) =>
       outing.status === 'published' &&
       (!duration || outing.durationBucket === duration) &&
       (!area || outing.area === area) &&
       (activity.length === 0 || activity.some((one) => outing.activities.includes(one))) &&
-      (!speciesTagId || outing.species.some(({ id }) => id === speciesTagId)) &&
-      (!q || matchesSearch(searchableText(outing), q)),
+      (!speciesTagId || outing.species.some(({ id }) => id === speciesTagId)),
   );
+  return terms.length === 0
+    ? listed
+    : bestFirst(listed, (outing) => scoreOuting(outing, terms, catalog));
 }
 
 export function durationBucketOf(minutes: number): DurationBucket {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { matchesSearch, TEXT_RULES, textLength, textProblem } from './text';
+import { TEXT_RULES, textLength, textProblem } from './text';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 
@@ -22,9 +22,4 @@ it.each([
   [`a${'\u0301'.repeat(20_000)}`, 'at most'],
 ])('refuses text that is blank, unstorable or endless (%#)', (text, cause) => {
   expect(textProblem(text, TEXT_RULES.post)).toContain(cause);
-});
-
-it('searches without regard to case, accents, apostrophes or word order', () => {
-  expect(matchesSearch('Anna’s Café loop', "LOOP cafe anna's")).toBe(true);
-  expect(matchesSearch('Anna’s Café loop', 'cafe heron')).toBe(false);
 });

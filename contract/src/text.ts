@@ -48,20 +48,3 @@ export function textProblem(text: string, { subject, min, max }: TextRule): stri
   }
   return null;
 }
-
-/** Drops case, accents and the curl of an apostrophe, so that searches ignore them. */
-export function foldForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\u2018\u2019]/g, "'")
-    .toLowerCase();
-}
-
-/** True when every word of the search stands somewhere in the text. */
-export function matchesSearch(text: string, search: string): boolean {
-  const folded = foldForSearch(text);
-  return foldForSearch(search)
-    .split(/\s+/)
-    .every((word) => folded.includes(word));
-}

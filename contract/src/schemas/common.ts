@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { MAX_SEARCH_LENGTH } from '../search';
 import { textProblem, tidyText, type TextRule } from '../text';
 
 export const idSchema = z.uuid().toLowerCase();
@@ -16,6 +17,10 @@ export function textSchema(rule: TextRule): z.ZodString {
     .overwrite(tidyText)
     .describe(`${rule.min} to ${rule.max} characters as a person counts them, after trimming.`);
 }
+
+export const searchSchema = z
+  .string()
+  .max(MAX_SEARCH_LENGTH, `A search can have at most ${MAX_SEARCH_LENGTH} characters.`);
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),

@@ -5,3 +5,4 @@ export * from './common';
 export * from './moderation';
 export * from './posts';
 export * from './proposals';
+export * from './species';

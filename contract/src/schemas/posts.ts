@@ -14,6 +14,7 @@ import {
   editSchema,
   idSchema,
   pageQuerySchema,
+  searchSchema,
   textSchema,
   timestampSchema,
 } from './common';
@@ -147,6 +148,7 @@ export const feedQuerySchema = pageQuerySchema.extend({
   outingId: idSchema.optional(),
   speciesTagId: idSchema.optional(),
   profileId: idSchema.optional(),
+  q: searchSchema.optional().describe('Words to find in the text, the answers or the species.'),
 });
 /** Which posts a feed holds. */
 export type FeedScope = Omit<z.infer<typeof feedQuerySchema>, 'cursor' | 'limit'>;

@@ -1,3 +1,4 @@
+import { searchByTexts } from '@nature-guide/contract';
 import type { ReactElement } from 'react';
 import { useOutings } from '@/hooks/useCatalog';
 import type { OutingLabel } from '@/lib/outbox';
@@ -13,11 +14,12 @@ interface OutingPickerProps {
 
 export function OutingPicker({ selected, onPick, onClose }: OutingPickerProps): ReactElement {
   const outings = useOutings();
+  const all = outings.data?.map(({ id, title, area }) => ({ id, title, detail: area })) ?? [];
   return (
     <SearchSheet
       words={WORDS}
       query={outings}
-      choices={outings.data?.map(({ id, title, area }) => ({ id, title, detail: area }))}
+      choicesFor={(search) => searchByTexts(all, search, ({ title, detail }) => [title, detail])}
       selectedId={selected?.id}
       onPick={(choice) => onPick(choice && { id: choice.id, title: choice.title })}
       onClose={onClose}

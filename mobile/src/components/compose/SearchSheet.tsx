@@ -1,14 +1,13 @@
-import { matchesSearch } from '@nature-guide/contract';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListPlaceholder } from '@/components/shared/ListPlaceholder';
 import { SearchField } from '@/components/shared/SearchField';
-import { Icon, Row, Sheet } from '@/components/ui';
+import { Icon, Row, Sheet, type EmptyStateProps } from '@/components/ui';
 
 export interface Choice {
   id: string;
@@ -16,11 +15,16 @@ export interface Choice {
   detail: string;
 }
 
+export type Advice = Pick<EmptyStateProps, 'message' | 'action'>;
+
 interface SearchSheetProps {
   /** What is chosen, as in "Choose an outing", "Search outings" and "No outing". */
   words: { title: string; plural: string; none: string };
   query: UseQueryResult;
-  choices: Choice[] | undefined;
+  /** The best match first. */
+  choicesFor: (search: string) => Choice[];
+  /** What to offer when nothing is found, in place of trying another word. */
+  adviceFor?: (search: string) => Advice;
   selectedId: string | undefined;
   onPick: (choice: Choice | null) => void;
   onClose: () => void;
@@ -30,15 +34,15 @@ interface SearchSheetProps {
 export function SearchSheet({
   words,
   query,
-  choices,
+  choicesFor,
+  adviceFor,
   selectedId,
   onPick,
   onClose,
 }: SearchSheetProps): ReactElement {
   const [search, setSearch] = useState('');
-  const matches = choices?.filter(({ title, detail }) =>
-    matchesSearch(`${title} ${detail}`, search),
-  );
+  const list = useRef<FlashListRef<Choice>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
   function pick(choice: Choice | null): void {
     onPick(choice);
@@ -65,7 +69,8 @@ export function SearchSheet({
         />
       ) : null}
       <FlashList
-        data={matches}
+        ref={list}
+        data={choicesFor(search)}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -88,6 +93,7 @@ export function SearchSheet({
               tone: 'faded',
               title: `No ${words.plural} found`,
               message: 'Try another word.',
+              ...adviceFor?.(search),
             }}
           />
         }

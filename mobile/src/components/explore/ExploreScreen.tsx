@@ -8,7 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { prepareMap } from '@/components/map/MapCanvas';
 import { EmptyState, IconButton, LoadFailure, TabScreen, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
-import { useOutings } from '@/hooks/useCatalog';
+import { useOutings, useSpecies } from '@/hooks/useCatalog';
 import { openPage } from '@/lib/api/openPage';
 import { counted } from '@/utils/wording';
 import { ExploreMap } from './ExploreMap';
@@ -23,7 +23,11 @@ export function ExploreScreen(): ReactElement {
   const [filter, setFilter] = useState<OutingFilter>({});
   const [wantsMap, setWantsMap] = useState(false);
   const [isFiltering, setIsFiltering] = useState(false);
-  const outings = useMemo(() => filterOutings(catalog ?? [], filter), [catalog, filter]);
+  const species = useSpecies().data;
+  const outings = useMemo(
+    () => filterOutings(catalog ?? [], filter, species),
+    [catalog, filter, species],
+  );
   useEffect(prepareMap, []);
 
   const change = (changes: OutingFilter): void =>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, SkeletonShape, Skeleton, Card, Icon, Touchable, AppText } from '@/components/ui';
+import { useSpecies } from '@/hooks/useCatalog';
 import { tagsInOrder } from '@/lib/catalog/tags';
 import { SHADOWS } from '@/theme';
 import { durationText } from '@/utils/measures';
@@ -56,7 +57,7 @@ export function OutingCard({
   outing: Outing;
   filter: OutingFilter;
 }): ReactElement {
-  const tags = tagsInOrder(outing, filter).slice(0, TAGS_SHOWN);
+  const tags = tagsInOrder(outing, filter, useSpecies().data).slice(0, TAGS_SHOWN);
   const moreTagCount = outing.species.length - TAGS_SHOWN;
   return (
     <OutingLink outing={outing} tags={tags}>

@@ -1,3 +1,4 @@
+import { searchSpecies } from '@nature-guide/contract';
 import type { ReactElement } from 'react';
 import { SearchSheet, type Choice } from '@/components/compose/SearchSheet';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
@@ -17,17 +18,18 @@ export function SpeciesFilter({
   for (const { id } of useOutings().data?.flatMap((outing) => outing.species) ?? []) {
     counts.set(id, (counts.get(id) ?? 0) + 1);
   }
-  const choices = species.data?.flatMap(({ id, commonName, scientificName }): Choice[] => {
-    const count = counts.get(id);
-    return count
-      ? [{ id, title: commonName, detail: `${scientificName} · ${counted(count, 'outing')}` }]
-      : [];
-  });
+  const listed = species.data?.filter(({ id }) => counts.has(id)) ?? [];
+  const choicesFor = (search: string): Choice[] =>
+    searchSpecies(listed, search).map(({ id, commonName, scientificName }) => ({
+      id,
+      title: commonName,
+      detail: `${scientificName} · ${counted(counts.get(id) ?? 0, 'outing')}`,
+    }));
   return (
     <SearchSheet
       words={SPECIES_WORDS}
       query={species}
-      choices={choices}
+      choicesFor={choicesFor}
       selectedId={filter.speciesTagId}
       onPick={(choice) => onChange({ speciesTagId: choice?.id })}
       onClose={onClose}

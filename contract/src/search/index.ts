@@ -1,0 +1,4 @@
+export * from './matching';
+export * from './posts';
+export * from './species';
+export * from './words';

@@ -1,0 +1,91 @@
+// The one way in which typed words are matched: for species, outings, people and posts.
+import { toWord, wordsOf, type Word } from './words';
+
+/** Finds a word with this root, or one that starts with this spelling. */
+export interface Reading extends Word {
+  /** The root of the word that must stand just before it. */
+  after?: string;
+}
+
+/** The readings of one typed word, its plain one first. Any of them will do. */
+export type Term = Reading[];
+
+/** The texts that one thing is known by, its name first. */
+export type Fields = Word[][];
+
+export const MAX_SEARCH_LENGTH = 200;
+
+/** With shorter parts, "heron" would find "her on". */
+const SHORTEST_PART = 3;
+
+/** "bumblebee" as "bumble bee", and at every other place where it could be split. */
+function splitReadings({ spelling }: Word): Reading[] {
+  const letters = [...spelling];
+  const readings: Reading[] = [];
+  for (let cut = SHORTEST_PART; cut <= letters.length - SHORTEST_PART; cut++) {
+    const after = toWord(letters.slice(0, cut).join('')).root;
+    readings.push({ ...toWord(letters.slice(cut).join('')), after });
+  }
+  return readings;
+}
+
+/** A match needs every term. So a blank search matches all, and punctuation alone nothing. */
+export function termsOf(search: string): Term[] {
+  const words = wordsOf(search);
+  if (words.length === 0 && search.trim()) return [[]];
+  return words.map((word, index) => {
+    const before = words[index - 1];
+    const joined = before ? [toWord(before.spelling + word.spelling)] : [];
+    return [word, ...joined, ...splitReadings(word)];
+  });
+}
+
+/** A name's last word says what the thing is: a Crane Fly is a fly. */
+const FIT = { none: 0, start: 1, whole: 3, wholeAndLast: 5 };
+
+function fitOf(term: Term, words: Word[]): number {
+  let best = FIT.none;
+  for (const { spelling, root, after } of term) {
+    words.forEach((word, index) => {
+      if (after !== undefined && words[index - 1]?.root !== after) return;
+      const whole = index === words.length - 1 ? FIT.wholeAndLast : FIT.whole;
+      if (word.root === root) best = Math.max(best, whole);
+      else if (word.spelling.startsWith(spelling)) best = Math.max(best, FIT.start);
+    });
+  }
+  return best;
+}
+
+/** How well a thing matches: 0 if not at all, and higher for whole words and for its own name. */
+export function scoreMatch(terms: Term[], fields: Fields): number {
+  let score = 1;
+  let wholeWordsOfName = 0;
+  for (const term of terms) {
+    const [inName = 0, ...elsewhere] = fields.map((words) => fitOf(term, words));
+    const best = Math.max(inName && inName + 1, ...elsewhere);
+    if (best === FIT.none) return 0;
+    score += best;
+    if (inName >= FIT.whole) wholeWordsOfName += 1;
+  }
+  const isWholeName = terms.length > 0 && wholeWordsOfName === fields[0]?.length;
+  return isWholeName ? 2 * score : score;
+}
+
+/** The items that score at all, the best first. Equals keep their order. */
+export function bestFirst<Item>(items: readonly Item[], scoreOf: (item: Item) => number): Item[] {
+  return items
+    .map((item, index) => ({ item, index, score: scoreOf(item) }))
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score || a.index - b.index)
+    .map(({ item }) => item);
+}
+
+/** Searches things that are known by a few texts, their name first. */
+export function searchByTexts<Item>(
+  items: readonly Item[],
+  search: string,
+  textsOf: (item: Item) => string[],
+): Item[] {
+  const terms = termsOf(search);
+  return bestFirst(items, (item) => scoreMatch(terms, textsOf(item).map(wordsOf)));
+}

@@ -1,0 +1,7 @@
+import type { Role } from './choices';
+
+export const mayAddSpecies = (role: Role | undefined): boolean =>
+  role === 'naturalist' || role === 'moderator';
+
+export const speciesPath = (speciesId: string): `/sightings/${string}` => `/sightings/${speciesId}`;
+export const personPath = (profileId: string): `/person/${string}` => `/person/${profileId}`;
