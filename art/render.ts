@@ -66,6 +66,11 @@ const pictures: Picture[] = [
   { source: 'brand/icon.svg', output: 'mobile/assets/icon.png', encode: opaquePng },
   { source: 'brand/adaptive-icon.svg', output: 'mobile/assets/adaptive-icon.png', encode: png },
   { source: 'brand/splash.svg', output: 'mobile/assets/splash.png', encode: png },
+  {
+    source: 'brand/notification-icon.svg',
+    output: 'mobile/assets/notification-icon.png',
+    encode: png,
+  },
   { source: 'brand/favicon.svg', output: 'mobile/assets/favicon.png', encode: png },
 ];
 

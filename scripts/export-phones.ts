@@ -6,5 +6,6 @@ const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--n
 
 run(`expo export -p android -p ios --source-maps --output-dir dist/phones ${bytecode}`, {
   cwd: join(ROOT, 'mobile'),
-  env: EXPO_ENVIRONMENT,
+  // These bundles are only checked and measured, so any address will do.
+  env: { ...EXPO_ENVIRONMENT, API_URL: process.env.API_URL || 'https://nature.example.org' },
 });
