@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import type { Outing } from './schemas';
+import type { Outing, Region } from './schemas';
 
 export interface Place {
   lat: number;
@@ -33,6 +33,14 @@ export function metersBetween(a: Place, b: Place): number {
 
 export function routeMeters(route: RouteLine): number {
   return route.length === 0 ? 0 : rulerFor(route).lineDistance(route.map(swapped));
+}
+
+/** An outing's `distanceKm`, to the nearest 10 m. */
+export const routeKilometers = (route: RouteLine): number =>
+  Math.round(routeMeters(route) / 10) / 100;
+
+export function isInRegion({ bounds }: Region, { lat, lng }: Place): boolean {
+  return bounds.south <= lat && lat <= bounds.north && bounds.west <= lng && lng <= bounds.east;
 }
 
 /** The route must have a point. A distance beyond either end gives that end. */

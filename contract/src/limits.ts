@@ -11,3 +11,14 @@ export const LIMITS = {
   /** Open questions are counted up to this many. */
   countedQuestions: 1000,
 } as const;
+
+/** What the import and the authors' site both hold an outing to. */
+export const OUTING_LIMITS = {
+  routePoints: 2000,
+  waypoints: 60,
+  photosPerWaypoint: 8,
+  species: 100,
+  /** Leaves room for a café a few blocks from the trail. */
+  waypointMetersOffRoute: 500,
+  bytes: 2 * 1024 * 1024,
+} as const;

@@ -3,12 +3,12 @@
 import { inspect } from 'node:util';
 import {
   foldForSearch,
+  isInRegion,
   textProblem,
   tidyText,
   withThousands,
   type Region,
 } from '@nature-guide/contract';
-import { DateTime } from 'luxon';
 import { z } from 'zod';
 
 /** Two names that differ only in case, accents, spacing or punctuation have the same key. */
@@ -51,36 +51,13 @@ export function number(field: z.ZodNumber = z.number()): z.ZodType<number> {
   return z.preprocess((value) => (isNumeral(value) ? Number(value) : value), field);
 }
 
-/** A date and time on the region's clocks, unless it names its own offset. Gives UTC. */
-export function moment({ timeZone }: Region): z.ZodType<string> {
-  return z.string().transform((value, context) => {
-    const refuse = (cause: string): never => {
-      context.addIssue(`${JSON.stringify(value)} ${cause}`);
-      return z.NEVER;
-    };
-    const iso = value.trim().toUpperCase().replace(/\s+/, 'T');
-    const parsed = DateTime.fromISO(iso, { zone: timeZone });
-    if (!/^\d{4}-\d\d-\d\dT\d\d:\d\d/.test(iso) || !parsed.isValid) {
-      return refuse('is not a date and time such as 2027-05-08 18:30');
-    }
-    const namesOffset = /(Z|[+-]\d\d(:?\d\d)?)$/.test(iso);
-    const isOnTheClockOnce =
-      parsed.getPossibleOffsets().length === 1 && parsed.toISO().startsWith(iso.slice(0, 16));
-    if (!namesOffset && !isOnTheClockOnce) {
-      return refuse('falls in the hour when the clocks change: add its offset, such as -07:00');
-    }
-    return parsed.toJSDate().toISOString();
-  });
-}
-
-export function placeProblem({ name, bounds }: Region, lat: number, lng: number): string | null {
-  const { south, west, north, east } = bounds;
-  const holds = (y: number, x: number): boolean =>
-    south <= y && y <= north && west <= x && x <= east;
+export function placeProblem(region: Region, lat: number, lng: number): string | null {
+  const { south, west, north, east } = region.bounds;
+  const holds = (y: number, x: number): boolean => isInRegion(region, { lat: y, lng: x });
   if (holds(lat, lng)) return null;
   if (holds(lng, lat)) return `latitude and longitude are swapped: write ${lng}, ${lat}`;
   if (holds(lat, -lng)) return `the longitude has the wrong sign: write ${lat}, ${-lng}`;
-  return `${lat}, ${lng} lies outside ${name} (latitude ${south} to ${north}, longitude ${west} to ${east})`;
+  return `${lat}, ${lng} lies outside ${region.name} (latitude ${south} to ${north}, longitude ${west} to ${east})`;
 }
 
 const TYPE_NAMES: Record<string, string> = {

@@ -23,6 +23,25 @@ export const WAYPOINTS = ['Trailhead', 'Heron pond', 'Old oak'].map((name, index
   description: `What there is to see at the ${name.toLowerCase()}.`,
 }));
 
+export const ROUTE = WAYPOINTS.map(({ lat, lng }) => [lat, lng]);
+
+/** A GPX file of these tracks, by their names, and of these named points. */
+export function gpxFile(
+  tracks: Record<string, typeof ROUTE>,
+  places: typeof WAYPOINTS = [],
+): string {
+  const parts = [
+    ...places.map(
+      ({ name, lat, lng }) => `<wpt lat="${lat}" lon="${lng}"><name>${name}</name></wpt>`,
+    ),
+    ...Object.entries(tracks).map(([name, route]) => {
+      const points = route.map(([lat, lng]) => `<trkpt lat="${lat}" lon="${lng}"/>`);
+      return `<trk><name>${name}</name><trkseg>${points.join('')}</trkseg></trk>`;
+    }),
+  ];
+  return `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${parts.join('')}</gpx>`;
+}
+
 export function outingFile(title: string, changes: object = {}): object {
   return {
     title,
@@ -35,7 +54,7 @@ export function outingFile(title: string, changes: object = {}): object {
     durationMinutes: 90,
     distanceKm: 0.7,
     waypoints: WAYPOINTS,
-    route: WAYPOINTS.map(({ lat, lng }) => [lat, lng]),
+    route: ROUTE,
     ...changes,
   };
 }

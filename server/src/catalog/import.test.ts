@@ -121,7 +121,7 @@ describe.each(ENGINES)('importing a catalog on %s', (engine) => {
     [event('2027-05-08 09:00', '2027-05-08 08:00'), 'waypoints[0]: eventEnd is before eventStart'],
     [
       event('05/08/2027 09:00', '2027-05-08 10:00'),
-      'waypoints[0].eventStart: "05/08/2027 09:00" is not a date',
+      'waypoints[0].eventStart: "05/08/2027 09:00" could be read two ways',
     ],
     [
       event('2027-03-14 02:30', '2027-03-14 09:00'),

@@ -1,7 +1,9 @@
+import { routeKilometers, type Region, type RouteLine } from '@nature-guide/contract';
 import type { Storage } from '../db/storage';
 import { CatalogError } from './errors';
 import { readCatalogFolder, type CatalogFile, type CatalogFolder } from './folder';
-import type { OutingEntry } from './formats';
+import { strayWaypoints, type OutingEntry } from './formats';
+import { readGpxRoute } from './gpx-route';
 import { CatalogPictures, picturesFolder } from './pictures';
 import { publishOuting, type OutingDraft } from './publish-outing';
 import { publishSpecies, speciesFinder, type Change, type SpeciesDraft } from './publish-species';
@@ -14,6 +16,7 @@ export interface ImportSummary {
   outingIds: Map<string, string>;
   /** Every species, by common name. */
   speciesIds: Map<string, string>;
+  skippedFiles: string[];
 }
 
 function tally(changes: Change[]): Record<Change, number> {
@@ -35,6 +38,22 @@ function draftSpecies(
   );
 }
 
+/** Reads the route if it is in a GPX file, which then also gives the distance. */
+async function withRoute(
+  { root, problems }: CatalogFolder,
+  { file, content }: CatalogFile<OutingEntry<RouteLine | string>>,
+  region: Region,
+): Promise<OutingEntry> {
+  if (typeof content.route !== 'string') return { ...content, route: content.route };
+  try {
+    const route = await readGpxRoute({ root, file }, content.route, region);
+    return { ...content, route, distanceKm: content.distanceKm ?? routeKilometers(route) };
+  } catch (error) {
+    problems.push(`${file}: route: "${content.route}" ${(error as Error).message}`);
+    return { ...content, route: [] };
+  }
+}
+
 async function draftOuting(
   slug: string,
   { file, content }: CatalogFile<OutingEntry>,
@@ -54,10 +73,16 @@ async function draftOuting(
 
 /**
  * Publishes, updates or retires what a folder holds, all or nothing, and leaves alone what it does
- * not name. Throws a CatalogError that lists what is wrong.
+ * not name. Throws a CatalogError that lists what is wrong. With `keepOutings`, it also leaves
+ * alone the outings that are there already.
  */
-export async function importCatalog(storage: Storage, directory: string): Promise<ImportSummary> {
-  const folder = await readCatalogFolder(directory, storage.settings.region);
+export async function importCatalog(
+  storage: Storage,
+  directory: string,
+  { keepOutings = false } = {},
+): Promise<ImportSummary> {
+  const { region } = storage.settings;
+  const folder = await readCatalogFolder(directory, region);
   const { problems } = folder;
   const stopOnProblems = (): void => {
     if (problems.length > 0) throw new CatalogError(problems);
@@ -65,9 +90,16 @@ export async function importCatalog(storage: Storage, directory: string): Promis
 
   const pictures = new CatalogPictures(folder, picturesFolder(storage.mediaDir));
   const speciesDrafts = await draftSpecies(folder, pictures);
-  const outingDrafts = await Promise.all(
-    [...folder.outings].map(([slug, outing]) => draftOuting(slug, outing, pictures)),
-  );
+  const drafting: Promise<OutingDraft>[] = [];
+  // One at a time, since a long recording takes much memory to read.
+  for (const [slug, outing] of folder.outings) {
+    const content = await withRoute(folder, outing, region);
+    for (const { field, message } of strayWaypoints(content, region)) {
+      problems.push(`${outing.file}: ${field}: ${message}`);
+    }
+    drafting.push(draftOuting(slug, { file: outing.file, content }, pictures));
+  }
+  const outingDrafts = await Promise.all(drafting);
   stopOnProblems();
   // Files go first, so that no row ever names a picture that is not on disk.
   await pictures.save();
@@ -75,7 +107,12 @@ export async function importCatalog(storage: Storage, directory: string): Promis
   return storage.write(async (tx, announce) => {
     const speciesChanges = await publishSpecies(tx, speciesDrafts, problems);
     const species = await readSpecies(tx);
-    const publication = { findSpecies: speciesFinder(species), problems, importTime: Date.now() };
+    const publication = {
+      findSpecies: speciesFinder(species),
+      problems,
+      time: Date.now(),
+      keepOutings,
+    };
     const outingIds = new Map<string, string>();
     const outingChanges: Change[] = [];
     for (const draft of outingDrafts) {
@@ -96,6 +133,7 @@ export async function importCatalog(storage: Storage, directory: string): Promis
       outings: tally(outingChanges),
       species: tally(speciesChanges),
       outingIds,
+      skippedFiles: folder.skipped,
       speciesIds: new Map(species.map(({ commonName, id }) => [commonName, id])),
     };
   });

@@ -1,8 +1,7 @@
 // Reads JSON as people type and save it, and names the usual slips.
 import { readFile, stat } from 'node:fs/promises';
+import { OUTING_LIMITS } from '@nature-guide/contract';
 import JSON5 from 'json5';
-
-const LARGEST_FILE_BYTES = 2 * 1024 * 1024;
 
 /** Keyed by the character at which the parser stops, as its message spells it. */
 const SLIPS: [RegExp, string][] = [
@@ -61,7 +60,7 @@ function refuseSilentLosses(text: string): void {
 }
 
 export async function readJsonFile(path: string): Promise<unknown> {
-  if ((await stat(path)).size > LARGEST_FILE_BYTES) throw new Error('it is larger than 2 MB');
+  if ((await stat(path)).size > OUTING_LIMITS.bytes) throw new Error('it is larger than 2 MB');
   const text = decode(await readFile(path));
   const content = parse(text);
   refuseSilentLosses(text);

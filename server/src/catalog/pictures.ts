@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, realpath, rename, stat, writeFile } from 'node:fs/promises';
-import { dirname, join, resolve, sep } from 'node:path';
+import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { CatalogFolder } from './folder';
+import { findNamedFile } from './named-files';
 
 const EDGE_PIXELS = 1200;
 const LARGEST_FILE_BYTES = 30 * 1024 * 1024;
@@ -13,18 +14,9 @@ const READ_AT_ONCE = 4;
 export const PICTURES_PREFIX = '/catalog/';
 export const picturesFolder = (mediaDir: string): string => join(mediaDir, 'catalog');
 
-/** Files come from many authors, so a path or a link in them must not reach the server's own. */
-async function readWithin(root: string, folder: string, path: string): Promise<Buffer> {
-  // macOS stores an accent in a file's name as a character of its own.
-  const real = await realpath(resolve(root, folder, path))
-    .catch(() => realpath(resolve(root, folder, path.normalize('NFD'))))
-    .catch(() => null);
-  if (!real) throw new Error('is not there (letter case counts)');
-  if (!real.startsWith((await realpath(root)) + sep)) throw new Error('lies outside the folder');
-  const found = await stat(real);
-  if (!found.isFile()) throw new Error('is not a file');
-  if (found.size > LARGEST_FILE_BYTES) throw new Error('is larger than 30 MB');
-  return readFile(real);
+async function readPicture(path: string): Promise<Buffer> {
+  if ((await stat(path)).size > LARGEST_FILE_BYTES) throw new Error('is larger than 30 MB');
+  return readFile(path);
 }
 
 /** The pictures of one import. They are held in memory until all its files have proved good. */
@@ -42,7 +34,7 @@ export class CatalogPictures {
     const { root, problems } = this.source;
     return this.limit(async () => {
       try {
-        const original = await readWithin(root, dirname(file), path.replaceAll('\\', '/'));
+        const original = await readPicture(await findNamedFile(root, file, path));
         return PICTURES_PREFIX + (await this.encode(original));
       } catch (error) {
         problems.push(`${file}: ${field}: "${path}" ${(error as Error).message}`);

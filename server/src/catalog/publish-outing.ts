@@ -15,7 +15,8 @@ export interface OutingDraft {
 interface Publication {
   findSpecies: (name: string) => string | undefined;
   problems: string[];
-  importTime: number;
+  time: number;
+  keepOutings?: boolean;
 }
 
 const toTime = (timestamp: string | null): number | null =>
@@ -54,7 +55,7 @@ async function replaceSpecies(tx: Db, outingId: string, speciesIds: string[]): P
 export async function publishOuting(
   tx: Db,
   { file, slug, entry }: OutingDraft,
-  { findSpecies, problems, importTime }: Publication,
+  { findSpecies, problems, time, keepOutings }: Publication,
 ): Promise<{ id: string; change: Change }> {
   const { cover, activities, species, waypoints, route, ...fields } = entry;
   const speciesIds = species.flatMap((name, index) => {
@@ -68,6 +69,7 @@ export async function publishOuting(
     .select(['id', 'fingerprint', 'status', 'publishedAt'])
     .where('slug', '=', slug)
     .executeTakeFirst();
+  if (before && keepOutings) return { id: before.id, change: 'unchanged' };
   const wasPublic = before && before.status !== 'draft';
   if (wasPublic && entry.status === 'draft') {
     problems.push(
@@ -90,7 +92,7 @@ export async function publishOuting(
     startLat,
     startLng,
     routeLine: JSON.stringify(route),
-    publishedAt: wasPublic ? before.publishedAt : importTime,
+    publishedAt: wasPublic ? before.publishedAt : time,
   };
   if (before) await tx.updateTable('outings').set(row).where('id', '=', id).execute();
   else

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { importFixture } from '../catalog/fixtures';
 import { createClient } from '../testing/client';
 import { claimDemoFolder } from './folder';
 import { startDemo } from './start';
@@ -92,6 +93,17 @@ describe('the demo', () => {
     expect(
       (await createClient(demo.url, explorer.token).get('/posts?limit=50')).body.posts,
     ).toEqual(posts);
+  });
+
+  it('leaves a retired sample outing retired, also when a new release brings its sample', async () => {
+    const retirement = { outings: { 'oaks-bottom': { status: 'retired' } } };
+    const id = (await importFixture(demo.context, retirement)).outingIds.get('oaks-bottom');
+    await demo.close();
+    writeFileSync(join(dataDir, 'sample-release'), '0.0.1');
+    demo = await startDemo({ dataDir, port: 0 });
+    const guest = createClient(demo.url);
+    expect((await guest.get(`/outings/${id}`)).body.status).toBe('retired');
+    expect((await guest.get('/outings')).body.outings).toHaveLength(13);
   });
 
   it('starts over after a first start that was cut short, and takes no folder of anyone else', async () => {
