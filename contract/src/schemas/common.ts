@@ -56,6 +56,7 @@ export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string().describe('Fit to show to a person.'),
   retryAt: timestampSchema.optional().describe('With a 429: when the limit lifts.'),
+  edition: z.int().optional().describe('With `edit_conflict`: the edition that the server has.'),
   missingPhotoUrls: z
     .array(z.string())
     .optional()

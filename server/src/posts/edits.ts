@@ -34,7 +34,7 @@ export function isNewEdit(earlier: Earlier, sent: Sent): boolean {
     const areAllOwn = device && since.length > 0 && since.every((edit) => edit.device === device);
     if (!areAllOwn) {
       const message = 'This was changed on another device while you were editing it.';
-      throw new ApiError(409, 'edit_conflict', message);
+      throw new ApiError(409, 'edit_conflict', message, { edition: earlier.edition });
     }
   }
   return edition > earlier.edition;
