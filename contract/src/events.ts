@@ -1,4 +1,11 @@
-import type { Author, Comment, LikeResult, Post, PostCounts } from './schemas';
+import type { Author, Comment, LikeResult, Post, PostCounts, QueueCounts } from './schemas';
+
+/** To one account's own sockets. */
+export type PersonalEvent =
+  | { type: 'suspension.changed'; suspended: boolean }
+  /** Something of theirs was hidden or restored, or they have read of that on another device. */
+  | { type: 'updates.changed' }
+  | { type: 'taken.changed' };
 
 /**
  * What the server sends on /stream. Posts come whole, so that no phone has to refetch, and as a
@@ -19,11 +26,15 @@ export type StreamEvent =
   | { type: 'comment.changed'; postId: string; comment: Comment }
   | { type: 'comment.removed'; postId: string; commentId: string }
   | { type: 'profile.changed'; author: Author }
+  /** The account was deleted, or a suspension hides all that it wrote. */
   | { type: 'profile.removed'; profileId: string }
   /** To the account's own sockets, ahead of the `post.counts` that counts the like. */
   | { type: 'like.changed'; postId: string; result: LikeResult }
   /** To the account's own sockets. */
   | { type: 'replies.unread'; unreadCount: number }
+  | PersonalEvent
+  /** To moderators. */
+  | { type: 'queue.changed'; counts: QueueCounts }
   | { type: 'catalog.changed' }
   /** Events may have been missed, or what this account may see has changed. */
   | { type: 'resync' };
@@ -35,3 +46,6 @@ export const CLOSE_SIGNED_OUT = 4401;
 
 /** The code of the 401, and the reason of the close, for a token whose account was deleted. */
 export const ACCOUNT_DELETED = 'account_deleted';
+
+/** The code of the 403 for a write by a suspended account. */
+export const SUSPENDED = 'suspended';

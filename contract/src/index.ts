@@ -8,6 +8,7 @@ export * from './events';
 export * from './geometry';
 export * from './limits';
 export * from './links';
+export * from './names';
 export * from './outings';
 export * from './search';
 export * from './sightings';

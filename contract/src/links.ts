@@ -10,6 +10,7 @@ export type SignInPlatform = 'app' | 'web' | 'author';
 /** Pages that the server itself serves. */
 export const SERVER_PAGES = {
   rules: '/about/rules',
+  childSafety: '/about/child-safety',
   privacy: '/about/privacy',
   contact: '/about/contact',
   authoring: '/about/authoring',

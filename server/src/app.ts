@@ -46,7 +46,7 @@ async function assemble(app: FastifyInstance, context: Context): Promise<void> {
   drainOnClose(app);
   sweepRegularly(app, context);
   await acceptSockets(app, context);
-  guardRoutes(app, (token) => requireAccount(context, token));
+  guardRoutes(app, context.settings, (token) => requireAccount(context, token));
   await compressAnswers(app);
   await describeRoutes(app, context.settings);
   for (const routes of ROUTES) await app.register(routes, { context });

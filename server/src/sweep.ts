@@ -6,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from './http/limits';
 import { removeStaleUploads } from './media/receive';
 import { removeDueFiles } from './media/removal';
 import { removeUnusedPhotos } from './media/uses';
+import { finishHidings } from './moderation/suspension';
 
 const SWEEP_MS = 10 * MINUTE_MS;
 const EXPIRING = ['spentNonces', 'photoHolds', 'deletedSessions', 'suspensions'] as const;
@@ -52,5 +53,7 @@ function repeat(app: FastifyInstance, everyMs: number, work: () => Promise<void>
 
 export function sweepRegularly(app: FastifyInstance, context: Context): void {
   repeat(app, SWEEP_MS, () => sweep(context));
-  repeat(app, context.limits.deletionRetryMs, () => finishDeletions(context).catch(unlessOutage));
+  for (const finish of [finishDeletions, finishHidings]) {
+    repeat(app, context.limits.deletionRetryMs, () => finish(context).catch(unlessOutage));
+  }
 }

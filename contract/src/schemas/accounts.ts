@@ -13,7 +13,10 @@ export const authorSchema = z.object({
 });
 export type Author = z.infer<typeof authorSchema>;
 
-export const profileSchema = authorSchema.extend({ createdAt: timestampSchema });
+export const profileSchema = authorSchema.extend({
+  suspended: z.boolean().describe('It can read, and delete its own things, but share nothing.'),
+  createdAt: timestampSchema,
+});
 export type Profile = z.infer<typeof profileSchema>;
 
 export const profileChangesSchema = z.object({

@@ -29,6 +29,7 @@ export const appConfigSchema = z.object({
   mapboxToken: z.string().nullable(),
   mapboxPhoneToken: z.string().nullable().describe('MAPBOX_PHONE_TOKEN, or else MAPBOX_TOKEN.'),
   authorSiteUrl: z.string().describe("AUTHOR_SITE_URL, or else the server's own page."),
+  contactEmail: z.string().nullable(),
   isDemo: z.boolean(),
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;

@@ -57,6 +57,7 @@ export const errorBodySchema = z.object({
   message: z.string().describe('Fit to show to a person.'),
   retryAt: timestampSchema.optional().describe('With a 429: when the limit lifts.'),
   edition: z.int().optional().describe('With `edit_conflict`: the edition that the server has.'),
+  isBlocked: z.literal(true).optional().describe("With a post's 404: you have blocked its author."),
   missingPhotoUrls: z
     .array(z.string())
     .optional()

@@ -7,6 +7,7 @@ import { removeDueFiles } from '../media/removal';
 import { closeCasesWithoutReports } from '../moderation/cases';
 import { requireProfile } from './profiles';
 import { endSessionsOfDeleted } from './sessions';
+import { keepSuspension } from './suspensions';
 
 // An account's rows lie all over the file, about two pages each. Removing a few to a write lets
 // other requests in between.
@@ -89,11 +90,13 @@ async function removeRest({ write }: Storage, profileId: string): Promise<void> 
 export async function deleteAccount(storage: Storage, profileId: string): Promise<Profile> {
   const { profile, isGone } = await storage.write(async (tx, announce) => {
     const profile = await requireProfile(tx, profileId);
+    await keepSuspension(tx, profileId);
     await tx.updateTable('profiles').set({ authUid: null }).where('id', '=', profileId).execute();
     await endSessionsOfDeleted(tx, profileId);
     announce({ kind: 'profile', profileId });
     const changes = await removeRound(tx, profileId);
     for (const notice of changes ?? []) announce(notice);
+    announce({ kind: 'queue' });
     return { profile, isGone: changes !== null };
   });
   if (!isGone) await removeRest(storage, profileId).catch(unlessOutage);

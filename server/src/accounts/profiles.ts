@@ -16,12 +16,15 @@ import type { Context } from '../http/context';
 import { ApiError, notFound } from '../http/errors';
 import { replaceAvatarPhoto } from '../media/uses';
 import { toAuthor } from './authors';
+import { checkNewName } from './names';
+import { checkNotSuspended } from './suspensions';
 
 export interface NewProfile {
   authUid: string;
   displayName?: string;
   avatarPresetId?: Critter;
   role?: Role;
+  suspended?: boolean;
   createdAt?: number;
 }
 
@@ -34,7 +37,11 @@ const named = (displayName: string): { displayName: string; searchName: string }
 
 export function toProfile(row: Selectable<Tables['profiles']>): Profile {
   const createdAt = new Date(row.createdAt).toISOString();
-  return { ...toAuthor({ ...row, profileId: row.id }), createdAt };
+  return {
+    ...toAuthor({ ...row, profileId: row.id }),
+    suspended: row.suspendedAt !== null,
+    createdAt,
+  };
 }
 
 export async function findProfile(db: Db, id: string): Promise<Profile | undefined> {
@@ -59,6 +66,7 @@ export async function insertProfile(tx: Db, profile: NewProfile): Promise<Profil
       avatarKind: 'preset',
       avatarPresetId: profile.avatarPresetId ?? CRITTERS[randomInt(CRITTERS.length)],
       role: profile.role,
+      suspendedAt: profile.suspended ? Date.now() : null,
       createdAt: profile.createdAt ?? Date.now(),
     })
     .returningAll()
@@ -83,17 +91,19 @@ function chooseAvatar(current: Avatar, changes: ProfileChanges): Avatar {
 }
 
 export function changeProfile(
-  { write, limits }: Context,
+  { write, limits, settings }: Context,
   id: string,
   changes: ProfileChanges,
 ): Promise<Profile> {
   return write(async (tx, announce) => {
+    await checkNotSuspended(tx, id, settings);
     await spendAllowance(tx, { action: 'profileChangesPerHour', holder: id, limits });
     const current = await requireProfile(tx, id);
     const avatar = chooseAvatar(current, changes);
     if (avatar.avatarUrl !== current.avatarUrl) await replaceAvatarPhoto(tx, id, avatar.avatarUrl);
     // A name stands on one line.
     const displayName = changes.displayName?.replace(/\s+/g, ' ') ?? current.displayName;
+    if (displayName !== current.displayName) await checkNewName(tx, id, displayName);
     await tx
       .updateTable('profiles')
       .set({ ...avatar, ...named(displayName) })

@@ -42,6 +42,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
       mapboxToken: settings.mapboxToken,
       mapboxPhoneToken: settings.mapboxPhoneToken,
       authorSiteUrl: settings.authorSiteUrl ?? settings.publicUrl + SERVER_PAGES.authoring,
+      contactEmail: settings.contactEmail ?? null,
       isDemo: settings.isDemo,
     }),
   );
@@ -74,7 +75,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
   app.post(
     '/auth/sign-out',
     {
-      config: { access: 'account' },
+      config: { access: 'account', whileSuspended: true },
       schema: { summary: 'End this token', tags, response: NO_CONTENT },
     },
     async (request, reply) => {
@@ -102,7 +103,10 @@ export const accountRoutes: Routes = async (app, { context }) => {
 
   app.delete(
     '/me',
-    { config: { access: 'account' }, schema: { summary: 'Delete my account', tags, response } },
+    {
+      config: { access: 'account', whileSuspended: true },
+      schema: { summary: 'Delete my account', tags, response },
+    },
     (request) => deleteAccount(context, accountOf(request).id),
   );
 };

@@ -29,7 +29,7 @@ const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
   db
     .selectFrom('sessions')
     .innerJoin('profiles', 'profiles.id', 'sessions.profileId')
-    .select(['profiles.id', 'role', 'lastUsedAt'])
+    .select(['profiles.id', 'role', 'suspendedAt', 'lastUsedAt'])
     .where('tokenHash', '=', tokenHash),
 );
 
@@ -51,7 +51,12 @@ export async function resumeSession(
         .execute(),
     ).catch(() => undefined);
   }
-  return { id: session.id, role: session.role, tokenHash };
+  return {
+    id: session.id,
+    role: session.role,
+    isSuspended: session.suspendedAt !== null,
+    tokenHash,
+  };
 }
 
 export function endSession({ write }: Storage, tokenHash: string): Promise<void> {

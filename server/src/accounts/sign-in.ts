@@ -3,6 +3,7 @@ import type { Storage } from '../db/storage';
 import { signInRefused, type IdentityProvider } from './identity';
 import { insertProfile, toProfile } from './profiles';
 import { digest, newSecret, startSession } from './sessions';
+import { takeKeptSuspension } from './suspensions';
 
 /**
  * The nonce is the secret's hash. Whoever sees the ID token learns the nonce but not the secret,
@@ -34,7 +35,12 @@ export async function signIn(
       .selectAll()
       .where('authUid', '=', subject)
       .executeTakeFirst();
-    const profile = known ? toProfile(known) : await insertProfile(tx, { authUid: subject });
+    const profile = known
+      ? toProfile(known)
+      : await insertProfile(tx, {
+          authUid: subject,
+          suspended: await takeKeptSuspension(tx, subject),
+        });
     return { token: await startSession(tx, profile.id), isNew: !known, profile };
   });
 }

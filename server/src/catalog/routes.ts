@@ -101,7 +101,7 @@ export const catalogRoutes: Routes = async (app, { context }) => {
   app.post(
     '/taken',
     {
-      config: { access: 'account' },
+      config: { access: 'account', whileSuspended: true },
       schema: {
         summary: "Mark an outing as taken, once in each of the region's days",
         tags,

@@ -47,7 +47,7 @@ export function markTaken(
   }
   const day = calendarDay(new Date(takenAt), storage.settings.region.timeZone);
 
-  return storage.write(async (tx) => {
+  return storage.write(async (tx, announce) => {
     const outing = await tx
       .selectFrom('outings')
       .select('status')
@@ -61,6 +61,7 @@ export function markTaken(
       .returning('id')
       .executeTakeFirst();
     if (!added) throw new ApiError(409, 'already_taken', ALREADY_TAKEN_MESSAGE);
+    announce({ kind: 'personal', profileId, event: { type: 'taken.changed' } });
     return (await listTaken(tx, profileId, outingId))[0] as TakenOuting;
   });
 }

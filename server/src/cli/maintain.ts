@@ -63,6 +63,11 @@ export function setModerator(
         'No profile has that id. The person finds theirs in Settings, once signed in.',
       );
     }
+    if (isModerator && profile.suspended) {
+      throw new SetupError(
+        'That person is suspended. Have a moderator lift that first, in People.',
+      );
+    }
     const isChange = (profile.role === 'moderator') !== isModerator;
     if (isChange) await setRole(storage, profile.id, isModerator ? 'moderator' : 'explorer');
     const change = isModerator ? 'is now' : 'is no longer';

@@ -1,4 +1,4 @@
-import type { LikeResult } from '@nature-guide/contract';
+import type { LikeResult, PersonalEvent } from '@nature-guide/contract';
 
 /**
  * What a transaction tells every server about itself, once it has committed. A notice names what
@@ -15,6 +15,12 @@ export type Notice =
   | { kind: 'thread'; postId: string }
   | { kind: 'unread'; profileId: string }
   | { kind: 'profile'; profileId: string }
+  /** A suspension hides all that the person wrote. */
+  | { kind: 'profile.hidden'; profileId: string }
+  | { kind: 'personal'; profileId: string; event: PersonalEvent }
+  | { kind: 'restored'; postId: string }
+  /** What awaits a moderator may have changed. */
+  | { kind: 'queue' }
   | { kind: 'blocks'; profileId: string }
   | { kind: 'session'; tokenHash: string }
   | { kind: 'catalog' }

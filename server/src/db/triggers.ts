@@ -46,6 +46,9 @@ const FORGET_REPORTS = [
   'delete from "moderationUpdates" where "targetId" = old.id',
 ];
 
+// Those whose reports were dismissed may report what it has become.
+const ALLOW_NEW_REPORTS = [`delete from reports where "targetId" = new.id and state = 'dismissed'`];
+
 const COUNTS: Trigger[] = [
   { name: 'likeAdded', event: 'insert on likes', statements: [afterLike('new', 1)] },
   { name: 'likeRemoved', event: 'delete on likes', statements: [afterLike('old', -1)] },
@@ -167,6 +170,8 @@ const READ_MARKS: Trigger[] = [
 const CLEAN_UP: Trigger[] = [
   { name: 'postForgotten', event: 'delete on posts', statements: FORGET_REPORTS },
   { name: 'commentForgotten', event: 'delete on comments', statements: FORGET_REPORTS },
+  { name: 'postEdited', event: 'update of edition on posts', statements: ALLOW_NEW_REPORTS },
+  { name: 'commentEdited', event: 'update of edition on comments', statements: ALLOW_NEW_REPORTS },
   {
     name: 'photoRemoved',
     event: 'delete on photos',

@@ -1,10 +1,12 @@
-import type { Role } from '@nature-guide/contract';
+import { SUSPENDED, type Role } from '@nature-guide/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { forbidden, signedOut } from './errors';
+import type { Settings } from '../config/settings';
+import { ApiError, forbidden, signedOut } from './errors';
 
 export interface Account {
   id: string;
   role: Role;
+  isSuspended: boolean;
   tokenHash: string;
 }
 
@@ -16,24 +18,37 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Left out, a route is open to guests. `anonymous` does not even look at a token. */
     access?: 'anonymous' | 'account' | 'moderator';
+    /** A suspended account can read. This lets it write too: for what is private, or a deletion. */
+    whileSuspended?: true;
   }
 }
 
 const BEARER = /^bearer\b\s*(.*)$/i;
+const READING_METHODS = ['GET', 'HEAD'];
+
+export function suspended({ contactEmail }: Settings): ApiError {
+  const contact = contactEmail ? `write to ${contactEmail}` : 'see Contact in Settings';
+  const message = `Your account is suspended, so you can read but not share. To ask about it, ${contact}.`;
+  return new ApiError(403, SUSPENDED, message);
+}
 
 /** Checks every request's token and its route's `access`, before any of its body is read. */
 export function guardRoutes(
   app: FastifyInstance,
+  settings: Settings,
   requireAccount: (token: string) => Promise<Account>,
 ): void {
   app.decorateRequest('viewer', null);
   app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
+    const { access, whileSuspended } = request.routeOptions.config;
     if (access === 'anonymous') return;
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
     if (token === undefined && !access) return;
     if (!token) throw signedOut();
     const account = await requireAccount(token);
+    if (account.isSuspended && !whileSuspended && !READING_METHODS.includes(request.method)) {
+      throw suspended(settings);
+    }
     if (access === 'moderator' && account.role !== 'moderator') {
       throw forbidden('Only moderators can do that.');
     }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { setSuspension } from '../moderation/suspension';
 import { createClient } from '../testing/client';
 import { dumpTables, ENGINES } from '../testing/databases';
 import { isPage, nameOf, pathFor, ROUTE_TABLE } from '../testing/route-table';
@@ -19,19 +20,25 @@ describe.each(ENGINES)('permissions on %s', (engine) => {
     expect(described.sort()).toEqual(Object.keys(ROUTE_TABLE).sort());
   });
 
-  it.each(Object.entries(ROUTE_TABLE))('%s', async (route, { statuses, call }) => {
+  it.each(Object.entries(ROUTE_TABLE))('%s', async (route, { statuses, suspended, call }) => {
     const [method, pattern] = route.split(' ');
     const found = [];
-    for (const who of ['guest', 'owner', 'explorer', 'naturalist', 'moderator']) {
+    for (const who of ['guest', 'owner', 'explorer', 'naturalist', 'moderator', 'suspended']) {
       const owner = await server.signIn();
-      const caller = { guest: server.guest, owner }[who] ?? (await server.signIn({ role: who }));
+      const caller =
+        { guest: server.guest, owner, suspended: owner }[who] ??
+        (await server.signIn({ role: who }));
       const request = (await call?.({ server, owner })) ?? {};
+      if (who === 'suspended') await setSuspension(server.context, owner.id, { suspended: true });
       const before = await dumpTables(server.context.db);
-      const { status } = await caller.send(method, pathFor(pattern, request), request.body);
+      const { status, body } = await caller.send(method, pathFor(pattern, request), request.body);
       if (status >= 400) expect(await dumpTables(server.context.db)).toEqual(before);
-      found.push(status);
+      found.push(status === 403 && body.code === 'suspended' ? 'suspended' : status);
     }
-    expect(found).toEqual(statuses);
+    expect(found).toEqual([
+      ...statuses,
+      suspended ?? (method === 'GET' ? statuses[1] : 'suspended'),
+    ]);
   });
 
   it('refuses an unknown token on every route that looks at tokens', async () => {

@@ -11,6 +11,7 @@ import { readUnreadCount, selectParticipants } from '../posts/replies';
 import { Audience, type Member } from './audience';
 import { Backlog, type Pace } from './backlog';
 import { broadcastComment, broadcastCounts, broadcastPost, sendUnreadCount } from './broadcasts';
+import { sendProfileHidden, sendQueueCounts, sendRestoredLikes } from './moderation-events';
 import { checkReachable } from './health';
 
 const CLOSE_TRY_AGAIN = 1013;
@@ -123,6 +124,14 @@ export class Hub {
         return sendUnreadCount(db, audience, notice.profileId);
       case 'profile':
         return this.#announceProfile(notice.profileId);
+      case 'profile.hidden':
+        return sendProfileHidden(audience, notice.profileId);
+      case 'personal':
+        return audience.send(audience.of(notice.profileId), notice.event);
+      case 'restored':
+        return sendRestoredLikes(db, audience, notice.postId);
+      case 'queue':
+        return sendQueueCounts(db, audience);
       case 'blocks':
         for (const member of audience.of(notice.profileId)) await this.#resync(member);
         return;

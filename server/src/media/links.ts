@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { readSecret } from '../db/secrets';
 import type { Db } from '../db/tables';
 import { MINUTE_MS } from '../http/limits';
 
@@ -12,11 +13,7 @@ export interface PhotoLinks {
 }
 
 export async function loadPhotoLinks(db: Db): Promise<PhotoLinks> {
-  const { value: key } = await db
-    .selectFrom('secrets')
-    .select('value')
-    .where('name', '=', 'photoLinks')
-    .executeTakeFirstOrThrow();
+  const key = await readSecret(db, 'photoLinks');
   const passFor = (photoId: string, expiresAt: number): string =>
     `${expiresAt}.${createHmac('sha256', key).update(`${photoId} ${expiresAt}`).digest('base64url')}`;
 

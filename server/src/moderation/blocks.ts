@@ -4,7 +4,7 @@ import { requireProfile } from '../accounts/profiles';
 import { prepared } from '../db/prepared';
 import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
-import { ApiError } from '../http/errors';
+import { ApiError, notFound } from '../http/errors';
 
 const selectBlocked = prepared((db, { blockerId }: { blockerId: string }) =>
   db
@@ -17,6 +17,26 @@ const selectBlocked = prepared((db, { blockerId }: { blockerId: string }) =>
 
 export async function listBlocked(db: Db, blockerId: string): Promise<Author[]> {
   return (await selectBlocked(db, { blockerId })).map(toAuthor);
+}
+
+/** The 404 for a post that this viewer cannot see. It says so when only their own block is why. */
+export async function explainMissingPost(
+  db: Db,
+  postId: string,
+  viewerId: string | null,
+): Promise<ApiError> {
+  const blocked = await db
+    .selectFrom('posts')
+    .innerJoin('blocks', 'blocks.blockedId', 'posts.profileId')
+    .select('posts.id')
+    .where('posts.id', '=', postId)
+    .where('status', '=', 'visible')
+    .where('blockerId', '=', viewerId)
+    .executeTakeFirst();
+  if (!blocked) return notFound('post');
+  return new ApiError(404, 'not_found', 'This post is by someone you blocked.', {
+    isBlocked: true,
+  });
 }
 
 export function block({ write }: Storage, blockerId: string, blockedId: string): Promise<void> {

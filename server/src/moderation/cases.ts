@@ -1,40 +1,79 @@
 import {
   REPORT_REASONS,
-  type ContentStatus,
   type Post,
   type ReportReason,
   type ReportTarget,
 } from '@nature-guide/contract';
+import { sql } from 'kysely';
 import type { Announce } from '../db/notices';
 import type { Db, Tables } from '../db/tables';
 import { notFound } from '../http/errors';
+import type { StoredPhoto } from '../media/files';
+import { tellAuthor } from './updates';
+
+/** Past this many, the queue still shows what the item holds now. */
+const KEPT_EDITIONS = 10;
 
 export interface Target {
   targetType: ReportTarget;
   targetId: string;
 }
 
-export interface FoundTarget extends Target {
-  postId: string;
-  status: ContentStatus;
+export interface Edition {
+  edition: number;
+  text: string;
+  photos: StoredPhoto[];
 }
 
-/** A post or comment that can still be judged: neither it nor its post has been deleted. */
+export interface FoundTarget extends Target {
+  postId: string;
+  profileId: string;
+  content: Edition;
+  hidden: Post['hidden'];
+  /** It has been deleted, or its post has. */
+  isGone: boolean;
+  /** A suspension hides all that its author wrote. */
+  isAuthorHidden: boolean;
+  caseState: Tables['cases']['state'] | null;
+  reported: Edition[];
+}
+
 export async function requireTarget(
-  tx: Db,
+  db: Db,
   { targetType, targetId }: Target,
 ): Promise<FoundTarget> {
-  const posts = tx.selectFrom('posts').where('posts.status', '<>', 'deleted');
-  const found = await (
-    targetType === 'post'
-      ? posts.select(['posts.id as postId', 'posts.status']).where('posts.id', '=', targetId)
-      : posts
-          .innerJoin('comments', 'comments.postId', 'posts.id')
-          .select(['comments.postId', 'comments.status'])
-          .where('comments.id', '=', targetId)
-  ).executeTakeFirst();
-  if (!found || found.status === 'deleted') throw notFound(targetType);
-  return { targetType, targetId, ...found };
+  const postId = sql.ref<string>(targetType === 'post' ? 'item.id' : 'item.postId');
+  const row = await db
+    .selectFrom(db.dynamic.table(`${targetType}s`).as('item'))
+    .innerJoin('posts', (join) => join.on('posts.id', '=', postId))
+    .innerJoin('profiles', 'profiles.id', 'item.profileId')
+    .leftJoin('cases', 'cases.targetId', 'item.id')
+    .select(['item.profileId', 'item.edition', 'item.text', 'item.photos', 'item.hidden'])
+    .select(['item.status', 'posts.id as postId', 'posts.status as postStatus'])
+    .select(['profiles.hideAll', 'cases.state', 'cases.reported'])
+    .where('item.id', '=', targetId)
+    .executeTakeFirst();
+  if (!row) throw notFound(targetType);
+  return {
+    targetType,
+    targetId,
+    postId: row.postId,
+    profileId: row.profileId,
+    content: { edition: row.edition, text: row.text, photos: JSON.parse(row.photos) },
+    hidden: JSON.parse(row.hidden ?? 'null'),
+    isGone: row.status === 'deleted' || row.postStatus === 'deleted',
+    isAuthorHidden: Boolean(row.hideAll),
+    caseState: row.state,
+    reported: JSON.parse(row.reported ?? '[]'),
+  };
+}
+
+/** An edit may change only what moderators do not judge, such as a species. */
+export function isSameContent(one: Omit<Edition, 'edition'>, other: Edition): boolean {
+  const [first, second] = [one, other].map(({ text, photos }) =>
+    JSON.stringify([text, photos.map(({ id, description }) => [id, description])]),
+  );
+  return first === second;
 }
 
 export function distinctReasons(reports: { reason: ReportReason }[]): ReportReason[] {
@@ -58,30 +97,35 @@ export function findStandingReports(
 export async function setHidden(
   tx: Db,
   announce: Announce,
-  { targetType, targetId, postId }: FoundTarget,
+  target: FoundTarget,
   hidden: Post['hidden'],
 ): Promise<void> {
+  const { targetType, targetId, postId } = target;
+  if (hidden?.by === target.hidden?.by) return;
   await tx
     .updateTable(`${targetType}s`)
     .set({ status: hidden ? 'hidden' : 'visible', hidden: hidden && JSON.stringify(hidden) })
     .where('id', '=', targetId)
     .execute();
+  await tellAuthor(tx, announce, target, hidden ? 'hidden' : 'restored');
   if (targetType === 'comment') return announce({ kind: 'comment', postId, commentId: targetId });
   announce({ kind: 'post', postId });
   announce({ kind: 'thread', postId });
+  if (!hidden) announce({ kind: 'restored', postId });
 }
 
-export async function openCase(
-  tx: Db,
-  { targetType, targetId }: Target,
-  state: Tables['cases']['state'],
-  openedAt = Date.now(),
-): Promise<void> {
+/** Puts the item in the queue, with its content as it is now. False when that was there already. */
+export async function keepForReview(tx: Db, target: FoundTarget): Promise<boolean> {
+  const { targetType, targetId, content, caseState } = target;
+  const isKept = target.reported.some((edition) => isSameContent(content, edition));
+  if (isKept || caseState === 'actioned' || target.reported.length >= KEPT_EDITIONS) return false;
+  const reported = JSON.stringify([...target.reported, content]);
   await tx
     .insertInto('cases')
-    .values({ targetType, targetId, state, openedAt })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ targetType, targetId, state: 'open', reported, openedAt: Date.now() })
+    .onConflict((conflict) => conflict.column('targetId').doUpdateSet({ reported }))
     .execute();
+  return true;
 }
 
 /** For when reporters have left. A hidden item stays in the queue, since it awaits a review. */

@@ -1,3 +1,4 @@
+import { shortId } from '@nature-guide/contract';
 import {
   ask,
   comment,
@@ -125,7 +126,9 @@ describe.each(ENGINES)('reports on %s', (engine) => {
     const made = await post(author);
     for (const reporter of reporters) await report(reporter, made);
     for (const reporter of reporters) await reporter.delete('/me');
-    expect(await rowsFor(moderator, made)).toMatchObject([{ status: 'hidden', reportCount: 0 }]);
+    expect(await rowsFor(moderator, made)).toMatchObject([
+      { status: 'hidden', reportCount: 0, reasons: ['spam'] },
+    ]);
   });
 
   it('drops a deleted post and its author’s comments from the queue, and cannot restore them', async () => {
@@ -156,7 +159,8 @@ describe.each(ENGINES)('reports on %s', (engine) => {
       (await moderator.get(`/profiles?q=${encodeURIComponent(q)}`)).body.profiles.map(
         ({ id }) => id,
       );
-    for (const q of ['ZOE', 'fern zoë', '%', zoe.id]) expect(await search(q)).toEqual([zoe.id]);
+    for (const q of ['ZOE', 'fern zoë', '%', zoe.id, shortId(zoe.id).toUpperCase()])
+      expect(await search(q)).toEqual([zoe.id]);
     expect(await search('z_e')).toEqual([]);
     const badge = (id: string, naturalist: boolean) =>
       moderator.put(`/profiles/${id}/badge`, { naturalist });
@@ -180,7 +184,10 @@ describe.each(ENGINES)('blocking on %s', (engine) => {
     for (const filter of ['all', 'questions', 'naturalists', 'unanswered', 'liked']) {
       expect(await feedIds(rin, `filter=${filter}`)).not.toContain(theirs.id);
     }
-    expect((await rin.get(`/posts/${theirs.id}`)).status).toBe(404);
+    expect(await rin.get(`/posts/${theirs.id}`)).toMatchObject({
+      status: 404,
+      body: { isBlocked: true },
+    });
     expect((await rin.get(`/posts/${mine.id}/comments`)).body.comments).toEqual([]);
     expect((await reread(rin, mine)).answer).toBeNull();
     expect((await reread(server.guest, mine)).answer).not.toBeNull();

@@ -1,72 +1,62 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type NewDecision, type NewReport } from '@nature-guide/contract';
-import type { Storage } from '../db/storage';
+import { LIMITS, type NewReport, type ReviewedReport } from '@nature-guide/contract';
+import { checkNotSuspended } from '../accounts/suspensions';
 import { spendAllowance } from '../http/allowances';
 import type { Context } from '../http/context';
-import { distinctReasons, findStandingReports, openCase, requireTarget, setHidden } from './cases';
+import { ApiError, notFound } from '../http/errors';
+import {
+  distinctReasons,
+  findStandingReports,
+  keepForReview,
+  requireTarget,
+  setHidden,
+} from './cases';
 
-/** A person's second report of an item changes nothing, even after the first was dismissed. */
+const ALREADY_REVIEWED: ReviewedReport = {
+  code: 'already_reviewed',
+  message: 'A moderator has already reviewed this, and let it stay.',
+};
+
+/**
+ * A person's reports of an item count once. One that was dismissed bars another, until a trigger
+ * removes it at the item's next edit.
+ */
 export function fileReport(
-  { write, limits }: Context,
+  { write, limits, settings }: Context,
   reporterId: string,
   report: NewReport,
-): Promise<void> {
+): Promise<ReviewedReport | undefined> {
   return write(async (tx, announce) => {
+    await checkNotSuspended(tx, reporterId, settings);
     const target = await requireTarget(tx, report);
-    const { targetType, targetId, reason } = report;
-    const known = await tx
-      .selectFrom('cases')
+    const { targetType, targetId, hidden } = target;
+    if (target.isGone) throw notFound(targetType);
+    if (target.profileId === reporterId) {
+      const message = `This ${targetType} is your own. You can edit or delete it from its menu.`;
+      throw new ApiError(422, 'own_item', message);
+    }
+    const earlier = await tx
+      .selectFrom('reports')
       .select('state')
       .where('targetId', '=', targetId)
+      .where('reporterId', '=', reporterId)
       .executeTakeFirst();
-    const state = known?.state ?? 'open';
-    const filed = await tx
-      .insertInto('reports')
-      .values({
-        id: randomUUID(),
-        targetType,
-        targetId,
-        reporterId,
-        reason,
-        state,
-        createdAt: Date.now(),
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!filed) return;
+    if (earlier?.state === 'dismissed') return ALREADY_REVIEWED;
+    const isNewContent = await keepForReview(tx, target);
+    if (earlier && !isNewContent) return undefined;
 
     await spendAllowance(tx, { action: 'reportsPerHour', holder: reporterId, limits });
-    if (!known) await openCase(tx, target, 'open');
+    const state = target.caseState ?? 'open';
+    await tx
+      .insertInto('reports')
+      .values({ ...report, id: randomUUID(), reporterId, state, createdAt: Date.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     const standing = await findStandingReports(tx, [targetId]);
-    if (target.status === 'visible' && standing.length >= LIMITS.reportsToHide) {
+    if (standing.length >= LIMITS.reportsToHide && hidden?.by !== 'moderator') {
       await setHidden(tx, announce, target, { by: 'reports', reasons: distinctReasons(standing) });
     }
-  });
-}
-
-/** Dismiss and restore both clear the item. They differ in the list that a moderator does it from. */
-export function decide({ write }: Storage, { decision, ...item }: NewDecision): Promise<void> {
-  return write(async (tx, announce) => {
-    const target = await requireTarget(tx, item);
-    const { targetId } = target;
-    const closed = await tx
-      .deleteFrom('cases')
-      .where('targetId', '=', targetId)
-      .returning('openedAt')
-      .executeTakeFirst();
-    await tx
-      .updateTable('reports')
-      .set({ state: decision === 'hide' ? 'actioned' : 'dismissed' })
-      .where('targetId', '=', targetId)
-      .where('state', '<>', 'dismissed')
-      .execute();
-
-    if (decision === 'hide') {
-      // A new row puts it at the head of the hidden list.
-      await openCase(tx, target, 'actioned', closed?.openedAt);
-      const reasons = distinctReasons(await findStandingReports(tx, [targetId]));
-      await setHidden(tx, announce, target, { by: 'moderator', reasons });
-    } else if (target.status === 'hidden') await setHidden(tx, announce, target, null);
+    announce({ kind: 'queue' });
+    return undefined;
   });
 }

@@ -1,36 +1,31 @@
 import {
-  authorSchema,
-  badgeChangeSchema,
   idParamsSchema,
+  moderationUpdateListSchema,
   newDecisionSchema,
   newReportSchema,
-  profileListSchema,
+  queueCountsSchema,
+  reportedThreadSchema,
   reportPageSchema,
   reportQuerySchema,
+  reviewedReportSchema,
 } from '@nature-guide/contract/schemas';
-import { z } from 'zod';
 import { accountOf } from '../http/access';
 import type { Routes } from '../http/context';
 import { NO_CONTENT } from '../http/openapi';
 import { loadPhotoLinks } from '../media/links';
-import { block, listBlocked, unblock } from './blocks';
-import { searchProfiles, setBadge } from './people';
-import { readQueue } from './queue';
-import { decide, fileReport } from './reports';
+import { decide } from './decisions';
+import { peopleRoutes } from './people-routes';
+import { countQueue, readQueue } from './queue';
+import { fileReport } from './reports';
+import { readReportedThread } from './thread';
+import { markUpdatesRead, readUpdates } from './updates';
 
 const tags = ['Moderation'];
-const params = idParamsSchema;
-const searchSchema = z.object({
-  q: z
-    .string()
-    .max(200)
-    .regex(/^[^\0]*$/)
-    .default(''),
-});
 
 export const moderationRoutes: Routes = async (app, { context }) => {
   const { db } = context;
   const links = await loadPhotoLinks(db);
+  await app.register(peopleRoutes, { context });
 
   app.post(
     '/reports',
@@ -40,12 +35,12 @@ export const moderationRoutes: Routes = async (app, { context }) => {
         summary: 'Report a post or comment',
         tags,
         body: newReportSchema,
-        response: NO_CONTENT,
+        response: { 200: reviewedReportSchema, ...NO_CONTENT },
       },
     },
     async (request, reply) => {
-      await fileReport(context, accountOf(request).id, request.body);
-      return reply.code(204).send();
+      const reviewed = await fileReport(context, accountOf(request).id, request.body);
+      return reply.code(reviewed ? 200 : 204).send(reviewed);
     },
   );
 
@@ -61,6 +56,33 @@ export const moderationRoutes: Routes = async (app, { context }) => {
       },
     },
     ({ query }) => readQueue(db, links, query),
+  );
+
+  app.get(
+    '/reports/counts',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'How much awaits a moderator',
+        tags,
+        response: { 200: queueCountsSchema },
+      },
+    },
+    () => countQueue(db),
+  );
+
+  app.get(
+    '/reports/:id/thread',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'The post and comments around an item in the queue, by its `targetId`',
+        tags,
+        params: idParamsSchema,
+        response: { 200: reportedThreadSchema },
+      },
+    },
+    ({ params }) => readReportedThread(db, links, params.id),
   );
 
   app.post(
@@ -81,56 +103,27 @@ export const moderationRoutes: Routes = async (app, { context }) => {
   );
 
   app.get(
-    '/profiles',
-    {
-      config: { access: 'moderator' },
-      schema: {
-        summary: 'Find people by name or id',
-        tags,
-        querystring: searchSchema,
-        response: { 200: profileListSchema },
-      },
-    },
-    async ({ query }) => ({ profiles: await searchProfiles(db, query.q) }),
-  );
-
-  app.put(
-    '/profiles/:id/badge',
-    {
-      config: { access: 'moderator' },
-      schema: {
-        summary: 'Grant or remove the naturalist badge',
-        tags,
-        params,
-        body: badgeChangeSchema,
-        response: { 200: authorSchema },
-      },
-    },
-    (request) => setBadge(context, request.params.id, request.body.naturalist),
-  );
-
-  app.get(
-    '/blocks',
+    '/me/updates',
     {
       config: { access: 'account' },
-      schema: { summary: 'The people I have blocked', tags, response: { 200: profileListSchema } },
+      schema: {
+        summary: 'What of mine has lately been hidden or restored',
+        tags,
+        response: { 200: moderationUpdateListSchema },
+      },
     },
-    async (request) => ({ profiles: await listBlocked(db, accountOf(request).id) }),
+    async (request) => ({ updates: await readUpdates(db, accountOf(request).id) }),
   );
 
-  for (const [method, summary, change] of [
-    ['PUT', 'Block someone', block],
-    ['DELETE', 'Unblock someone', unblock],
-  ] as const) {
-    app.route({
-      method,
-      url: '/blocks/:id',
-      config: { access: 'account' },
-      schema: { summary, tags, params, response: NO_CONTENT },
-      async handler(request, reply) {
-        await change(context, accountOf(request).id, request.params.id);
-        return reply.code(204).send();
-      },
-    });
-  }
+  app.post(
+    '/me/updates/read',
+    {
+      config: { access: 'account', whileSuspended: true },
+      schema: { summary: 'Mark those updates as read', tags, response: NO_CONTENT },
+    },
+    async (request, reply) => {
+      await markUpdatesRead(context, accountOf(request).id);
+      return reply.code(204).send();
+    },
+  );
 };

@@ -1,8 +1,11 @@
 import { isNaturalistComment, type Post } from '@nature-guide/contract';
 import type { SelectQueryBuilder } from 'kysely';
+import { checkNotSuspended } from '../accounts/suspensions';
+import type { Settings } from '../config/settings';
 import type { Announce } from '../db/notices';
 import type { Storage } from '../db/storage';
 import type { Db, Tables } from '../db/tables';
+import type { Context } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
 import { removeDueFiles } from '../media/removal';
 import { setPhotos } from '../media/uses';
@@ -49,6 +52,7 @@ async function emptyPost(
     .execute();
   announce({ kind: 'post', postId });
   announce({ kind: 'thread', postId });
+  announce({ kind: 'queue' });
 }
 
 async function emptyComment(
@@ -66,6 +70,7 @@ async function emptyComment(
     .executeTakeFirstOrThrow();
   await setPhotos(tx, { column: 'commentId', id }, []);
   announce({ kind: 'comment', postId, commentId: id });
+  announce({ kind: 'queue' });
 }
 
 const findStored = (tx: Db, id: string): Promise<Pick<Post, 'profileId' | 'status'> | undefined> =>
@@ -79,9 +84,15 @@ async function checkMayDeletePost(tx: Db, id: string, profileId: string): Promis
     : notFound('post');
 }
 
-async function checkMayDeleteComment(tx: Db, id: string, profileId: string): Promise<void> {
+async function checkMayDeleteComment(
+  tx: Db,
+  id: string,
+  profileId: string,
+  settings: Settings,
+): Promise<void> {
   const [comment] = await selectComment(tx, { id });
   if (comment?.profileId === profileId && comment.status !== 'deleted') return;
+  await checkNotSuspended(tx, profileId, settings);
   if (comment?.status !== 'visible') throw notFound('comment');
   if ((await findStored(tx, comment.postId))?.profileId !== profileId) {
     throw forbidden("Only its author, or the post's, can delete a comment.");
@@ -104,15 +115,15 @@ export async function deletePost(storage: Storage, profileId: string, id: string
 }
 
 export async function deleteComment(
-  storage: Storage,
+  context: Context,
   profileId: string,
   id: string,
 ): Promise<void> {
-  await storage.write(async (tx, announce) => {
-    await checkMayDeleteComment(tx, id, profileId);
+  await context.write(async (tx, announce) => {
+    await checkMayDeleteComment(tx, id, profileId, context.settings);
     await emptyComment(tx, announce, id, profileId);
   });
-  await removeDueFiles(storage);
+  await removeDueFiles(context);
 }
 
 /** Deletes whatever was made with this key, and bars the key from a request still on its way. */

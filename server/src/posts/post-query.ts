@@ -3,7 +3,7 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { AUTHOR_COLUMNS } from '../accounts/authors';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
-import { notFound } from '../http/errors';
+import { explainMissingPost } from '../moderation/blocks';
 import { answerColumns, shownAnswerId, toAnswerFields, type AnswerRow } from './answers';
 import {
   contributionColumns,
@@ -121,7 +121,7 @@ export async function findPost(
 
 export async function requirePost(db: Db, id: string, viewerId: string | null): Promise<Post> {
   const post = await findPost(db, id, viewerId);
-  if (!post) throw notFound('post');
+  if (!post) throw await explainMissingPost(db, id, viewerId);
   return post;
 }
 

@@ -34,6 +34,7 @@ import { submitPost } from './submit-post';
 
 const tags = ['Stream'];
 const config = { access: 'account' } as const;
+const evenWhileSuspended = { ...config, whileSuspended: true } as const;
 const params = idParamsSchema;
 const headers = z.object({ 'idempotency-key': submissionKeySchema.optional() });
 
@@ -80,7 +81,10 @@ export const postRoutes: Routes = async (app, { context }) => {
 
   app.delete(
     '/posts/:id',
-    { config, schema: { summary: 'Delete my post', tags, params, response: { 200: postSchema } } },
+    {
+      config: evenWhileSuspended,
+      schema: { summary: 'Delete my post', tags, params, response: { 200: postSchema } },
+    },
     (request) => deletePost(context, accountOf(request).id, request.params.id),
   );
 
@@ -163,7 +167,7 @@ export const postRoutes: Routes = async (app, { context }) => {
   app.delete(
     '/comments/:id',
     {
-      config,
+      config: evenWhileSuspended,
       schema: {
         summary: 'Delete my comment, or one on my post',
         tags,
@@ -180,7 +184,7 @@ export const postRoutes: Routes = async (app, { context }) => {
   app.delete(
     '/submissions/:key',
     {
-      config,
+      config: evenWhileSuspended,
       schema: {
         summary: 'Withdraw what I sent with a key, whether or not it has arrived',
         tags,
@@ -211,7 +215,7 @@ export const postRoutes: Routes = async (app, { context }) => {
   app.post(
     '/replies/read',
     {
-      config,
+      config: evenWhileSuspended,
       schema: {
         summary: "Mark a post's replies as read, or with no post all of them",
         tags,

@@ -2,6 +2,7 @@ import { speaksOfEating, type Comment } from '@nature-guide/contract';
 import type { newCommentSchema } from '@nature-guide/contract/schemas';
 import type { z } from 'zod';
 import { requireProfile } from '../accounts/profiles';
+import { checkNotSuspended } from '../accounts/suspensions';
 import { spendAllowance } from '../http/allowances';
 import type { Context } from '../http/context';
 import { forbidden } from '../http/errors';
@@ -42,6 +43,7 @@ export async function submitComment(
     const sent = earlier && (await readOwnComment(tx, earlier.id, profileId));
     if (earlier && sent && !isNewEdit(earlier, content)) return { item: sent, isNew: false };
 
+    await checkNotSuspended(tx, profileId, context.settings);
     const { id, postId } = sent ?? { id: newContributionId(), postId: content.postId };
     const post = await requireOpenPost(tx, postId, profileId);
     if (post.isBarred) throw forbidden('You cannot comment on this post.');

@@ -2,6 +2,7 @@ import { calendarDay, LIMITS, type Post } from '@nature-guide/contract';
 import type { newPostSchema } from '@nature-guide/contract/schemas';
 import { sql, type Insertable } from 'kysely';
 import type { z } from 'zod';
+import { checkNotSuspended } from '../accounts/suspensions';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import { spendAllowance } from '../http/allowances';
@@ -72,6 +73,7 @@ export async function submitPost(
     if (earlier && !isNewEdit(earlier, content)) {
       return { item: await readOwnPost(tx, earlier.id, profileId), isNew: false };
     }
+    await checkNotSuspended(tx, profileId, settings);
     const id = earlier?.id ?? newContributionId();
     if (earlier) await spendAllowance(tx, { action: 'editsPerHour', holder: profileId, limits });
     else await checkHourlyLimit(tx, profileId, now);

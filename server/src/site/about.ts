@@ -1,4 +1,4 @@
-import { LIMITS, SERVER_PAGES } from '@nature-guide/contract';
+import { APP_NAME, LIMITS, SERVER_PAGES } from '@nature-guide/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../config/settings';
 import { html, type Markup } from './markup';
@@ -29,13 +29,20 @@ function writeToUs({ contactEmail }: Settings): Markup {
 function rules({ region }: Settings): Markup[] {
   return [
     lead(`The stream is for everyone who goes outside in ${region.name}, children included.`),
+    section('Be kind', 'Every question is a good one. Answer it as you would on the trail.'),
     section(
-      'Be kind',
-      'Every question is a good one. Harassment, hate, threats, sexual content and cruelty have no place here, and are removed.',
+      'No abuse',
+      html`<p>
+        There is no tolerance here for abusive people or objectionable content. Harassment,
+        bullying, hate, threats, sexual content, cruelty and passing as someone else are forbidden.
+        So is anything that exploits or endangers a child: see
+        <a href="${SERVER_PAGES.childSafety}">Child safety</a>. Moderators remove it, and suspend
+        the account without warning.
+      </p>`,
     ),
     section(
       'Put wildlife first',
-      'Keep your distance, stay on the trail, and never bait or handle an animal for a photo. Do not give away the exact place of a nest, a den or a rare plant.',
+      'Keep your distance, stay on the trail, and never bait or handle an animal for a photo. Do not give away the exact place of a nest, a den or a rare plant: choose “Keep the place private”, and mind what your words and photos show.',
     ),
     section(
       'Keep people safe',
@@ -47,8 +54,37 @@ function rules({ region }: Settings): Markup[] {
     ),
     section(
       'When something is wrong',
-      `Choose Report in the menu of a post or comment. ${LIMITS.reportsToHide} reports from different people hide it until a moderator has looked. Block, in the same menu, takes a person out of your stream and keeps them off your posts.`,
+      `Choose Report in the menu of a post or comment. ${LIMITS.reportsToHide} reports from different people hide it until a moderator has looked. Block, in the same menu, takes a person out of your stream and keeps them off your posts. You can also remove a comment from your own post, unless a naturalist wrote it.`,
     ),
+  ];
+}
+
+function childSafety(settings: Settings): Markup[] {
+  return [
+    lead(`These are ${APP_NAME}'s standards against child sexual abuse and exploitation (CSAE).`),
+    section(
+      'What is forbidden',
+      list([
+        'Child sexual abuse material (CSAM), whether real, drawn or generated, and links to it.',
+        'Sexualising a child, in words or in pictures.',
+        'Grooming, sextortion or trafficking, and asking a child for photos, private contact or a meeting.',
+        "Sharing a child's address, school or other private details.",
+      ]),
+    ),
+    section(
+      'How to report it',
+      html`<p>
+        Choose Report in the menu of the post or comment, and do not save or pass on what you saw.
+        If a child is in danger now, call the emergency services. Anyone can also tell the
+        <a href="https://report.cybertip.org">CyberTipline</a> of the National Center for Missing
+        &amp; Exploited Children.
+      </p>`,
+    ),
+    section(
+      'What we do',
+      'As soon as we know of it, we hide the content and suspend the account. We report it to the CyberTipline or the responsible authority, follow the laws on child safety, and help the police. The guide has no private messages: all that is written here is in the open.',
+    ),
+    section('Our contact for child safety', writeToUs(settings)),
   ];
 }
 
@@ -58,13 +94,16 @@ function privacy({ mapboxToken, mapboxPhoneToken }: Settings): Markup[] {
     lead('This guide keeps what it needs to work, shows no advertising, and does not track you.'),
     section(
       'What anyone can see',
-      'Your display name, avatar and badge, and your posts, photos and comments. Guests can read them too, and a shared link shows a preview.',
+      'Your display name, avatar and badge, and your posts, photos and comments. Guests can read them too, and a shared link shows a preview. A post whose place is private shows its outing to you alone. An outing that you wrote shows your display name once it is published.',
     ),
     section(
       'What else the server keeps',
       list([
         'The number by which Google knows your account. Your e-mail address is not kept.',
         'Your likes, the outings that you marked as taken, your reports and whom you blocked.',
+        'Which replies you have read, and whether a moderator hid something of yours or suspended you.',
+        'A reported post or comment as it was reported, until a moderator has reviewed it, even if it is edited or someone else removes it.',
+        'The outings that you are writing, with their routes and photos. Only you see a draft, and moderators see it once you submit it.',
         'A scrambled form of your network address, for some minutes, to limit sign-in attempts.',
         'A technical log, which never holds what you wrote.',
       ]),
@@ -72,6 +111,10 @@ function privacy({ mapboxToken, mapboxPhoneToken }: Settings): Markup[] {
     section(
       'Where you are',
       'Guided Mode compares your position with the stops on your own device, and never sends it to the server. Photos lose their location and camera data before they are stored.',
+    ),
+    section(
+      'Notifications',
+      'If you allow them, the app asks the server for new replies now and then, and your phone makes the notification itself. No push service takes part.',
     ),
     section(
       'Other companies',
@@ -84,10 +127,18 @@ function privacy({ mapboxToken, mapboxPhoneToken }: Settings): Markup[] {
       'Deleting your account',
       html`<p>
         Sign in, in the app or on this website, and choose Delete account in
-        <a href="/settings">Settings</a>. Your profile, posts, comments, likes and outings are gone
-        at once, and your photo files follow shortly. A backup that was made earlier holds them
-        until it is replaced.
+        <a href="/settings">Settings</a>. Your profile, posts, comments, likes, taken marks and
+        draft outings are gone at once, and your photo files follow shortly. An outing that you
+        published is retired, without your name and photos. A backup that was made earlier holds
+        them until it is replaced.
       </p>`,
+    ),
+    section(
+      'What outlasts a deleted account',
+      list([
+        'For a year, a scrambled form of the key that each of your devices signed in with, tied to nobody. By it a device that was switched off learns to clear itself.',
+        "If the account was suspended, for a year, a scrambled form (a keyed hash) of Google's number for it, and nothing else. By it the suspension goes on if you sign in again.",
+      ]),
     ),
   ];
 }
@@ -138,6 +189,7 @@ function authoring(settings: Settings): Markup[] {
 
 const PAGES: Record<PageName, { title: string; content: (settings: Settings) => Markup[] }> = {
   rules: { title: 'Community rules', content: rules },
+  childSafety: { title: 'Child safety', content: childSafety },
   privacy: { title: 'Privacy', content: privacy },
   contact: { title: 'Contact', content: contact },
   authoring: { title: 'Create your own outing', content: authoring },

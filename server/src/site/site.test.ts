@@ -125,7 +125,9 @@ describe('a shared link', () => {
 describe("the server's own pages", () => {
   it('give the rules, the privacy terms and a contact', async () => {
     for (const path of Object.values(SERVER_PAGES)) expect((await open(path)).status).toBe(200);
-    expect((await open(SERVER_PAGES.contact)).body).toContain('mailto:hello@example.org');
+    for (const path of [SERVER_PAGES.contact, SERVER_PAGES.childSafety]) {
+      expect((await open(path)).body).toContain('mailto:hello@example.org');
+    }
   });
 
   it.each([

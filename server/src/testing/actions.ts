@@ -3,10 +3,12 @@ import { readdir } from 'node:fs/promises';
 import type {
   Comment,
   FeedPage,
+  ModeratedProfile,
   NewComment,
   NewPost,
   Post,
   ReportTarget,
+  SuspensionChange,
 } from '@nature-guide/contract';
 import { importFixture } from '../catalog/fixtures';
 import type { Answer, Client } from './client';
@@ -81,6 +83,13 @@ export const report = (reporter: Client, item: Post | Comment, reason = 'spam'):
 
 export const judge = (moderator: Client, item: Post | Comment, decision: string): Promise<void> =>
   succeed(moderator.post('/reports/decisions', { ...targetOf(item), decision }));
+
+export const suspend = (
+  moderator: Client,
+  { id }: { id: string },
+  change: Partial<SuspensionChange> = {},
+): Promise<ModeratedProfile> =>
+  succeed(moderator.put(`/profiles/${id}/suspension`, { suspended: true, ...change }));
 
 /** Publishes one outing and a few species. */
 export async function publishCatalog({

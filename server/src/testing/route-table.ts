@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { shortId } from '@nature-guide/contract';
 import type { RouteOptions } from 'fastify';
-import { comment, post, publishCatalog, uploadPhoto } from './actions';
+import { comment, post, publishCatalog, report, uploadPhoto } from './actions';
 import { makePhoto } from './pictures';
 import type { Person, TestServer } from './server';
 
@@ -19,6 +20,8 @@ export interface Scene {
 interface Row {
   /** For a guest, the explorer whose things they are, another explorer, a naturalist, a moderator. */
   statuses: number[];
+  /** For that explorer once suspended. Left out, a read is as before, and a write is refused. */
+  suspended?: number;
   /** Makes what the route needs, and gives a valid call. */
   call?: (scene: Scene) => Promise<Call>;
 }
@@ -46,9 +49,10 @@ export const ROUTE_TABLE: Record<string, Row> = {
   'GET /config': { statuses: everyone(200) },
   'GET /openapi.json': { statuses: everyone(200) },
   'GET /stream': { statuses: everyone(426) },
-  'POST /auth/start': { statuses: everyone(200) },
+  'POST /auth/start': { statuses: everyone(200), suspended: 200 },
   'POST /auth/google': {
     statuses: everyone(200),
+    suspended: 200,
     async call({ server }) {
       const { nonce, secret } = (await server.guest.post('/auth/start')).body;
       return {
@@ -56,15 +60,20 @@ export const ROUTE_TABLE: Record<string, Row> = {
       };
     },
   },
-  'POST /auth/sign-out': { statuses: accounts(204) },
+  'POST /auth/sign-out': { statuses: accounts(204), suspended: 204 },
   'GET /me': { statuses: accounts(200) },
   'PATCH /me': {
     statuses: accounts(200),
-    call: given({
-      body: { displayName: 'Rin', avatarKind: 'preset', avatarPresetId: 'owl', avatarUrl: null },
+    call: async (scene) => ({
+      body: {
+        displayName: shortId(scene.owner.id),
+        avatarKind: 'preset',
+        avatarPresetId: 'owl',
+        avatarUrl: null,
+      },
     }),
   },
-  'DELETE /me': { statuses: accounts(200) },
+  'DELETE /me': { statuses: accounts(200), suspended: 200 },
 
   'POST /media': {
     statuses: accounts(201),
@@ -112,7 +121,7 @@ export const ROUTE_TABLE: Record<string, Row> = {
     }),
   },
   'GET /posts/:id': { statuses: everyone(200), call: aPost },
-  'DELETE /posts/:id': { statuses: owner(200), call: aPost },
+  'DELETE /posts/:id': { statuses: owner(200), suspended: 200, call: aPost },
   'POST /posts/:id/like': {
     statuses: accounts(200),
     call: async (scene) => ({
@@ -142,24 +151,41 @@ export const ROUTE_TABLE: Record<string, Row> = {
   },
   'DELETE /comments/:id': {
     statuses: owner(204),
+    suspended: 204,
     call: async (scene) => ({
       params: { id: (await comment(scene.owner, await post(scene.owner))).id },
     }),
   },
-  'DELETE /submissions/:key': { statuses: accounts(204), call: given({ params: { key: 'key' } }) },
+  'DELETE /submissions/:key': {
+    statuses: accounts(204),
+    suspended: 204,
+    call: given({ params: { key: 'key' } }),
+  },
   'GET /replies': { statuses: accounts(200), call: given({ query: PAGE }) },
   'POST /replies/read': {
     statuses: accounts(200),
+    suspended: 200,
     call: async (scene) => ({ body: { postId: await postId(scene) } }),
   },
 
   'POST /reports': {
-    statuses: accounts(204),
+    statuses: [401, 422, 204, 204, 204],
     call: async (scene) => ({
       body: { targetType: 'post', targetId: await postId(scene), reason: 'spam' },
     }),
   },
   'GET /reports': { statuses: moderators(200), call: given({ query: { ...PAGE, state: 'open' } }) },
+  'GET /reports/counts': { statuses: moderators(200) },
+  'GET /reports/:id/thread': {
+    statuses: moderators(200),
+    async call(scene) {
+      const reported = await post(scene.owner);
+      await report(await scene.server.signIn(), reported);
+      return { params: { id: reported.id } };
+    },
+  },
+  'GET /me/updates': { statuses: accounts(200) },
+  'POST /me/updates/read': { statuses: accounts(204), suspended: 204 },
   'POST /reports/decisions': {
     statuses: moderators(204),
     call: async (scene) => ({
@@ -171,9 +197,16 @@ export const ROUTE_TABLE: Record<string, Row> = {
     statuses: moderators(200),
     call: async (scene) => ({ ...(await aProfile(scene)), body: { naturalist: true } }),
   },
+  'PUT /profiles/:id/suspension': {
+    statuses: moderators(200),
+    call: async (scene) => ({
+      ...(await aProfile(scene)),
+      body: { suspended: true, hideAll: true },
+    }),
+  },
   'GET /blocks': { statuses: accounts(200) },
-  'PUT /blocks/:id': { statuses: accounts(204), call: aProfile },
-  'DELETE /blocks/:id': { statuses: accounts(204), call: aProfile },
+  'PUT /blocks/:id': { statuses: accounts(204), suspended: 204, call: aProfile },
+  'DELETE /blocks/:id': { statuses: accounts(204), suspended: 204, call: aProfile },
 
   'GET /outings': {
     statuses: everyone(200),
@@ -202,6 +235,7 @@ export const ROUTE_TABLE: Record<string, Row> = {
   'GET /taken': { statuses: accounts(200) },
   'POST /taken': {
     statuses: accounts(201),
+    suspended: 201,
     call: async (scene) => ({
       body: { outingId: await outingId(scene), takenAt: new Date().toISOString() },
     }),
