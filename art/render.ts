@@ -9,6 +9,8 @@ interface Picture {
   source: string;
   /** Relative to the repository. */
   output: string;
+  /** Renders only this part of the drawing. */
+  viewBox?: string;
   encode: (image: Sharp) => Sharp;
 }
 
@@ -48,8 +50,11 @@ function withParts(drawing: string, parts: string): string {
     .replaceAll(/(?:\.\.\/parts\/)?[\w-]+\.svg#/g, '#');
 }
 
-async function render({ source, output, encode }: Picture, parts: string): Promise<void> {
-  const svg = Buffer.from(withParts(await readFile(path.join(artFolder, source), 'utf8'), parts));
+async function render({ source, output, viewBox, encode }: Picture, parts: string): Promise<void> {
+  const whole = withParts(await readFile(path.join(artFolder, source), 'utf8'), parts);
+  const svg = Buffer.from(
+    viewBox ? whole.replace(/viewBox="[^"]*"/, `viewBox="${viewBox}"`) : whole,
+  );
   const { width } = await sharp(svg).metadata();
   const target = path.join(artFolder, '..', output);
   await mkdir(path.dirname(target), { recursive: true });
@@ -62,6 +67,12 @@ const pictures: Picture[] = [
   ...(await picturesIn('critters', 'mobile/assets/critters', 'webp', webp)),
   ...(await picturesIn('outings', 'catalog/outings', 'jpg', jpeg)),
   ...(await picturesIn('sample-photos', 'server/sample-photos', 'jpg', jpeg)),
+  {
+    source: 'sample-photos/osprey.svg',
+    output: 'server/sample-photos/osprey-head.jpg',
+    viewBox: '470 95 345 230',
+    encode: jpeg,
+  },
   { source: 'brand/welcome.svg', output: 'mobile/assets/welcome.webp', encode: webp },
   { source: 'brand/icon.svg', output: 'mobile/assets/icon.png', encode: opaquePng },
   { source: 'brand/adaptive-icon.svg', output: 'mobile/assets/adaptive-icon.png', encode: png },

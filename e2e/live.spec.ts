@@ -77,6 +77,36 @@ test('a reader keeps their place through a deletion above it, a visit to a post 
   await expectStill(phone, place);
 });
 
+test('a reader who left from the very top comes back to the same cards', async ({
+  product,
+  openPhone,
+}) => {
+  await fillStream(product, 8);
+  const phone = await openPhone('newcomer', { path: '/post/gone' });
+  await button(phone, 'Go to the stream').click();
+  await waitUntilLive(phone);
+  const place = await scrollBy(phone, 0);
+
+  await phone.getByText('Sighting 6.').click();
+  await expect(phone.getByRole('heading', { name: 'Comments' })).toBeVisible();
+  await fillStream(product, 6, 9);
+  const rin = await product.signIn('Rin');
+  await rin.post('/comments', {
+    postId: phone.url().split('/').at(-1),
+    text: 'All six have come.',
+  });
+  await expect(card(phone, 'All six have come.')).toBeVisible();
+  await button(phone, 'Back').click();
+  await expect(button(phone, '6 new posts')).toBeVisible();
+  await expectStill(phone, place);
+
+  await scrollBy(phone, 300);
+  await expect(button(phone, '6 new posts')).toBeHidden();
+  await scrollBy(phone, -100);
+  await button(phone, '6 new posts').click();
+  await expect.poll(() => topNumbers(phone, 2)).toEqual([14, 13]);
+});
+
 test('at the top, a new post waits for the finger to lift', async ({ product, openPhone }) => {
   await fillStream(product, 8);
   const phone = await openPhone('guest');

@@ -112,24 +112,41 @@ test('the viewer shows a panorama whole, swipes, zooms, and closes on a pull dow
   await expect(viewer).toBeHidden();
 });
 
-test('a long thread pages, and a new comment shows beyond the pages not yet read', async ({
+test('a reply is landed on in a long thread, where a new comment outlasts a reconnection', async ({
   product,
   openPhone,
 }) => {
-  const rin = await product.signIn('Rin');
+  const [rin, other] = [await product.signIn('Rin'), await product.signIn('Sample neighbour')];
+  const earlier = await publish(rin, { text: 'A heron.' });
+  await other.post('/comments', { postId: earlier.id, text: 'See https://example.org/herons.' });
   const { id } = await publish(rin, { text: 'Otters!' });
-  for (let number = 1; number <= 60; number++)
-    await rin.post('/comments', { postId: id, text: `Note ${number}.` });
-  const phone = await openPhone(rin, { path: `/post/${id}` });
-  await expect(card(phone, 'Note 1.')).toBeVisible();
+  for (let number = 1; number <= 120; number++)
+    await other.post('/comments', { postId: id, text: `Note ${number}.` });
+  const phone = await openPhone(rin);
+  await button(phone, 'Replies, 121 unread').click();
+  await expect(phone.getByRole('heading', { name: /On your post/ })).toHaveCount(1);
+  await other.patch('/me', { displayName: 'Sample paddler' });
+  await phone.getByRole('link', { name: /Sample paddler.*Note 119\./ }).click();
+  await expect(card(phone, 'Note 119.').and(phone.locator('[aria-current=true]'))).toBeInViewport();
+
   await commentBox(phone).fill('The last word.');
   await button(phone, 'Send comment').click();
-  await expect(card(phone, 'The last word.')).toBeInViewport();
-  await expect(card(phone, 'Note 51.')).toHaveCount(0);
-  await button(phone, 'Show more comments').click();
-  await phone.getByText('That is every comment so far.').scrollIntoViewIfNeeded();
-  await expect(card(phone, 'Note 60.')).toHaveCount(1);
+  await expect(button(card(phone, 'The last word.'), 'Comment menu')).toBeInViewport();
+  await phone.context().setOffline(true);
+  await rin.post('/comments', { postId: id, text: 'From my tablet.' });
+  await phone.context().setOffline(false);
+  await expect(card(phone, 'From my tablet.')).toHaveCount(1);
   await expect(card(phone, 'The last word.')).toHaveCount(1);
+
+  await button(phone, 'Back').click();
+  await button(phone, 'Show earlier replies').click();
+  await expect(phone.getByRole('img', { name: 'Unread' })).toHaveCount(1);
+  await button(phone, 'Mark all read').click();
+  await expect(phone.getByRole('img', { name: 'Unread' })).toHaveCount(0);
+  await phone.getByRole('link', { name: /See https/ }).click();
+  await expect(
+    phone.getByRole('link', { name: 'example.org/herons', exact: true }),
+  ).toHaveAttribute('href', 'https://example.org/herons');
 });
 
 const AWKWARD_TEXTS = {
