@@ -124,7 +124,7 @@ test('a reply is landed on in a long thread, where a new comment outlasts a reco
     await other.post('/comments', { postId: id, text: `Note ${number}.` });
   const phone = await openPhone(rin);
   await button(phone, 'Replies, 121 unread').click();
-  await expect(phone.getByRole('heading', { name: /On your post/ })).toHaveCount(1);
+  await expect(phone.getByRole('heading', { name: /On your post/ })).toHaveCount(2);
   await other.patch('/me', { displayName: 'Sample paddler' });
   await phone.getByRole('link', { name: /Sample paddler.*Note 119\./ }).click();
   await expect(card(phone, 'Note 119.').and(phone.locator('[aria-current=true]'))).toBeInViewport();
@@ -139,7 +139,6 @@ test('a reply is landed on in a long thread, where a new comment outlasts a reco
   await expect(card(phone, 'The last word.')).toHaveCount(1);
 
   await button(phone, 'Back').click();
-  await button(phone, 'Show earlier replies').click();
   await expect(phone.getByRole('img', { name: 'Unread' })).toHaveCount(1);
   await button(phone, 'Mark all read').click();
   await expect(phone.getByRole('img', { name: 'Unread' })).toHaveCount(0);

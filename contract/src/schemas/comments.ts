@@ -45,6 +45,13 @@ const replySchema = z.object({
 });
 export type Reply = z.infer<typeof replySchema>;
 
+export const replyQuerySchema = pageQuerySchema.extend({
+  by: z
+    .enum(['reply', 'post'])
+    .default('reply')
+    .describe('A page of posts holds the three newest replies to each, and its first unread one.'),
+});
+
 export const readMarkSchema = z.object({
   postId: idSchema.optional().describe('Left out, it marks every post.'),
   through: z.int().min(0).optional().describe('Replies with a later `sequence` stay unread.'),

@@ -75,11 +75,13 @@ describe('the demo', () => {
     expect(posts[0]).toMatchObject({
       likeCount: 7,
       species: { commonName: 'Osprey' },
+      authorSpecies: { commonName: 'Bald Eagle' },
+      agreeCount: 2,
       answer: expect.anything(),
     });
     expect(new Set(posts.map(({ photos }) => photos.length))).toEqual(new Set([0, 1, 2, 3, 4]));
     expect(posts.filter(({ author }) => !author.displayName.startsWith('Sample '))).toEqual([]);
-    expect((await explorer.get('/replies')).body.unreadCount).toBe(2);
+    expect((await explorer.get('/replies')).body.unreadCount).toBe(3);
     expect((await explorer.get('/posts?filter=unanswered')).body.posts).toHaveLength(3);
     expect((await (await signIn('moderator')).get('/reports')).body.items).toHaveLength(2);
   });

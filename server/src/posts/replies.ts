@@ -1,6 +1,6 @@
 import type { Reply, ReplyPage, UnreadReplies } from '@nature-guide/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { prepared } from '../db/prepared';
+import { prepared, preparedByShape } from '../db/prepared';
 import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
 import { NEWEST, readCursor, toPage, type PageQuery } from '../http/paging';
@@ -64,23 +64,46 @@ interface PageValues {
   limit: number;
 }
 
+const REPLIES_PER_POST = 3;
+
+/** The person's threads by their latest reply of those given, as `readMarks` with that as `latest`. */
+const latestThreads = (
+  replies: RawBuilder<unknown>,
+  { profileId, before, limit }: PageValues,
+): RawBuilder<unknown> => sql`(
+  with threads as materialized (
+    select "postId", "joinedAfter", "leftAfter", "readThrough",
+      (select reply.sequence ${replies} order by reply.sequence desc limit 1) as latest
+    from "readMarks" where ${isOpenThreadOf(profileId)})
+  select * from threads where latest < ${before} order by latest desc limit ${limit}) as "readMarks"`;
+
 /** A page's replies all lie in the threads with the latest replies, so only those are read. */
-const pageSequences = ({ profileId, before, limit }: PageValues): RawBuilder<number> => {
-  const replies = sql`${repliesAfter('joinedAfter', profileId)} and reply.sequence < ${before}`;
+function newestReplies(values: PageValues): RawBuilder<number> {
+  const replies = sql`${repliesAfter('joinedAfter', values.profileId)} and reply.sequence < ${values.before}`;
   return sql`(
-    with threads as materialized (
-      select "postId", "joinedAfter", "leftAfter",
-        (select reply.sequence ${replies} order by reply.sequence desc limit 1) as latest
-      from "readMarks" where ${isOpenThreadOf(profileId)})
-    select found.sequence
-    from (select * from threads where latest is not null order by latest desc limit ${limit}) as "readMarks"
-    cross join comments as found
+    select found.sequence from ${latestThreads(replies, values)} cross join comments as found
     where found."postId" = "readMarks"."postId" and found.sequence <= "readMarks".latest
       and exists (select 1 ${replies} and reply.sequence = found.sequence)
-    order by found.sequence desc limit ${limit})`;
-};
+    order by found.sequence desc limit ${values.limit})`;
+}
 
-const selectReplies = prepared((db, values: PageValues) =>
+/** Of each thread only the newest few and the first unread, so that a busy one drowns no other. */
+function repliesByPost(values: PageValues): RawBuilder<number> {
+  const replies = repliesAfter('joinedAfter', values.profileId);
+  const unread = repliesAfter('readThrough', values.profileId);
+  const picks = [
+    ...Array.from(
+      { length: REPLIES_PER_POST },
+      (_, place) => sql`${replies} order by reply.sequence desc limit 1 offset ${sql.lit(place)}`,
+    ),
+    sql`${unread} order by reply.sequence limit 1`,
+  ].map((pick) => sql`select (select reply.sequence ${pick}) from page as "readMarks"`);
+  return sql`(
+    with page as materialized (select * from ${latestThreads(replies, values)})
+    ${sql.join(picks, sql` union all `)})`;
+}
+
+const selectReplies = preparedByShape((db, values: PageValues, byPost: boolean) =>
   selectComments(db)
     .leftJoin('posts', 'posts.id', 'comments.postId')
     .leftJoin('readMarks as mark', (join) =>
@@ -92,7 +115,7 @@ const selectReplies = prepared((db, values: PageValues) =>
       'posts.photos as postPhotos',
       'posts.profileId as posterId',
     ])
-    .where('comments.sequence', 'in', pageSequences(values))
+    .where('comments.sequence', 'in', (byPost ? repliesByPost : newestReplies)(values))
     .orderBy('comments.sequence', 'desc')
     .$narrowType<{ readThrough: number; postText: string; postPhotos: string }>(),
 );
@@ -100,12 +123,19 @@ const selectReplies = prepared((db, values: PageValues) =>
 export async function readReplies(
   db: Db,
   profileId: string,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, by }: PageQuery & { by?: 'reply' | 'post' },
 ): Promise<ReplyPage> {
   const [before = NEWEST] = readCursor(cursor);
-  const found = await selectReplies(db, { profileId, before, limit: limit + 1 });
-  const { rows, nextCursor } = toPage(found, limit, ({ sequence }) => [sequence]);
-  const replies = rows.map((row): Reply => {
+  const found = await selectReplies(db, { profileId, before, limit: limit + 1 }, by === 'post');
+  const groups = new Map<string, typeof found>();
+  for (const row of found) {
+    const key = by === 'post' ? row.postId : row.id;
+    groups.set(key, [...(groups.get(key) ?? []), row]);
+  }
+  const { rows, nextCursor } = toPage([...groups.values()], limit, ([newest]) => [
+    newest?.sequence ?? 0,
+  ]);
+  const replies = rows.flat().map((row): Reply => {
     const [photo] = JSON.parse(row.postPhotos) as StoredPhoto[];
     const post = {
       id: row.postId,

@@ -120,6 +120,13 @@ describe.each(ENGINES)('replies on %s', (engine) => {
       cursor = page.nextCursor;
     }
     expect(read).toEqual(made);
+
+    const newest = await comment(other, threads[0]);
+    const idsOf = ({ replies }) => replies.map((reply) => reply.comment.id);
+    const first = (await rin.get('/replies?by=post&limit=2')).body;
+    const second = (await rin.get(`/replies?by=post&limit=2&cursor=${first.nextCursor}`)).body;
+    expect(idsOf(first)).toEqual([newest.id, ...[2, 3, 8, 0, 7].map((index) => made[index])]);
+    expect([idsOf(second), second.nextCursor]).toEqual([[made[1], made[6], made[5]], null]);
     expect((await rin.post('/replies/read', {})).body).toMatchObject({ unreadCount: 0 });
     await comment(other, threads[3]);
     expect((await rin.get('/replies')).body.unreadCount).toBe(1);

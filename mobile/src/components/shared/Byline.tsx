@@ -36,7 +36,7 @@ export function Byline({ author, time, notes = [], badges, compact }: BylineProp
           <AppText
             kind={compact ? 'smallLabel' : 'label'}
             numberOfLines={1}
-            className={author.role === 'naturalist' ? 'max-w-[55%]' : 'max-w-full'}
+            className={author.role === 'naturalist' ? 'max-w-[59%]' : 'max-w-full'}
           >
             {author.displayName}
           </AppText>

@@ -1,4 +1,4 @@
-import type { Comment } from '@nature-guide/contract';
+import type { Comment, SpeciesLabel } from '@nature-guide/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,11 +19,14 @@ interface CommentRowProps {
   comment: Comment;
   /** The reader has just been brought to it. */
   isMarked: boolean;
+  /** The species that its author names now. */
+  namedNow?: SpeciesLabel;
 }
 
 export const CommentRow = memo(function CommentRow({
   comment,
   isMarked,
+  namedNow,
 }: CommentRowProps): ReactElement {
   const surface = comment.isAnswer ? 'border-line bg-paper pb-3' : 'border-transparent';
   return (
@@ -53,7 +56,13 @@ export const CommentRow = memo(function CommentRow({
       <View className="gap-2.5 pl-13">
         <FoldedText text={comment.text} isWhole />
         {!comment.hidden && <PhotoGrid photos={comment.photos} />}
-        <PostTags species={comment.species} />
+        {comment.species && namedNow && namedNow.id !== comment.species.id ? (
+          <AppText kind="small" tone="faded">
+            Named {comment.species.commonName}, and now says {namedNow.commonName}.
+          </AppText>
+        ) : (
+          <PostTags species={comment.species} />
+        )}
       </View>
     </View>
   );

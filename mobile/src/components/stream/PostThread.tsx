@@ -5,7 +5,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { AppText, Button, Screen } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
-import { useNextQuestion } from '@/hooks/useAnswers';
+import { useNamings, useNextQuestion } from '@/hooks/useAnswers';
 import type { NextPage } from '@/hooks/useNextPage';
 import { useDiscardedKeys, usePendingComments } from '@/hooks/useOutbox';
 import { useMarkRepliesRead } from '@/hooks/useReplies';
@@ -68,6 +68,7 @@ export function PostThread({ post, opensAs, target }: ThreadEntry & { post: Post
   const { id: readerId } = useAccount();
   const state = useThread(post.id, target);
   const { thread, error, nextPage } = state;
+  const namings = useNamings(post);
   const pendingComments = usePendingComments(post.id);
   const rows = threadRows(thread, pendingComments, useDiscardedKeys());
   useMarkRepliesRead(post.id, thread && !error ? lastReached(thread) : undefined);
@@ -89,7 +90,11 @@ export function PostThread({ post, opensAs, target }: ThreadEntry & { post: Post
   const renderRow = ({ item: row }: { item: ThreadRow }): ReactElement => (
     <View className="px-4 pb-2">
       {row.type === 'comment' && (
-        <CommentRow comment={row.comment} isMarked={row.sequence === marked} />
+        <CommentRow
+          comment={row.comment}
+          isMarked={row.sequence === marked}
+          namedNow={namings.find(({ author }) => author?.id === row.comment.profileId)?.species}
+        />
       )}
       {row.type === 'pending' && <PendingCommentRow key={row.key} pending={row.pending} />}
       {row.type === 'gap' && <MoreComments from={row.sequence} nextPage={nextPage} />}

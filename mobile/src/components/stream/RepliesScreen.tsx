@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { ListEnd } from '@/components/shared/ListEnd';
-import { QueryList } from '@/components/shared/QueryList';
+import { PagedList } from '@/components/shared/PagedList';
 import { Button, EmptyState, Screen, type EmptyStateProps } from '@/components/ui';
 import { useReplies, useUnreadCount } from '@/hooks/useReplies';
 import { withAccount } from '@/runtime/signInGate';
@@ -17,27 +16,14 @@ const NO_REPLIES: EmptyStateProps = {
 };
 
 function ReplyList(): ReactElement {
-  const query = useReplies();
-  // A page may add only to groups that are folded, so the list's end cannot call for the next.
-  const footer =
-    query.hasNextPage && !query.error ? (
-      <Button
-        weight="text"
-        label="Show earlier replies"
-        busy={query.isFetchingNextPage}
-        onPress={() => void query.fetchNextPage()}
-      />
-    ) : (
-      <ListEnd endNote="No earlier replies." error={query.error} onRetry={query.refetch} />
-    );
   return (
-    <QueryList
+    <PagedList
       subject="replies"
-      query={query}
+      query={useReplies()}
       keyOf={({ post }) => post.id}
       renderItem={(group) => <ReplyGroup {...group} />}
       empty={NO_REPLIES}
-      footer={footer}
+      endNote="No earlier replies."
     />
   );
 }

@@ -1,16 +1,14 @@
 import { commentPath, type Reply } from '@nature-guide/contract';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { Picture } from '@/components/shared/Picture';
-import { AppText, Button, Card, Touchable } from '@/components/ui';
+import { AppText, Card, Touchable } from '@/components/ui';
 import type { PostReplies } from '@/hooks/useReplies';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { counted, excerpt } from '@/utils/wording';
 import { AnswerMark } from './CommentRow';
-
-const SHOWN_AT_FIRST = 3;
 
 function ReplyRow({ reply: { comment, unread } }: { reply: Reply }): ReactElement {
   const photoCount = comment.photos.length;
@@ -39,10 +37,8 @@ function ReplyRow({ reply: { comment, unread } }: { reply: Reply }): ReactElemen
   );
 }
 
-/** One post's replies, newest first. */
+/** One post's newest replies, and the first that is unread. */
 export function ReplyGroup({ post, replies }: PostReplies): ReactElement {
-  const [isWhole, setIsWhole] = useState(false);
-  const shown = isWhole ? replies : replies.slice(0, SHOWN_AT_FIRST);
   return (
     <Card
       edge={replies.some(({ unread }) => unread) ? 'highlighted' : 'plain'}
@@ -66,17 +62,9 @@ export function ReplyGroup({ post, replies }: PostReplies): ReactElement {
           {post.isMine ? 'On your post' : 'On a post you commented on'}: {excerpt(post.text, 120)}
         </AppText>
       </View>
-      {shown.map((reply) => (
+      {replies.map((reply) => (
         <ReplyRow key={reply.comment.id} reply={reply} />
       ))}
-      {shown.length < replies.length && (
-        <Button
-          weight="text"
-          label={`Show ${replies.length - shown.length} more`}
-          className="-my-2"
-          onPress={() => setIsWhole(true)}
-        />
-      )}
     </Card>
   );
 }

@@ -134,7 +134,7 @@ export class Api implements OutboxApi {
   }
 
   getReplies(cursor: Cursor = null): Promise<Wire.ReplyPage> {
-    return this.get('/replies', { cursor });
+    return this.get('/replies', { cursor, by: 'post' });
   }
 
   markRepliesRead(mark: Wire.ReadMark = {}): Promise<Wire.UnreadReplies> {
