@@ -30,6 +30,10 @@ config.transformer.getTransformOptions = async (_entryFiles, bundle) => {
   return { transform: { experimentalImportSupport: true, inlineRequires: true } };
 };
 
+// NativeWind puts this path into the key of Metro's cache. By the package's name it is the same in
+// every checkout, so that an install from git finds what an earlier build has compiled.
+config.transformerPath = config.transformerPath.split(/node_modules[\\/]/).pop();
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,
