@@ -191,4 +191,22 @@ export default defineConfig(
       message: 'lib/ and runtime/ are plain TypeScript. React belongs in hooks and components.',
     }),
   },
+  {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression:matches([callee.property.name="waitForTimeout"], [callee.name="setTimeout"])',
+          message: "Wait for what you expect, or move the page's clock with fastForwardUntil.",
+        },
+        {
+          selector:
+            'CallExpression[callee.property.name=/^(toPass|poll)$/] CallExpression[callee.property.name=/^(click|dblclick|tap|press|fill|wheel|dragTo)$/]',
+          message: 'A gesture that is repeated until it works hides a fault. Make it once.',
+        },
+      ],
+    },
+  },
 );
