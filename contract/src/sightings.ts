@@ -5,3 +5,6 @@ export const mayAddSpecies = (role: Role | undefined): boolean =>
 
 export const speciesPath = (speciesId: string): `/sightings/${string}` => `/sightings/${speciesId}`;
 export const personPath = (profileId: string): `/person/${string}` => `/person/${profileId}`;
+
+/** Of a day given as YYYY-MM-DD. */
+export const yearOf = (day: string): number => Number(day.slice(0, 4));

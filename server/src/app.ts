@@ -19,6 +19,7 @@ import { mediaRoutes } from './media/routes';
 import { moderationRoutes } from './moderation/routes';
 import { postRoutes } from './posts/routes';
 import { siteRoutes } from './site/routes';
+import { speciesRoutes } from './species/routes';
 import { sweepRegularly } from './sweep';
 
 const ROUTES = [
@@ -28,6 +29,7 @@ const ROUTES = [
   liveRoutes,
   moderationRoutes,
   catalogRoutes,
+  speciesRoutes,
   siteRoutes,
 ];
 

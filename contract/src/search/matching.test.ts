@@ -13,6 +13,7 @@ describe('matching words', () => {
     ['magpie', 'magpies'],
     ['iris', 'irises'],
     ['moss', 'mosses'],
+    ['mosquito', 'mosquitoes'],
     ['Cooper’s', 'coopers'],
     ["Douglas'", 'douglas’s'],
     ['Red-tailed', 'redtailed'],

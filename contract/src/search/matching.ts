@@ -24,7 +24,8 @@ function splitReadings({ spelling }: Word): Reading[] {
   const readings: Reading[] = [];
   for (let cut = SHORTEST_PART; cut <= letters.length - SHORTEST_PART; cut++) {
     const after = toWord(letters.slice(0, cut).join('')).root;
-    readings.push({ ...toWord(letters.slice(cut).join('')), after });
+    const rest = toWord(letters.slice(cut).join(''));
+    if (rest.root.length >= SHORTEST_PART) readings.push({ ...rest, after });
   }
   return readings;
 }

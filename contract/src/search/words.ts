@@ -45,7 +45,8 @@ const SPELLINGS: [RegExp, string][] = [
   // No rule tells "magpies" from "poppies", or "irises" from "tortoises". These endings make each
   // singular meet its plural, whichever way that was read.
   [/ie$/, 'y'],
-  [/(...)se?$/, '$1'],
+  [/(...o)e$/, '$1'],
+  [/(..[aiu])se?$/, '$1'],
 ];
 
 const MAX_KNOWN_WORDS = 50_000;

@@ -1,7 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import {
   CRITTERS,
-  foldForSearch,
+  indexedWords,
+  type Author,
   type Critter,
   type Profile,
   type ProfileChanges,
@@ -32,7 +33,7 @@ type Avatar = Pick<Profile, 'avatarKind' | 'avatarPresetId' | 'avatarUrl'>;
 
 const named = (displayName: string): { displayName: string; searchName: string } => ({
   displayName,
-  searchName: foldForSearch(displayName),
+  searchName: indexedWords(displayName).join(' '),
 });
 
 export function toProfile(row: Selectable<Tables['profiles']>): Profile {
@@ -53,6 +54,13 @@ export async function requireProfile(db: Db, id: string): Promise<Profile> {
   const profile = await findProfile(db, id);
   if (!profile) throw notFound('profile');
   return profile;
+}
+
+/** What anyone may know of a person, unless a suspension hides their page. */
+export async function requireAuthor(db: Db, id: string): Promise<Author> {
+  const row = await db.selectFrom('profiles').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row?.authUid || row.hideAll) throw notFound('profile');
+  return toAuthor({ ...row, profileId: id });
 }
 
 /** Takes nothing from the Google account: people choose the name that others see. */

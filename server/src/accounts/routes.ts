@@ -1,6 +1,8 @@
 import { SERVER_PAGES, type AppConfig } from '@nature-guide/contract';
 import {
   appConfigSchema,
+  authorSchema,
+  idParamsSchema,
   profileChangesSchema,
   profileSchema,
   signInChallengeSchema,
@@ -14,7 +16,7 @@ import type { Routes } from '../http/context';
 import { NO_CONTENT } from '../http/openapi';
 import { deleteAccount } from './deletion';
 import { createIdentityProvider } from './identity';
-import { changeProfile, requireProfile } from './profiles';
+import { changeProfile, requireAuthor, requireProfile } from './profiles';
 import { digest, endSession } from './sessions';
 import { newChallenge, signIn } from './sign-in';
 
@@ -108,5 +110,18 @@ export const accountRoutes: Routes = async (app, { context }) => {
       schema: { summary: 'Delete my account', tags, response },
     },
     (request) => deleteAccount(context, accountOf(request).id),
+  );
+
+  app.get(
+    '/profiles/:id',
+    {
+      schema: {
+        summary: "A person's name, avatar and role",
+        tags,
+        params: idParamsSchema,
+        response: { 200: authorSchema },
+      },
+    },
+    ({ params }) => requireAuthor(db, params.id),
   );
 };

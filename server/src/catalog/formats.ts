@@ -60,6 +60,8 @@ export interface OutingEntry<Route = RouteLine> extends Pick<
 const name = text(100);
 const filePath = text(300);
 
+export const MAX_SPECIES = 5000;
+
 export const speciesFormat: z.ZodType<SpeciesEntry[]> = z
   .array(
     z.strictObject({
@@ -72,7 +74,7 @@ export const speciesFormat: z.ZodType<SpeciesEntry[]> = z
       sensitive: z.boolean().optional(),
     }),
   )
-  .max(5000)
+  .max(MAX_SPECIES)
   .superRefine((entries, context) => {
     for (const field of ['commonName', 'scientificName'] as const) {
       const seen = new Set<string>();

@@ -8,6 +8,7 @@ import { CatalogPictures, picturesFolder } from './pictures';
 import { publishOuting, type OutingDraft } from './publish-outing';
 import { publishSpecies, speciesFinder, type Change, type SpeciesDraft } from './publish-species';
 import { readSpecies } from './queries';
+import { markCatalogChanged } from './snapshot';
 
 export interface ImportSummary {
   outings: Record<Change, number>;
@@ -105,7 +106,7 @@ export async function importCatalog(
   await pictures.save();
 
   return storage.write(async (tx, announce) => {
-    const speciesChanges = await publishSpecies(tx, speciesDrafts, problems);
+    const speciesChanges = await publishSpecies(tx, speciesDrafts, problems, announce);
     const species = await readSpecies(tx);
     const publication = {
       findSpecies: speciesFinder(species),
@@ -123,11 +124,7 @@ export async function importCatalog(
     stopOnProblems();
 
     if ([...speciesChanges, ...outingChanges].some((change) => change !== 'unchanged')) {
-      await tx
-        .updateTable('catalogState')
-        .set((eb) => ({ version: eb('version', '+', 1) }))
-        .execute();
-      announce({ kind: 'catalog' });
+      await markCatalogChanged(tx, announce);
     }
     return {
       outings: tally(outingChanges),

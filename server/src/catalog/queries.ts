@@ -8,7 +8,7 @@ const toTimestamp = (time: number): string => new Date(time).toISOString();
 
 export async function readSpecies(db: Db): Promise<SpeciesTag[]> {
   const rows = await db.selectFrom('speciesTags').selectAll().execute();
-  const species = rows.map((row) => ({
+  const species = rows.map(({ isImported: _, ...row }) => ({
     ...row,
     alsoCalled: JSON.parse(row.alsoCalled),
     sensitive: Boolean(row.sensitive),

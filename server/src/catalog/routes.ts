@@ -1,12 +1,13 @@
 import { mkdir } from 'node:fs/promises';
 import fastifyStatic from '@fastify/static';
-import { ACTIVITIES, DURATION_BUCKETS, filterOutings } from '@nature-guide/contract';
+import { ACTIVITIES, DURATION_BUCKETS, filterOutings, searchSpecies } from '@nature-guide/contract';
 import {
   idParamsSchema,
   idSchema,
   newTakenMarkSchema,
   outingListSchema,
   outingSchema,
+  searchSchema,
   speciesListSchema,
   takenListSchema,
   takenOutingSchema,
@@ -41,7 +42,7 @@ export const catalogRoutes: Routes = async (app, { context }) => {
       .optional()
       .describe('Repeatable: an outing needs any one of them.'),
     speciesTagId: idSchema.optional(),
-    q: z.string().max(200).optional().describe('Words to find in the title or the species.'),
+    q: searchSchema.optional().describe('Words to find in the title and one species.'),
   });
 
   app.get(
@@ -56,9 +57,9 @@ export const catalogRoutes: Routes = async (app, { context }) => {
       },
     },
     async ({ query }, reply) => {
-      const { outings, outingList } = await currentCatalog();
+      const { outings, species, outingList } = await currentCatalog();
       if (Object.keys(query).length === 0) return sendReady(reply, outingList);
-      return { outings: filterOutings(outings, query) };
+      return { outings: filterOutings(outings, query, species) };
     },
   );
 
@@ -81,8 +82,18 @@ export const catalogRoutes: Routes = async (app, { context }) => {
 
   app.get(
     '/species',
-    { schema: { summary: 'List the species tags', tags, response: { 200: speciesListSchema } } },
-    async (_request, reply) => sendReady(reply, (await currentCatalog()).speciesList),
+    {
+      schema: {
+        summary: 'List the species tags by name, or search them, best match first',
+        tags,
+        querystring: z.object({ q: searchSchema.optional() }),
+        response: { 200: speciesListSchema },
+      },
+    },
+    async ({ query }, reply) => {
+      const { species, speciesList } = await currentCatalog();
+      return query.q ? { species: searchSpecies(species, query.q) } : sendReady(reply, speciesList);
+    },
   );
 
   app.get(

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { Outing } from '@nature-guide/contract';
+import type { Outing, SpeciesTag } from '@nature-guide/contract';
+import type { Announce } from '../db/notices';
 import type { Db } from '../db/tables';
 import { encodeJson, type EncodedJson } from '../http/compression';
 import { readPublishedOutings, readSpecies } from './queries';
@@ -10,6 +11,7 @@ export interface ReadyAnswer extends EncodedJson {
 
 export interface CatalogSnapshot {
   outings: Outing[];
+  species: SpeciesTag[];
   outingList: ReadyAnswer;
   speciesList: ReadyAnswer;
 }
@@ -25,23 +27,38 @@ async function takeSnapshot(db: Db): Promise<CatalogSnapshot> {
   const species = await readSpecies(db);
   return {
     outings,
+    species,
     outingList: await makeReady({ outings }),
     speciesList: await makeReady({ species }),
   };
 }
 
-/** Keeps the catalog in memory. Each call checks its version, so an import shows at once. */
-export function catalogKeeper(db: Db): () => Promise<CatalogSnapshot> {
-  let kept: { version: number; snapshot: Promise<CatalogSnapshot> } | undefined;
+/** Keeps what it reads in memory. Each call checks the catalog's version, so an import shows at once. */
+export function untilCatalogChanges<Kept>(
+  db: Db,
+  read: (db: Db) => Promise<Kept>,
+): () => Promise<Kept> {
+  let kept: { version: number; snapshot: Promise<Kept> } | undefined;
   return async () => {
     const { version } = await db
       .selectFrom('catalogState')
       .select('version')
       .executeTakeFirstOrThrow();
     if (kept?.version !== version) {
-      kept = { version, snapshot: takeSnapshot(db) };
+      kept = { version, snapshot: read(db) };
       kept.snapshot.catch(() => (kept = undefined));
     }
     return kept.snapshot;
   };
+}
+
+export const catalogKeeper = (db: Db): (() => Promise<CatalogSnapshot>) =>
+  untilCatalogChanges(db, takeSnapshot);
+
+export async function markCatalogChanged(tx: Db, announce: Announce): Promise<void> {
+  await tx
+    .updateTable('catalogState')
+    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .execute();
+  announce({ kind: 'catalog' });
 }

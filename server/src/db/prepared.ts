@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable, CompiledQuery, RawBuilder } from 'kysely';
 import type { Db } from './tables';
 
 class Slot {
@@ -27,6 +27,12 @@ export function prepared<Values extends object, Row>(
     );
     return (await executor.executeQuery<Row>({ ...query, parameters })).rows;
   };
+}
+
+export function preparedSql<Values extends object, Row>(
+  build: (values: Values) => RawBuilder<Row>,
+): Prepared<Values, Row> {
+  return prepared((db, values: Values) => ({ compile: () => build(values).compile(db) }));
 }
 
 /** One prepared query for each shape, such as a feed with and without a cursor. */

@@ -45,7 +45,7 @@ export interface Tables {
     /** Null once the account is deleted, until the last of its rows has gone. */
     authUid: string | null;
     displayName: string;
-    /** The display name, folded for search. */
+    /** The display name's `indexedWords`, with spaces between. */
     searchName: string;
     avatarKind: 'preset' | 'photo';
     avatarPresetId: Critter | null;
@@ -114,6 +114,8 @@ export interface Tables {
     imageUrl: string | null;
     alsoCalled: Generated<Json>;
     sensitive: Flag;
+    /** False for one that a naturalist or a moderator added, until an import names it. */
+    isImported: Flag;
   };
   proposals: {
     id: string;

@@ -167,6 +167,21 @@ const READ_MARKS: Trigger[] = [
   },
 ];
 
+const indexAgain = (row: Row): string[] => [
+  `insert into "postsToIndex" values (${row}.sequence) on conflict do nothing`,
+];
+
+const SEARCH: Trigger[] = [
+  { name: 'wordsAdded', event: 'insert on posts', statements: indexAgain('new') },
+  // Whatever bears on a post's answers or species settles it, and that sets its "answerId".
+  {
+    name: 'wordsChanged',
+    event: 'update of text, "answerId" on posts',
+    statements: indexAgain('new'),
+  },
+  { name: 'wordsRemoved', event: 'delete on posts', statements: indexAgain('old') },
+];
+
 const CLEAN_UP: Trigger[] = [
   { name: 'postForgotten', event: 'delete on posts', statements: FORGET_REPORTS },
   { name: 'commentForgotten', event: 'delete on comments', statements: FORGET_REPORTS },
@@ -179,4 +194,4 @@ const CLEAN_UP: Trigger[] = [
   },
 ];
 
-export const TRIGGERS = [...COUNTS, ...ANSWERS, ...READ_MARKS, ...CLEAN_UP];
+export const TRIGGERS = [...COUNTS, ...ANSWERS, ...READ_MARKS, ...SEARCH, ...CLEAN_UP];

@@ -3,6 +3,7 @@ import { CompiledQuery } from 'kysely';
 import type { Engine } from './engine';
 import { isOutage } from './errors';
 import type { Announce, Notice } from './notices';
+import { indexChangedPosts } from './search';
 import type { Db } from './tables';
 
 const MAX_BATCH = 64;
@@ -21,6 +22,7 @@ interface Job {
 }
 
 interface Outcome {
+  isKept: boolean;
   notices: Notice[];
   settle(): void;
 }
@@ -34,12 +36,12 @@ async function attempt(tx: Db, job: Job): Promise<Outcome> {
   try {
     const result = await job.work(tx, (notice) => notices.push(notice));
     await run(tx, 'release savepoint job');
-    return { notices, settle: () => job.resolve(result) };
+    return { isKept: true, notices, settle: () => job.resolve(result) };
   } catch (error) {
     if (isOutage(error)) throw error;
     await run(tx, 'rollback to savepoint job');
     await run(tx, 'release savepoint job');
-    return { notices: [], settle: () => job.reject(error) };
+    return { isKept: false, notices: [], settle: () => job.reject(error) };
   }
 }
 
@@ -48,6 +50,8 @@ async function commit(engine: Engine, tx: Db, batch: Job[]): Promise<Outcome[]> 
     await run(tx, engine.beginWriting);
     const outcomes: Outcome[] = [];
     for (const job of batch) outcomes.push(await attempt(tx, job));
+    // A refused migration leaves tables that are not ours to read.
+    if (outcomes.some(({ isKept }) => isKept)) await indexChangedPosts(tx);
     await engine.relay(
       tx,
       outcomes.flatMap(({ notices }) => notices),

@@ -12,6 +12,7 @@ const RATES = {
   proposalsPerHour: { windowMs: HOUR_MS, what: 'new outings' },
   proposalSavesPerMinute: { windowMs: MINUTE_MS, what: 'saves' },
   submissionsPerHour: { windowMs: HOUR_MS, what: 'outings sent for review' },
+  speciesPerHour: { windowMs: HOUR_MS, what: 'new species' },
 } satisfies Partial<Record<keyof Limits, unknown>>;
 
 interface Spending {

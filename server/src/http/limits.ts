@@ -13,6 +13,7 @@ export const DEFAULT_LIMITS = {
   editsPerHour: 300,
   reportsPerHour: 60,
   profileChangesPerHour: 60,
+  speciesPerHour: 60,
   proposalsPerHour: 60,
   /** The authors' site saves at most once a second. */
   proposalSavesPerMinute: 120,

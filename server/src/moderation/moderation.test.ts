@@ -159,9 +159,9 @@ describe.each(ENGINES)('reports on %s', (engine) => {
       (await moderator.get(`/profiles?q=${encodeURIComponent(q)}`)).body.profiles.map(
         ({ id }) => id,
       );
-    for (const q of ['ZOE', 'fern zoë', '%', zoe.id, shortId(zoe.id).toUpperCase()])
+    for (const q of ['ZOE', 'fern zoë', '100%', zoe.id, shortId(zoe.id).toUpperCase()])
       expect(await search(q)).toEqual([zoe.id]);
-    expect(await search('z_e')).toEqual([]);
+    for (const q of ['z_e', '%']) expect(await search(q)).toEqual([]);
     const badge = (id: string, naturalist: boolean) =>
       moderator.put(`/profiles/${id}/badge`, { naturalist });
     expect((await badge(zoe.id, true)).body.role).toBe('naturalist');

@@ -1,5 +1,17 @@
-import { foldForSearch, LIMITS, type ModeratedProfile } from '@nature-guide/contract';
-import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  LIMITS,
+  searchByTexts,
+  termsOf,
+  type ModeratedProfile,
+  type Reading,
+} from '@nature-guide/contract';
+import {
+  sql,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import { toAuthor } from '../accounts/authors';
 import { changeRole, requireProfile } from '../accounts/profiles';
 import type { Storage } from '../db/storage';
@@ -12,6 +24,7 @@ type PeopleQuery = SelectQueryBuilder<Tables, 'profiles', ProfileRow>;
 /** The short id that cards show, or any more of the whole one. */
 const START_OF_ID = /^[0-9a-f]{8}[-0-9a-f]{0,28}$/;
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const NAMES_RANKED = 500;
 
 const selectPeople = (db: Db): PeopleQuery =>
   db.selectFrom('profiles').selectAll().where('authUid', 'is not', null).limit(LIMITS.maxPageSize);
@@ -27,19 +40,22 @@ export async function requirePerson(db: Db, id: string): Promise<ModeratedProfil
   return toPerson(row);
 }
 
-function selectByName(db: Db, folded: string): PeopleQuery {
-  const hasWord = folded.split(/\s+/).map((word) => {
-    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    return sql<SqlBool>`"searchName" like ${pattern} escape '!'`;
-  });
+/** The database narrows the names down, and the contract's matching ranks them. */
+async function findByName(db: Db, search: string): Promise<ProfileRow[]> {
+  const has = (part: string): RawBuilder<SqlBool> => sql`"searchName" like ${`%${part}%`}`;
+  const starts = (start: string): RawBuilder<SqlBool> =>
+    sql`(${has(start)} and ' ' || "searchName" like ${`% ${start}%`})`;
+  const hasReading = ({ after, spelling, root }: Reading): RawBuilder<SqlBool> =>
+    sql`(${after ? starts(after) : sql`true`} and (${starts(root)} or ${starts(spelling)}))`;
   // Asking for ids alone lets SQLite search the index of names, without reading each profile.
   const found = db
     .selectFrom('profiles')
     .select('id')
-    .where((eb) => eb.and(hasWord))
+    .where((eb) => eb.and(termsOf(search).map((term) => eb.or(term.map(hasReading)))))
     .orderBy('searchName')
-    .limit(LIMITS.maxPageSize);
-  return selectPeople(db).where('id', 'in', found).orderBy('searchName');
+    .limit(NAMES_RANKED);
+  const rows = selectPeople(db).where('id', 'in', found).orderBy('searchName').clearLimit();
+  return searchByTexts(await rows.execute(), search, ({ displayName }) => [displayName]);
 }
 
 const selectByStartOfId = (db: Db, start: string): PeopleQuery =>
@@ -49,15 +65,16 @@ const selectSuspended = (db: Db): PeopleQuery =>
   selectPeople(db).where('suspendedAt', 'is not', null).orderBy('suspendedAt', 'desc');
 
 /**
- * Finds people by the words of their name, ignoring case and accents, or by their id. With no
+ * Finds people by the words of their name, the best match first, or by their id. With no
  * search the suspended come first, the latest at the top.
  */
 export async function searchProfiles(db: Db, search: string): Promise<ModeratedProfile[]> {
-  const folded = foldForSearch(search).trim();
-  const queries = [selectByName(db, folded)];
-  if (START_OF_ID.test(folded)) queries.unshift(selectByStartOfId(db, folded));
-  if (folded === '') queries.unshift(selectSuspended(db));
-  const rows = (await Promise.all(queries.map((query) => query.execute()))).flat();
+  const typed = search.trim().toLowerCase();
+  const rows = [
+    ...(typed === '' ? await selectSuspended(db).execute() : []),
+    ...(START_OF_ID.test(typed) ? await selectByStartOfId(db, typed).execute() : []),
+    ...(await findByName(db, typed)),
+  ];
   const eachOnce = new Map(rows.map((row) => [row.id, row]));
   return [...eachOnce.values()].slice(0, LIMITS.maxPageSize).map(toPerson);
 }

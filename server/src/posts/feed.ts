@@ -1,38 +1,23 @@
-import { LIMITS, type FeedFilter, type FeedPage, type FeedScope } from '@nature-guide/contract';
-import { sql, type SqlBool } from 'kysely';
+import { LIMITS, type FeedPage, type FeedScope } from '@nature-guide/contract';
+import { sql } from 'kysely';
 import { preparedByShape } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { signedOut } from '../http/errors';
 import { DAY_MS } from '../http/limits';
 import { NEWEST, readCursor, toPage, type PageQuery } from '../http/paging';
-import { NEEDS_AN_ANSWER } from './answers';
-import { selectPosts, toPost, type PostQuery, type PostRow } from './post-query';
-import { canSee, canSeePlace, isOpenTo } from './visibility';
+import { describeScope, selectInScope, type ScopeShape, type ScopeValues } from './feed-scope';
+import { toPost, type PostQuery, type PostRow } from './post-query';
 
-interface Values {
-  viewerId: string | null;
-  outingId: string;
-  speciesTagId: string;
-  profileId: string;
+interface Values extends ScopeValues {
   limit: number;
   /** The sort key of the last row sent. Only open questions are sorted by time. */
   sequence: number;
   createdAt: number;
 }
 
-interface Shape {
-  filter: FeedFilter;
-  byOuting: boolean;
-  bySpecies: boolean;
-  byProfile: boolean;
-  oldestFirst?: boolean;
-}
-
+type Shape = ScopeShape & { oldestFirst?: boolean };
 type FeedRow = PostRow & { likeSequence?: number };
 
-// Spelled as the partial indexes spell them, which is how SQLite knows to use those.
-const IS_QUESTION = sql<SqlBool>`posts."isQuestion"`;
-const HAS_NATURALIST = sql<SqlBool>`posts."hasNaturalist"`;
+const LIKE_SEQUENCE = sql<number>`likes.sequence`;
 
 function newestFirst(posts: PostQuery, { sequence }: Values): PostQuery {
   return posts.where('posts.sequence', '<', sequence).orderBy('posts.sequence', 'desc');
@@ -43,7 +28,6 @@ function openQuestions(posts: PostQuery, values: Values, oldestFirst = false): P
     ? (['>=', '>', 'asc'] as const)
     : (['<=', '<', 'desc'] as const);
   return posts
-    .where(NEEDS_AN_ANSWER)
     .where('posts.createdAt', from, values.createdAt)
     .where((eb) =>
       eb('posts.createdAt', past, values.createdAt).or('posts.sequence', past, values.sequence),
@@ -53,34 +37,13 @@ function openQuestions(posts: PostQuery, values: Values, oldestFirst = false): P
 }
 
 const selectFeed = preparedByShape<Shape, Values, FeedRow>((db, values, shape) => {
-  const { viewerId } = values;
-  let posts = selectPosts(db, viewerId)
-    .where((shape.filter === 'mine' ? canSee : isOpenTo)('posts', viewerId))
-    .limit(values.limit);
-  if (shape.byOuting)
-    posts = posts.where('posts.outingId', '=', values.outingId).where(canSeePlace(viewerId));
-  if (shape.bySpecies) posts = posts.where('posts.speciesTagId', '=', values.speciesTagId);
-  if (shape.byProfile) posts = posts.where('posts.profileId', '=', values.profileId);
-
-  switch (shape.filter) {
-    case 'all':
-      return newestFirst(posts, values);
-    case 'questions':
-      return newestFirst(posts.where(IS_QUESTION), values);
-    case 'naturalists':
-      return newestFirst(posts.where(HAS_NATURALIST), values);
-    case 'mine':
-      return newestFirst(posts.where('posts.profileId', '=', viewerId), values);
-    case 'unanswered':
-      return openQuestions(posts, values, shape.oldestFirst);
-    case 'liked':
-      return posts
-        .innerJoin('likes', 'likes.postId', 'posts.id')
-        .select('likes.sequence as likeSequence')
-        .where('likes.profileId', '=', viewerId)
-        .where('likes.sequence', '<', values.sequence)
-        .orderBy('likes.sequence', 'desc');
-  }
+  const posts = selectInScope(db, values, shape).limit(values.limit);
+  if (shape.filter === 'unanswered') return openQuestions(posts, values, shape.oldestFirst);
+  if (shape.filter !== 'liked') return newestFirst(posts, values);
+  return posts
+    .select(LIKE_SEQUENCE.as('likeSequence'))
+    .where(LIKE_SEQUENCE, '<', values.sequence)
+    .orderBy(LIKE_SEQUENCE, 'desc');
 });
 
 type Rows = ReturnType<typeof toPage<FeedRow>>;
@@ -111,21 +74,10 @@ export async function readFeed(
   viewerId: string | null,
   query: FeedScope & PageQuery,
 ): Promise<FeedPage> {
-  const { filter, outingId = '', speciesTagId = '', profileId = '' } = query;
-  if (!viewerId && (filter === 'mine' || filter === 'liked')) throw signedOut();
+  const { values, shape } = describeScope(query, viewerId);
   const select: Select = ({ sequence = 0, createdAt = 0, limit = query.limit + 1 }, oldestFirst) =>
-    selectFeed(
-      db,
-      { viewerId, outingId, speciesTagId, profileId, limit, sequence, createdAt },
-      {
-        filter,
-        byOuting: Boolean(outingId),
-        bySpecies: Boolean(speciesTagId),
-        byProfile: Boolean(profileId),
-        oldestFirst,
-      },
-    );
-  const read = filter === 'unanswered' ? readOpenQuestions : readInSequence;
+    selectFeed(db, { ...values, limit, sequence, createdAt }, { ...shape, oldestFirst });
+  const read = query.filter === 'unanswered' ? readOpenQuestions : readInSequence;
   const { rows, nextCursor } = await read(select, query);
   return { posts: rows.map((row) => toPost(row, viewerId)), nextCursor };
 }

@@ -19,6 +19,8 @@ import {
   unreadRepliesSchema,
 } from '@nature-guide/contract/schemas';
 import { z } from 'zod';
+import { readSpecies } from '../catalog/queries';
+import { untilCatalogChanges } from '../catalog/snapshot';
 import { accountOf, viewerIdOf } from '../http/access';
 import type { Routes } from '../http/context';
 import { NO_CONTENT } from '../http/openapi';
@@ -29,6 +31,7 @@ import { readFeed } from './feed';
 import { setLike } from './likes';
 import { requirePost } from './post-query';
 import { markRepliesRead, readReplies } from './replies';
+import { searchFeed } from './search';
 import { submitComment } from './submit-comment';
 import { submitPost } from './submit-post';
 
@@ -40,6 +43,7 @@ const headers = z.object({ 'idempotency-key': submissionKeySchema.optional() });
 
 export const postRoutes: Routes = async (app, { context }) => {
   const { db } = context;
+  const currentSpecies = untilCatalogChanges(db, readSpecies);
 
   app.get(
     '/posts',
@@ -51,7 +55,10 @@ export const postRoutes: Routes = async (app, { context }) => {
         response: { 200: feedPageSchema },
       },
     },
-    (request) => readFeed(db, viewerIdOf(request), request.query),
+    async (request) =>
+      request.query.q?.trim()
+        ? searchFeed(db, viewerIdOf(request), request.query, await currentSpecies())
+        : readFeed(db, viewerIdOf(request), request.query),
   );
 
   app.post(

@@ -100,6 +100,7 @@ export const ROUTE_TABLE: Record<string, Row> = {
         outingId: await outingId(scene),
         speciesTagId: randomUUID(),
         profileId: scene.owner.id,
+        q: '',
       },
     }),
   },
@@ -224,7 +225,24 @@ export const ROUTE_TABLE: Record<string, Row> = {
     statuses: everyone(200),
     call: async (scene) => ({ params: { id: await outingId(scene) } }),
   },
-  'GET /species': { statuses: everyone(200) },
+  'GET /species': { statuses: everyone(200), call: given({ query: { q: 'heron' } }) },
+  'POST /species': {
+    statuses: [401, 403, 403, 201, 201],
+    call: async () => ({
+      body: {
+        commonName: `Fly ${randomUUID()}`,
+        scientificName: `Musca ${randomUUID()}`,
+        group: 'insect',
+        sensitive: false,
+      },
+    }),
+  },
+  'GET /species/:id/last-seen': {
+    statuses: everyone(200),
+    call: given({ params: { id: randomUUID() } }),
+  },
+  'GET /me/species': { statuses: accounts(200), call: given({ query: { year: '2026' } }) },
+  'GET /profiles/:id': { statuses: everyone(200), call: aProfile },
   'GET /catalog/:name': {
     statuses: everyone(200),
     async call(scene) {

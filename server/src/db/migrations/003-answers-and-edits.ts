@@ -3,6 +3,7 @@ import { calendarDay, speaksOfEating, type Region } from '@nature-guide/contract
 import { sql } from 'kysely';
 import type { EngineName } from '../engine';
 import type { Db } from '../tables';
+import { addSearch } from './003-search';
 
 const KEYED = { sqlite: 'without rowid', postgres: '' };
 const PROFILE = 'text not null references profiles on delete cascade';
@@ -186,6 +187,7 @@ export async function addAnswersAndEdits(
   await fillSeenOn(tx, region);
   await markAnswersAboutEating(tx);
   await keepReportedContent(tx);
+  await addSearch(tx, engine);
   const value = randomBytes(32).toString('base64url');
   await tx.insertInto('secrets').values({ name: 'suspensions', value }).execute();
 }
