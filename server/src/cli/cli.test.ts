@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
 import { sqliteFile } from '../db/sqlite';
+import { claimDemoFolder } from '../demo/folder';
 import { useCommand } from '../faults/testing/deployment';
 import { ENGINES } from '../testing/databases';
 
@@ -26,13 +27,19 @@ describe('nature-guide', () => {
   });
 
   it('says what to put right, with no stack', async () => {
-    const { run, serve } = await deploy();
+    const { run, serve, env } = await deploy();
     await expectRefusal(
       run(['serve'], { PUBLIC_URL: '', GOOGLE_CLIENT_ID: '' }),
       /PUBLIC_URL.*GOOGLE_CLIENT_ID/s,
     );
     await expectRefusal(run(['serve'], { PORT: new URL((await serve()).url).port }), 'set PORT');
     await expectRefusal(run(['import', 'no-such-folder']), 'no-such-folder');
+    const importInto = (DATA_DIR) => run(['import', 'catalog'], { DATA_DIR });
+    const elsewhere = join(env.DATA_DIR, 'elsewhere');
+    await expectRefusal(importInto(elsewhere), `No server's data is in ${elsewhere}`);
+    await claimDemoFolder(join(elsewhere, 'demo'));
+    await expectRefusal(importInto(elsewhere), `set DATA_DIR to ${join(elsewhere, 'demo')}`);
+    expect(readdirSync(elsewhere)).toEqual(['demo']);
     await expectRefusal(run(['moderator', 'rin']), 'No profile has that id');
     await expectRefusal(run(['--settings', 'no-such-file', 'serve']), 'no-such-file');
   });

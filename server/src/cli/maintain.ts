@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { existsSync, readdirSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { idSchema } from '@nature-guide/contract/schemas';
 import { findProfile, setRole } from '../accounts/profiles';
 import { createBackup } from '../backup/create';
@@ -10,6 +10,7 @@ import { readStorageSettings, type Environment } from '../config/settings';
 import { SetupError } from '../config/setup-error';
 import { sqliteFile } from '../db/sqlite';
 import { mediaFolder, openStorage, type Storage } from '../db/storage';
+import { isDemoFolder } from '../demo/folder';
 
 async function withStorage(
   environment: Environment,
@@ -23,14 +24,15 @@ async function withStorage(
   }
 }
 
-/** Opening a mistyped DATA_DIR would make a new one, and then back up nothing. */
+/** Opening a mistyped DATA_DIR would make a new one, and then import into that, or back up nothing. */
 function requireExistingData(environment: Environment): void {
   const { dataDir, databaseUrl } = readStorageSettings(environment);
-  if (!existsSync(databaseUrl ? mediaFolder(dataDir) : sqliteFile(dataDir))) {
-    throw new SetupError(
-      `No server's data is in ${dataDir}. Use the same DATA_DIR and DATABASE_URL as the server.`,
-    );
-  }
+  if (existsSync(databaseUrl ? mediaFolder(dataDir) : sqliteFile(dataDir))) return;
+  const demoDir = join(dataDir, 'demo');
+  const advice = isDemoFolder(demoDir)
+    ? `For the demo, set DATA_DIR to ${demoDir}.`
+    : 'Use the same DATA_DIR and DATABASE_URL as the server, and start a new server once first.';
+  throw new SetupError(`No server's data is in ${dataDir}. ${advice}`);
 }
 
 const tally = ({ added, updated, unchanged }: ImportSummary['outings']): string =>
@@ -38,12 +40,17 @@ const tally = ({ added, updated, unchanged }: ImportSummary['outings']): string 
 
 export function publishCatalog(environment: Environment, directory: string): Promise<void> {
   const isSample = directory === 'catalog' && !existsSync(directory);
+  const { dataDir, databaseUrl } = readStorageSettings(environment);
+  // An empty folder is no slip of the finger: someone made it for a new server.
+  const isEmpty = existsSync(dataDir) && readdirSync(dataDir).length === 0;
+  if (isEmpty) console.log(`${dataDir} is empty, so this starts a new server's data there.`);
+  else requireExistingData(environment);
   return withStorage(environment, async (storage) => {
-    const { outings, species } = await importCatalog(
+    const { outings, species, skippedFiles } = await importCatalog(
       storage,
       isSample ? PACKAGED.catalog : directory,
     );
-    const { dataDir, databaseUrl } = storage.settings;
+    for (const file of skippedFiles) console.log(`Skipped ${file}: it is not a JSON file.`);
     console.log(`Imported into ${databaseUrl ? 'PostgreSQL' : sqliteFile(dataDir)}.`);
     console.log(`Outings: ${tally(outings)}.\nSpecies: ${tally(species)}.`);
   });
