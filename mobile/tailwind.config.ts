@@ -40,10 +40,11 @@ export default {
       sheet: '20px',
       full: '9999px',
     },
+    // A browser has the second of each from the server's first page, while the first still loads.
     fontFamily: {
-      text: [FONTS.text, 'Georgia', 'serif'],
-      strong: [FONTS.strong, 'Georgia', 'serif'],
-      figure: [FONTS.figure, 'monospace'],
+      text: [FONTS.text, 'Fraunces', 'Georgia', 'serif'],
+      strong: [FONTS.strong, 'FrauncesStrong', 'Georgia', 'serif'],
+      figure: [FONTS.figure, 'IBM Plex Mono', 'monospace'],
     },
     fontSize: {
       12: ['0.75rem', '1rem'],

@@ -1,3 +1,4 @@
+import { EATING_CAUTION } from './eating';
 import { postPath } from './links';
 import type { Comment, Post } from './schemas';
 
@@ -15,6 +16,12 @@ export const commentPath = ({
 
 export const NATURALISTS_DIFFER = 'Naturalists differ';
 export const EARLIER_PHOTOS = 'The answer was to earlier photos.';
+
+/** The notes that go wherever a post's answer is shown. */
+export const cautionsOf = (post: Post): string[] => [
+  ...(post.answeredEarlierPhotos ? [EARLIER_PHOTOS] : []),
+  ...(post.needsEatingCaution ? [EATING_CAUTION] : []),
+];
 
 /** What the naturalists' namings come to, in words. Null while there is none. */
 export function verdictOf({

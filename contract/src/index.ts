@@ -10,6 +10,8 @@ export * from './limits';
 export * from './links';
 export * from './names';
 export * from './outings';
+export * from './photo-layout';
 export * from './search';
 export * from './sightings';
 export * from './text';
+export * from './wording';

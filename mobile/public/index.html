@@ -26,7 +26,6 @@
     </style>
   </head>
   <body>
-    <noscript>Nature Adventure Guide needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -1,10 +1,6 @@
-const METERS_PER_MILE = 1609.344;
+export { durationText } from '@nature-guide/contract';
 
-export function durationText(minutes: number): string {
-  const hours = Math.floor(minutes / 60);
-  const rest = minutes % 60;
-  return [hours > 0 && `${hours} h`, rest > 0 && `${rest} min`].filter(Boolean).join(' ');
-}
+const METERS_PER_MILE = 1609.344;
 
 export function lengthText(km: number): string {
   return `${km.toFixed(1)} km (${((km * 1000) / METERS_PER_MILE).toFixed(1)} mi)`;

@@ -1,27 +1,43 @@
 import { PALETTES, type Palette } from '@nature-guide/contract/palette';
 
-function font(family: string, weight: number): { url: string; file: string; rule: string } {
+interface Font {
+  url: string;
+  file: string;
+  rule: string;
+}
+
+const fontRule = (family: string, weight: number, url: string): string =>
+  `@font-face { font-family: '${family}'; font-weight: ${weight}; font-display: swap; src: url(${url}); }`;
+
+function font(family: string, weight: number): Font {
   const name = family.toLowerCase().replaceAll(' ', '-');
   const fileName = `${name}-latin-${weight}-normal.woff2`;
   const url = `/site/${fileName}`;
   return {
     url,
     file: `@fontsource/${name}/files/${fileName}`,
-    rule: `@font-face { font-family: '${family}'; font-weight: ${weight}; font-display: swap; src: url(${url}); }`,
+    rule: fontRule(family, weight, url),
   };
 }
 
-export const FONTS = [font('Fraunces', 400), font('Fraunces', 600), font('IBM Plex Mono', 400)];
+const STRONG = font('Fraunces', 600);
+export const FONTS = [font('Fraunces', 400), STRONG, font('IBM Plex Mono', 400)];
 
-const variables = (colors: Palette): string =>
+export const FONT_RULES = [
+  ...FONTS.map(({ rule }) => rule),
+  // The app names a face by its family alone.
+  fontRule('FrauncesStrong', 400, STRONG.url),
+].join('\n');
+
+export const colorVariables = (colors: Palette): string =>
   Object.entries(colors)
     .map(([name, color]) => `--${name}: ${color};`)
     .join(' ');
 
 export const STYLESHEET = `
-${FONTS.map(({ rule }) => rule).join('\n')}
-:root { color-scheme: light dark; ${variables(PALETTES.light)} }
-@media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
+${FONT_RULES}
+:root { color-scheme: light dark; ${colorVariables(PALETTES.light)} }
+@media (prefers-color-scheme: dark) { :root { ${colorVariables(PALETTES.dark)} } }
 
 * { box-sizing: border-box; }
 body { max-width: 40rem; margin: 0 auto; background: var(--page); color: var(--ink);

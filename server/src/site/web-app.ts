@@ -6,6 +6,7 @@ import { idParamsSchema } from '@nature-guide/contract/schemas';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { errorCode, isOutage } from '../db/errors';
 import type { Context } from '../http/context';
+import { PLAIN_PAGE } from './first-page';
 import { html } from './markup';
 import { sendHtml, sendPage } from './page';
 import { previewOfOuting, previewOfPost, previewTags, type Preview } from './previews';
@@ -20,18 +21,22 @@ const APP_PAGES = [
   '/moderation',
   '/outing/:id/guide',
   '/outing/:id/waypoint/:waypointId',
+  '/person/:id',
   '/profile',
   '/settings',
   '/settings/blocked',
   '/sightings/:speciesId',
   '/signed-in',
   '/welcome',
+  '/year',
 ];
 
 const SHARED_PAGES = [
   { path: postPath(':id'), find: previewOfPost, missing: 'This post is no longer available' },
   { path: outingPath(':id'), find: previewOfOuting, missing: 'This outing is not available' },
 ];
+
+const APP_ROOT = '<div id="root">';
 
 // The build names these after their content or version.
 const UNCHANGING_FILE = /[.-][0-9a-f]{32}[.@]|^maplibre\//;
@@ -43,14 +48,17 @@ export async function addWebApp(app: FastifyInstance, { db, settings }: Context)
   const general: Preview = {
     title: APP_NAME,
     description: `Guided nature outings and a live stream of sightings in ${region.name}.`,
+    firstPage: PLAIN_PAGE,
   };
 
   async function sendApp(reply: FastifyReply, preview: Preview = general): Promise<FastifyReply> {
     try {
       const page = await readFile(join(webDir, 'index.html'), 'utf8');
-      // A function, because a replacement string would give meaning to a `$` in someone's text.
-      const tags = (): string => previewTags(preview, publicUrl).source;
-      return sendHtml(reply, page.replace(/<title>.*?<\/title>/s, tags));
+      // Functions, because a replacement string would give meaning to a `$` in someone's text.
+      const filled = page
+        .replace(APP_ROOT, () => preview.firstPage.source + APP_ROOT)
+        .replace(/<title>.*?<\/title>/s, () => previewTags(preview, publicUrl).source);
+      return sendHtml(reply, filled);
     } catch (error) {
       if (errorCode(error) !== 'ENOENT') throw error;
       return sendPage(reply.code(503), {
@@ -67,7 +75,7 @@ export async function addWebApp(app: FastifyInstance, { db, settings }: Context)
       const { data } = idParamsSchema.safeParse(request.params);
       const preview =
         data &&
-        (await find(db, data.id).catch((error: unknown) => {
+        (await find(db, data.id, region).catch((error: unknown) => {
           // The app can still open, and say what is wrong.
           if (isOutage(error)) return general;
           throw error;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, SkeletonShape, Skeleton, LoadFailure, Screen } from '@/components/ui';
 import { useOuting } from '@/hooks/useCatalog';
+import { useTakeOver } from '@/hooks/useTakeOver';
 import { hasStatus } from '@/lib/api/client';
 
 export function NotInCatalog({ subject }: { subject: string }): ReactElement {
@@ -42,6 +43,7 @@ export function WithOuting({
   children: (outing: Outing) => ReactElement;
 }): ReactElement {
   const { outing, error, refetch } = useOuting(id);
+  useTakeOver(Boolean(outing ?? error));
   if (outing) return children(outing);
   const isUnknown = hasStatus(error, 404) || hasStatus(error, 400);
   return (

@@ -1,4 +1,9 @@
-import type { Activity, DurationBucket, WaypointKind } from '@nature-guide/contract';
+import {
+  ACTIVITY_LABELS,
+  type Activity,
+  type DurationBucket,
+  type WaypointKind,
+} from '@nature-guide/contract';
 import Bike from 'lucide-react-native/icons/bike';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -15,10 +20,10 @@ interface Look {
 }
 
 export const ACTIVITY_LOOKS: Record<Activity, Look> = {
-  walking: { label: 'Walking', glyph: Footprints },
-  biking: { label: 'Biking', glyph: Bike },
-  paddling: { label: 'Paddling', glyph: Kayak },
-  hammocking: { label: 'Hammocking', glyph: Trees },
+  walking: { label: ACTIVITY_LABELS.walking, glyph: Footprints },
+  biking: { label: ACTIVITY_LABELS.biking, glyph: Bike },
+  paddling: { label: ACTIVITY_LABELS.paddling, glyph: Kayak },
+  hammocking: { label: ACTIVITY_LABELS.hammocking, glyph: Trees },
 };
 
 export const KIND_LOOKS: Record<WaypointKind, Look & { heading: string }> = {

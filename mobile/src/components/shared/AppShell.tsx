@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAccount, useScreenState } from '@/hooks/useAccount';
 import { useAppReady } from '@/hooks/useAppReady';
+import { firstPageHolds, useTakeOver } from '@/hooks/useTakeOver';
 import { changeSession } from '@/runtime/session';
 import { startApp } from '@/runtime/startApp';
 import { useSession } from '@/store/session';
@@ -45,6 +46,11 @@ function SkipWelcome(): null {
     if (isBrowsing && !useSession.getState().hasSeenWelcome)
       void changeSession({ hasSeenWelcome: true });
   }, [isBrowsing]);
+  return null;
+}
+
+function TakeOver(): null {
+  useTakeOver(!firstPageHolds(usePathname()));
   return null;
 }
 
@@ -92,6 +98,7 @@ function App({ children }: AppShellProps): ReactElement {
         </View>
       </View>
       <SkipWelcome />
+      <TakeOver />
       <AccountScope>
         <OfflinePrefetch />
         <Viewer />

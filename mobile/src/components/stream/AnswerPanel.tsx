@@ -1,10 +1,4 @@
-import {
-  EARLIER_PHOTOS,
-  EATING_CAUTION,
-  verdictOf,
-  type Post,
-  type PostAnswer,
-} from '@nature-guide/contract';
+import { cautionsOf, verdictOf, type Post, type PostAnswer } from '@nature-guide/contract';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -51,13 +45,8 @@ function Verdict({ post }: { post: Post }): ReactElement | null {
   );
 }
 
-function Cautions({ post }: { post: Post }): ReactElement {
-  return (
-    <>
-      {post.answeredEarlierPhotos && <Note>{EARLIER_PHOTOS}</Note>}
-      {post.needsEatingCaution && <Note>{EATING_CAUTION}</Note>}
-    </>
-  );
+function Cautions({ post }: { post: Post }): ReactElement[] {
+  return cautionsOf(post).map((caution) => <Note key={caution}>{caution}</Note>);
 }
 
 /** What the naturalists say, in short, for a card in a feed. */

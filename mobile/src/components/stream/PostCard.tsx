@@ -1,4 +1,4 @@
-import { postPath, type Post } from '@nature-guide/contract';
+import { postNotes, postPath, type Post } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -16,7 +16,7 @@ import { AnswerPreview } from './AnswerPanel';
 import { HiddenBanner } from './HiddenBanner';
 import { openItemMenu } from './itemActions';
 import { PostActions } from './PostActions';
-import { earlierTime, postSummary } from './postSummary';
+import { postSummary } from './postSummary';
 import { PostTags } from './PostTags';
 
 export function mayAnswer({ profile }: Session, post: Post): boolean {
@@ -47,11 +47,7 @@ export const PostCard = memo(function PostCard({ post, onComment }: PostCardProp
     <Byline
       author={post.author}
       time={post.createdAt}
-      notes={[
-        earlierTime(post, now, timeZone),
-        post.editedAt && 'Edited',
-        post.hidePlace && !post.outing && 'Private place',
-      ]}
+      notes={postNotes(post, now, timeZone)}
       badges={<QuestionBadge post={post} />}
     />
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { EmptyState, LoadFailure, Screen } from '@/components/ui';
 import { usePost } from '@/hooks/usePost';
+import { useTakeOver } from '@/hooks/useTakeOver';
 import { PostSkeleton } from './PostSkeleton';
 import { PostThread, type ThreadEntry } from './PostThread';
 import { StrandedDraft } from './StrandedDraft';
@@ -14,6 +15,7 @@ interface PostScreenProps extends ThreadEntry {
 
 export function PostScreen({ postId, ...entry }: PostScreenProps): ReactElement {
   const { data: post, error, refetch } = usePost(postId);
+  useTakeOver(post !== undefined || error !== null);
   if (post) return <PostThread post={post} {...entry} />;
   return (
     <Screen title="Post">

@@ -1,6 +1,7 @@
+import { earlierTime } from '@nature-guide/contract';
 import { expect, it } from 'vitest';
 import { samplePost } from '@/testing/records';
-import { earlierTime, postSummary } from './postSummary';
+import { postSummary } from './postSummary';
 
 it.each([
   ['2026-05-04', null],

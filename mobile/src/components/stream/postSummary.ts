@@ -1,10 +1,4 @@
-import {
-  calendarDay,
-  EARLIER_PHOTOS,
-  EATING_CAUTION,
-  verdictOf,
-  type Post,
-} from '@nature-guide/contract';
+import { cautionsOf, verdictOf, type Post } from '@nature-guide/contract';
 import { counted, timeAgo } from '@/utils/wording';
 
 /** A whole card as a screen reader hears it, in one go. */
@@ -20,22 +14,8 @@ export function postSummary(post: Post, now: number): string {
     ...[post.answer, post.latestAnswer].map(
       (answer) => answer && `${answer.author.displayName} answered: ${answer.text}`,
     ),
-    post.answeredEarlierPhotos && EARLIER_PHOTOS,
-    post.needsEatingCaution && EATING_CAUTION,
+    ...cautionsOf(post),
   ]
     .filter(Boolean)
     .join('. ');
-}
-
-/** When it was seen or written, if that was not when it was posted. */
-export function earlierTime(
-  { seenOn, createdAt, writtenAt }: Post,
-  now: number,
-  timeZone: string | undefined,
-): string | null {
-  const postedOn = timeZone ? calendarDay(new Date(createdAt), timeZone) : seenOn;
-  if (seenOn === postedOn) return writtenAt && `written ${timeAgo(writtenAt, now)}`;
-  const year = seenOn.startsWith(postedOn.slice(0, 4)) ? undefined : 'numeric';
-  const format = { timeZone: 'UTC', month: 'short', day: 'numeric', year } as const;
-  return `Seen ${new Date(seenOn).toLocaleDateString('en-US', format)}`;
 }

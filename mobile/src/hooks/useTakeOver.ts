@@ -1,0 +1,4 @@
+/** Only a browser is sent a first page, to show until the app has loaded. */
+export function useTakeOver(_isDrawn: boolean): void {}
+
+export const firstPageHolds = (_path: string): boolean => false;
