@@ -18,6 +18,7 @@ import { acceptSockets, liveRoutes } from './live/routes';
 import { mediaRoutes } from './media/routes';
 import { moderationRoutes } from './moderation/routes';
 import { postRoutes } from './posts/routes';
+import { proposalRoutes } from './proposals/routes';
 import { siteRoutes } from './site/routes';
 import { speciesRoutes } from './species/routes';
 import { sweepRegularly } from './sweep';
@@ -30,6 +31,7 @@ const ROUTES = [
   moderationRoutes,
   catalogRoutes,
   speciesRoutes,
+  proposalRoutes,
   siteRoutes,
 ];
 

@@ -1,45 +1,77 @@
 import { z } from 'zod';
 import { PROPOSAL_STATES } from '../choices';
+import { OUTING_LIMITS } from '../limits';
+import { withThousands } from '../text';
 import { outingSchema } from './catalog';
 import { fieldProblemSchema, idSchema, textSchema, timestampSchema } from './common';
 
 // A draft is saved as it is typed, so these say only what kind of value each field holds.
 // The import's rules judge it when it is submitted.
 const words = z.string().nullish();
-const list = z.array(z.string()).nullish();
 
-export const proposedWaypointSchema = z.object({
-  key: z.string().max(40).optional().describe('Tells waypoints apart while they are written.'),
-  name: words,
-  kind: words,
-  lat: z.number().nullish(),
-  lng: z.number().nullish(),
-  description: words,
-  tips: words,
-  photos: list,
-  eventStart: words,
-  eventEnd: words,
-});
+function upTo<Item extends z.ZodType>(
+  most: number,
+  what: string,
+  item: Item,
+): z.ZodOptional<z.ZodNullable<z.ZodArray<Item>>> {
+  const message = `Give the ${what} as a list of at most ${withThousands(most)}.`;
+  return z.array(item, message).max(most, message).nullish();
+}
+
+const namingSlips: z.core.$ZodObjectParams = {
+  error: (issue) =>
+    issue.code === 'unrecognized_keys'
+      ? `There is no field named ${JSON.stringify(issue.keys[0])}.`
+      : undefined,
+};
+
+export const proposedWaypointSchema = z.strictObject(
+  {
+    key: z.string().max(40).optional().describe('Tells waypoints apart while they are written.'),
+    name: words,
+    kind: words,
+    lat: z.number().nullish(),
+    lng: z.number().nullish(),
+    description: words,
+    tips: words,
+    photos: upTo(OUTING_LIMITS.photosPerWaypoint, "waypoint's photos", z.string()),
+    eventStart: words,
+    eventEnd: words,
+  },
+  namingSlips,
+);
 export type ProposedWaypoint = z.infer<typeof proposedWaypointSchema>;
 
-export const proposedOutingSchema = z.object({
-  title: words,
-  status: words.describe("Set by the server: the published outing's, or else `draft`."),
-  authorName: words.describe("Set by the server: the author's display name."),
-  summary: words,
-  credit: words,
-  cover: words.describe('Like every picture here, the URL of one of your own uploads.'),
-  area: words,
-  activities: list,
-  durationMinutes: z.number().nullish(),
-  distanceKm: z.number().nullish().describe("Left out, it is the route's length."),
-  species: list,
-  waypoints: z.array(proposedWaypointSchema).nullish(),
-  route: outingSchema.shape.routeLine.nullish(),
-});
+export const proposedOutingSchema = z.strictObject(
+  {
+    title: words,
+    status: words.describe("Set by the server: the published outing's, or else `draft`."),
+    authorName: words.describe("Set by the server: the author's display name."),
+    summary: words,
+    credit: words,
+    cover: words.describe('Like every picture here, the URL of one of your own uploads.'),
+    area: words,
+    activities: upTo(20, 'activities', z.string()),
+    durationMinutes: z.number().nullish(),
+    distanceKm: z.number().nullish().describe("Left out, it is the route's length."),
+    species: upTo(OUTING_LIMITS.species, 'species', z.string()),
+    waypoints: upTo(OUTING_LIMITS.waypoints, 'waypoints', proposedWaypointSchema),
+    route: upTo(OUTING_LIMITS.routePoints, "route's points", outingSchema.shape.routeLine.element),
+  },
+  namingSlips,
+);
 export type ProposedOuting = z.infer<typeof proposedOutingSchema>;
 
-export const revisionSchema = z.int().min(0);
+const revisionSchema = z.int().min(0);
+
+export const newProposalSchema = z.object({ outing: proposedOutingSchema });
+
+export const proposalChangeSchema = newProposalSchema.extend({
+  revision: revisionSchema
+    .optional()
+    .describe('The one that the change began from. A change since then is 409 `edit_conflict`.'),
+});
+export type ProposalChange = z.infer<typeof proposalChangeSchema>;
 
 export const proposalSchema = z.object({
   id: idSchema,

@@ -5,6 +5,7 @@ import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
 import { removeDueFiles } from '../media/removal';
 import { closeCasesWithoutReports } from '../moderation/cases';
+import { removeAuthor } from '../proposals/bylines';
 import { requireProfile } from './profiles';
 import { endSessionsOfDeleted } from './sessions';
 import { keepSuspension } from './suspensions';
@@ -93,6 +94,7 @@ export async function deleteAccount(storage: Storage, profileId: string): Promis
     await keepSuspension(tx, profileId);
     await tx.updateTable('profiles').set({ authUid: null }).where('id', '=', profileId).execute();
     await endSessionsOfDeleted(tx, profileId);
+    await removeAuthor(tx, announce, profileId);
     announce({ kind: 'profile', profileId });
     const changes = await removeRound(tx, profileId);
     for (const notice of changes ?? []) announce(notice);

@@ -16,6 +16,7 @@ import { spendAllowance } from '../http/allowances';
 import type { Context } from '../http/context';
 import { ApiError, notFound } from '../http/errors';
 import { replaceAvatarPhoto } from '../media/uses';
+import { renameAuthor } from '../proposals/bylines';
 import { toAuthor } from './authors';
 import { checkNewName } from './names';
 import { checkNotSuspended } from './suspensions';
@@ -117,6 +118,7 @@ export function changeProfile(
       .set({ ...avatar, ...named(displayName) })
       .where('id', '=', id)
       .execute();
+    await renameAuthor(tx, announce, id, displayName);
     announce({ kind: 'profile', profileId: id });
     return { ...current, ...avatar, displayName };
   });

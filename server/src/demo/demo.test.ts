@@ -86,6 +86,15 @@ describe('the demo', () => {
     expect((await (await signIn('moderator')).get('/reports')).body.items).toHaveLength(2);
   });
 
+  it('has a sample proposal waiting for the moderator', async () => {
+    expect((await (await signIn('moderator')).get('/proposals')).body.proposals).toMatchObject([
+      {
+        state: 'submitted',
+        outing: { authorName: 'Sample teacher', credit: expect.stringContaining('A sample') },
+      },
+    ]);
+  });
+
   it('keeps what people did over a restart, and adds no samples again', async () => {
     const explorer = await signIn('explorer');
     await explorer.post('/posts', { text: 'My own' });

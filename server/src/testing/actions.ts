@@ -15,7 +15,7 @@ import type { Answer, Client } from './client';
 import { makePhoto } from './pictures';
 import type { TestServer } from './server';
 
-async function succeed(call: Promise<Answer>): Promise<Answer['body']> {
+export async function succeed(call: Promise<Answer>): Promise<Answer['body']> {
   const { status, body } = await call;
   if (status >= 300) throw new Error(`Refused with ${status}: ${JSON.stringify(body)}`);
   return body;

@@ -3,6 +3,7 @@ import { shortId } from '@nature-guide/contract';
 import type { RouteOptions } from 'fastify';
 import { comment, post, publishCatalog, report, uploadPhoto } from './actions';
 import { makePhoto } from './pictures';
+import { PROPOSAL_ROWS } from './proposal-rows';
 import type { Person, TestServer } from './server';
 
 export interface Call {
@@ -17,7 +18,7 @@ export interface Scene {
   owner: Person;
 }
 
-interface Row {
+export interface Row {
   /** For a guest, the explorer whose things they are, another explorer, a naturalist, a moderator. */
   statuses: number[];
   /** For that explorer once suspended. Left out, a read is as before, and a write is refused. */
@@ -258,6 +259,8 @@ export const ROUTE_TABLE: Record<string, Row> = {
       body: { outingId: await outingId(scene), takenAt: new Date().toISOString() },
     }),
   },
+
+  ...PROPOSAL_ROWS,
 };
 
 export const nameOf = ({ method, url }: RouteOptions): string => `${String(method)} ${url}`;
