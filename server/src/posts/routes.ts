@@ -22,12 +22,13 @@ import { z } from 'zod';
 import { readSpecies } from '../catalog/queries';
 import { untilCatalogChanges } from '../catalog/snapshot';
 import { accountOf, viewerIdOf } from '../http/access';
+import { sendEncoded } from '../http/compression';
 import type { Routes } from '../http/context';
 import { NO_CONTENT } from '../http/openapi';
 import { countOpenQuestions, readNamings } from './answers';
 import { readThread } from './comment-query';
 import { deleteComment, deletePost, withdraw } from './deletion';
-import { readFeed } from './feed';
+import { FeedReader } from './first-pages';
 import { setLike } from './likes';
 import { requirePost } from './post-query';
 import { markRepliesRead, readReplies } from './replies';
@@ -43,6 +44,7 @@ const headers = z.object({ 'idempotency-key': submissionKeySchema.optional() });
 
 export const postRoutes: Routes = async (app, { context }) => {
   const { db } = context;
+  const feeds = new FeedReader(db);
   const currentSpecies = untilCatalogChanges(db, readSpecies);
 
   app.get(
@@ -55,10 +57,12 @@ export const postRoutes: Routes = async (app, { context }) => {
         response: { 200: feedPageSchema },
       },
     },
-    async (request) =>
-      request.query.q?.trim()
-        ? searchFeed(db, viewerIdOf(request), request.query, await currentSpecies())
-        : readFeed(db, viewerIdOf(request), request.query),
+    async (request, reply) => {
+      const page = request.query.q?.trim()
+        ? await searchFeed(db, viewerIdOf(request), request.query, await currentSpecies())
+        : await feeds.read(viewerIdOf(request), request.query);
+      return 'posts' in page ? page : sendEncoded(reply, page);
+    },
   );
 
   app.post(
