@@ -117,7 +117,7 @@ test('an empty catalog invites authors, and follows imports as they happen', asy
   await expect(page.getByText('No outings published yet')).toBeVisible();
   const opening = page.context().waitForEvent('page');
   await button(page, 'Create your own').click();
-  await expect(await opening).toHaveURL(/\/about\/authoring$/);
+  await expect(await opening).toHaveURL(/\/author$/);
 
   await importFixture(product.context, TWO_OUTINGS);
   await outingCards(page).filter({ hasText: 'Café walk' }).click();

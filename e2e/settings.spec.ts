@@ -1,4 +1,4 @@
-import { SERVER_PAGES } from '@nature-guide/contract';
+import { AUTHOR_PAGES, SERVER_PAGES } from '@nature-guide/contract';
 import type { Page } from '@playwright/test';
 import { makePhoto } from '../server/src/testing/pictures';
 import {
@@ -64,7 +64,7 @@ test('a guest reaches the rules, privacy and contact pages from Welcome and Sett
   await button(page, 'Browse as guest').click();
   await openSettings(page);
   await expectPublicLinks();
-  await expectLinkOpens(page, 'Create your own outing', SERVER_PAGES.authoring);
+  await expectLinkOpens(page, 'Create your own outing', AUTHOR_PAGES.home);
   await expect(button(page, 'Sign out')).toHaveCount(0);
 });
 

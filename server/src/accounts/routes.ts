@@ -1,4 +1,4 @@
-import { SERVER_PAGES, type AppConfig } from '@nature-guide/contract';
+import { AUTHOR_PAGES, type AppConfig } from '@nature-guide/contract';
 import {
   appConfigSchema,
   authorSchema,
@@ -43,7 +43,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
       },
       mapboxToken: settings.mapboxToken,
       mapboxPhoneToken: settings.mapboxPhoneToken,
-      authorSiteUrl: settings.authorSiteUrl ?? settings.publicUrl + SERVER_PAGES.authoring,
+      authorSiteUrl: settings.authorSiteUrl ?? settings.publicUrl + AUTHOR_PAGES.home,
       contactEmail: settings.contactEmail ?? null,
       isDemo: settings.isDemo,
     }),

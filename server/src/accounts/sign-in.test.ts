@@ -126,7 +126,7 @@ describe.each(ENGINES)('signing in on %s', (engine) => {
         authorizationEndpoint: `${server.issuer.url}/demo/sign-in`,
         redirectUri: 'http://127.0.0.1/auth/callback',
       },
-      authorSiteUrl: 'http://127.0.0.1/about/authoring',
+      authorSiteUrl: 'http://127.0.0.1/author',
       isDemo: false,
     });
   });

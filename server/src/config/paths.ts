@@ -6,6 +6,7 @@ const fromPackageRoot = (path: string): string =>
 
 /** What ships with the server, in a checkout and in an installed package alike. */
 export const PACKAGED = {
+  authorSite: fromPackageRoot('authors/dist'),
   catalog: fromPackageRoot('catalog'),
   critters: fromPackageRoot('art/critters'),
   region: fromPackageRoot('catalog/region.json'),

@@ -1,4 +1,4 @@
-import { APP_NAME, LIMITS, SERVER_PAGES } from '@nature-guide/contract';
+import { APP_NAME, AUTHOR_PAGES, LIMITS, SERVER_PAGES } from '@nature-guide/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../config/settings';
 import { html, type Markup } from './markup';
@@ -158,32 +158,41 @@ function contact(settings: Settings): Markup[] {
   ];
 }
 
-function authoring(settings: Settings): Markup[] {
-  const { name, districts } = settings.region;
+function authoring({ region, authorSiteUrl }: Settings): Markup[] {
   return [
-    lead(`Know a good walk, ride, paddle or hammock spot in ${name}? Share it.`),
+    lead(
+      `Know a good walk, ride, paddle or hammock spot in ${region.name}? Here is how to share it well.`,
+    ),
     section(
-      '1. Describe it',
+      '1. Go there first',
       list([
-        'A title, a few sentences about it, and the name to show as its author.',
-        'How long it takes, and whether it is for walking, biking, paddling or hammocking.',
-        `Its part of town: ${districts.map((district) => district.name).join(', ')}.`,
-        'The animals and plants that a visitor might see.',
+        'Pick a place that is open to all, and keep to its trails.',
+        'Record the way with a watch or a map app, and export it as a GPX file. Or draw it on our map afterwards.',
+        'Begin at a trailhead, a launch or a bus stop. If your track begins at home, trim that part off.',
       ]),
     ),
     section(
-      '2. Mark the way',
+      '2. Choose a few good stops',
       list([
-        'The route, as a recorded track or drawn on a map.',
-        'The stops in order, each with its position, what to look for, and a tip if you have one. Food and drink, landmarks and events count too.',
-        'A cover photo of your own, and photos of the stops if you like.',
+        'Four to six waypoints suit most outings. Put each on the path, where a visitor would stand.',
+        'Give each one thing to look for, one fact worth retelling, and a tip if you have one.',
+        'Food and drink, landmarks and outdoor events count too.',
+        'Never mark a nest, a den, a roost or a rare plant.',
       ]),
     ),
     section(
-      '3. Send it in',
-      html`${writeToUs(settings)}
-        <p>Once it is published, it appears in everyone's app.</p>`,
+      '3. Help a family decide',
+      list([
+        'Say in the summary who will enjoy it, the best season, and what to know first: hills, mud, toilets, fees or dogs.',
+        'Allow time for dawdling, and list the species that a visitor has a fair chance to see.',
+        'Use your own words and photos, with no strangers in them. A wide photo makes the best cover.',
+      ]),
     ),
+    section(
+      '4. Send it in',
+      'A moderator reads it, and publishes it under your display name or sends it back with a note. You can propose changes later, or retire it.',
+    ),
+    html`<a class="button" href="${authorSiteUrl ?? AUTHOR_PAGES.home}">Write an outing</a>`,
   ];
 }
 
@@ -192,7 +201,7 @@ const PAGES: Record<PageName, { title: string; content: (settings: Settings) => 
   childSafety: { title: 'Child safety', content: childSafety },
   privacy: { title: 'Privacy', content: privacy },
   contact: { title: 'Contact', content: contact },
-  authoring: { title: 'Create your own outing', content: authoring },
+  authoring: { title: 'Writing a good outing', content: authoring },
 };
 const PAGE_NAMES = Object.keys(PAGES) as PageName[];
 

@@ -78,7 +78,7 @@ export async function previewOfOuting(
     description: excerpt(outing.summary),
     firstPage: outingPage(outing, region),
     path: outingPath(outing.id),
-    image: { path: outing.coverUrl, description: null },
+    image: outing.coverUrl ? { path: outing.coverUrl, description: null } : undefined,
   };
 }
 

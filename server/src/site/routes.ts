@@ -1,6 +1,7 @@
 import type { Routes } from '../http/context';
 import { addAboutPages } from './about';
 import { addAppLinks } from './app-links';
+import { authorSiteRoutes } from './author-site';
 import { pageAssetRoutes } from './page-assets';
 import { addSignInCallback } from './sign-in-callback';
 import { addWebApp } from './web-app';
@@ -11,5 +12,6 @@ export const siteRoutes: Routes = async (app, { context }) => {
   addAppLinks(app, context.settings);
   addSignInCallback(app);
   await app.register(pageAssetRoutes);
+  await app.register(authorSiteRoutes);
   await addWebApp(app, context);
 };

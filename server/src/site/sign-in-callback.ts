@@ -1,4 +1,4 @@
-import { APP_SCHEME, SIGNED_IN_ROUTE } from '@nature-guide/contract';
+import { APP_SCHEME, AUTHOR_PAGES, SIGNED_IN_ROUTE } from '@nature-guide/contract';
 import type { FastifyInstance } from 'fastify';
 import { html } from './markup';
 import { sendPage } from './page';
@@ -6,12 +6,13 @@ import { UNLISTED } from './unlisted';
 
 const SCRIPT_PATH = '/site/sign-in-callback.js';
 
-// The ID token is in the fragment, which only the browser sees. `state` picks one of two fixed
+// The ID token is in the fragment, which only the browser sees. `state` picks one of three fixed
 // addresses, so no request can send the token anywhere else.
 const SCRIPT = `
 const answer = location.hash || '#' + location.search.slice(1);
-const isForApp = new URLSearchParams(answer.slice(1)).get('state')?.startsWith('app.');
-const target = (isForApp ? '${APP_SCHEME}://' : '/') + '${SIGNED_IN_ROUTE}' + answer;
+const platform = new URLSearchParams(answer.slice(1)).get('state')?.split('.')[0];
+const inApp = (platform === 'app' ? '${APP_SCHEME}://' : '/') + '${SIGNED_IN_ROUTE}';
+const target = (platform === 'author' ? '${AUTHOR_PAGES.home}' : inApp) + answer;
 document.getElementById('continue').href = target;
 location.replace(target);
 `;

@@ -133,6 +133,7 @@ describe("the server's own pages", () => {
   it.each([
     ['app.1', 'natureguide://signed-in'],
     ['web.1', '/signed-in'],
+    ['author.1', '/author'],
     ['https://elsewhere.example.org', '/signed-in'],
   ])('hand a sign-in with state %s on to %s', async (state, target) => {
     const [, script] = /<script type="module" src="(.*?)"/.exec(

@@ -1,4 +1,4 @@
-import { filterOutings, SERVER_PAGES, type OutingFilter } from '@nature-guide/contract';
+import { filterOutings, AUTHOR_PAGES, type OutingFilter } from '@nature-guide/contract';
 import Compass from 'lucide-react-native/icons/compass';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -35,7 +35,7 @@ export function ExploreScreen(): ReactElement {
   const clear = (): void => setFilter({});
   const authoring = {
     label: 'Create your own',
-    onPress: () => openPage(config?.authorSiteUrl ?? SERVER_PAGES.authoring),
+    onPress: () => openPage(config?.authorSiteUrl ?? AUTHOR_PAGES.home),
   };
   const hasOutings = Boolean(catalog?.length);
   const isLoading = !catalog && !error;
