@@ -3,11 +3,11 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import { toPlainJpeg } from '../media/decode';
 import type { CatalogFolder } from './folder';
 import { findNamedFile } from './named-files';
 
-const EDGE_PIXELS = 1200;
+const STORED = { edge: 1200, quality: 80 };
 const LARGEST_FILE_BYTES = 30 * 1024 * 1024;
 const READ_AT_ONCE = 4;
 
@@ -62,16 +62,5 @@ export class CatalogPictures {
   }
 }
 
-async function toJpeg(original: Buffer): Promise<Buffer> {
-  try {
-    return await sharp(original, { autoOrient: true })
-      .resize(EDGE_PIXELS, EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: '#fff' })
-      .jpeg({ quality: 80 })
-      .toBuffer();
-  } catch (cause) {
-    throw new Error('cannot be read as a JPEG, PNG or WebP picture (convert HEIC first)', {
-      cause,
-    });
-  }
-}
+const toJpeg = async (original: Buffer): Promise<Buffer> =>
+  (await toPlainJpeg(original, STORED)).data;

@@ -1,8 +1,10 @@
+import { readFile } from 'node:fs/promises';
 import { LIMITS, withThousands } from '@nature-guide/contract';
 import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { ApiError } from '../http/errors';
+import { DAMAGED, HEIC, toPlainJpeg, UnreadablePicture } from './decode';
 import type { Size } from './files';
 
 export interface ConvertedPhoto {
@@ -13,6 +15,7 @@ export interface ConvertedPhoto {
 }
 
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/webp'];
+const FULL = { edge: LIMITS.photoEdgePixels, quality: 84 };
 // Smaller sizes are set by area, so that a panorama keeps enough height to be cropped to a card.
 const CARD = { pixels: 1080 * 720, quality: 72 };
 const THUMB = { pixels: 560 * 420, quality: 70 };
@@ -23,30 +26,27 @@ const heavyTurns = pLimit(1);
 // No upload is ever read twice, and the cache would keep their files open.
 sharp.cache(false);
 
-const damaged = (): ApiError =>
-  new ApiError(422, 'photo_damaged', 'This photo is damaged, and cannot be opened.');
+const damaged = (reason: string): ApiError =>
+  new ApiError(422, 'photo_damaged', `This photo ${reason}.`);
 
 /** Judged by its bytes, before any decoder sees it. */
 async function checkType(path: string): Promise<void> {
   const mime = (await fileTypeFromFile(path).catch(() => undefined))?.mime ?? '';
   if (ACCEPTED_TYPES.includes(mime)) return;
   if (/^image\/hei[cf]/.test(mime)) {
-    const message = 'This photo is in HEIC format. Save or export it as a JPEG, and add it again.';
-    throw new ApiError(415, 'photo_heic', message);
+    throw new ApiError(415, 'photo_heic', `This photo ${HEIC}, and add it again.`);
   }
   throw new ApiError(415, 'not_a_photo', 'This file is not a JPEG, PNG or WebP photo.');
 }
 
-/** sharp writes no metadata unless asked to. The smaller sizes are made from the full one. */
-async function render(path: string): Promise<ConvertedPhoto> {
-  const edge = LIMITS.photoEdgePixels;
-  const { data: full, info } = await sharp(path, { autoOrient: true, failOn: 'error' })
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: '#ffffff' })
-    .toColourspace('srgb')
-    .jpeg({ quality: 84 })
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => Promise.reject(damaged()));
+/** The smaller sizes are made from the full one. */
+async function render(path: string, signal?: AbortSignal): Promise<ConvertedPhoto> {
+  signal?.throwIfAborted();
+  const { data: full, info } = await toPlainJpeg(await readFile(path), FULL).catch(
+    (error: unknown) => {
+      throw error instanceof UnreadablePicture ? damaged(error.message) : error;
+    },
+  );
   const { width, height } = info;
   const reduced = ({ pixels, quality }: typeof CARD): Promise<Buffer> => {
     const scale = Math.min(1, Math.sqrt(pixels / (width * height)));
@@ -64,20 +64,22 @@ async function render(path: string): Promise<ConvertedPhoto> {
  * These bound memory, which the allocator is slow to give back. A progressive file is decoded
  * whole, and transparency or 16 bits widen every buffer, while a plain JPEG shrinks as it is read.
  */
-function limitsFor({ format, isProgressive, depth, hasAlpha }: Metadata): {
-  megapixels: number;
-  edge: number;
-} {
+function limitsFor(metadata: Metadata): { megapixels: number; edge: number } {
+  const { format, isProgressive, chromaSubsampling, space, depth, hasAlpha } = metadata;
+  if (format === 'jpeg' && !isProgressive) return { megapixels: 25, edge: 20_000 };
+  if (format === 'jpeg' && space !== 'cmyk') {
+    return { megapixels: chromaSubsampling === '4:4:4' ? 9 : 13, edge: 20_000 };
+  }
   if (isProgressive || hasAlpha || depth !== 'uchar') return { megapixels: 5, edge: 6000 };
-  return format === 'jpeg' ? { megapixels: 25, edge: 20_000 } : { megapixels: 13, edge: 12_000 };
+  return { megapixels: 13, edge: 12_000 };
 }
 
-/** Turns an uploaded file upright, into sRGB and into the sizes that are kept. */
-export async function convertPhoto(path: string): Promise<ConvertedPhoto> {
+/** Makes the sizes that are kept of an uploaded file, unless `signal` has aborted by its turn. */
+export async function convertPhoto(path: string, signal?: AbortSignal): Promise<ConvertedPhoto> {
   await checkType(path);
-  const metadata = await sharp(path, { limitInputPixels: false })
+  const metadata = await sharp(path, { limitInputPixels: false, failOn: 'error' })
     .metadata()
-    .catch(() => Promise.reject(damaged()));
+    .catch(() => Promise.reject(damaged(DAMAGED)));
   const { width, height } = metadata;
   const { megapixels, edge } = limitsFor(metadata);
   if (width * height > megapixels * 1e6 || Math.max(width, height) > edge) {
@@ -85,7 +87,7 @@ export async function convertPhoto(path: string): Promise<ConvertedPhoto> {
     const message = `A photo of this kind can have at most ${most}. Reduce it, and add it again.`;
     throw new ApiError(413, 'photo_too_large', message);
   }
-  const convert = (): Promise<ConvertedPhoto> => lanes(render, path);
+  const convert = (): Promise<ConvertedPhoto> => lanes(render, path, signal);
   // What the app sends is already reduced. Anything larger waits to have both lanes to itself.
   const isReduced = Math.max(width, height) <= LIMITS.photoEdgePixels;
   return isReduced ? convert() : heavyTurns(() => lanes(convert));

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../http/limits';
 import { sweep } from '../sweep';
 import { filesOf, filesUnder, post, uploadPhoto } from '../testing/actions';
+import { colorAt, near } from '../testing/colors';
 import { ENGINES } from '../testing/databases';
 import { makePhoto } from '../testing/pictures';
 import { useServer } from '../testing/use-server';
@@ -15,13 +16,6 @@ const HEIC = Buffer.concat([
   Buffer.from('ftypheic\0\0\0\0mif1heic'),
   Buffer.alloc(200),
 ]);
-
-async function colorAt(picture: Buffer, left = 5, top = 5) {
-  const pixel = sharp(picture, { ignoreIcc: true }).extract({ left, top, width: 1, height: 1 });
-  return [...(await pixel.raw().toBuffer())];
-}
-const near = (...color: number[]) =>
-  color.map((value) => expect.toSatisfy((found) => Math.abs(found - value) <= 8));
 
 describe('converting photos', () => {
   const server = useServer('sqlite');
@@ -146,7 +140,7 @@ describe('converting photos', () => {
       [
         [
           await sharp(await makePhoto({ width: 3000, height: 2000 }))
-            .jpeg({ progressive: true })
+            .png({ progressive: true })
             .toBuffer(),
         ],
         413,
