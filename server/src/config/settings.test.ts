@@ -21,7 +21,7 @@ describe('settings', () => {
       publicUrl: 'https://nature.example.org',
       oidcIssuer: 'https://accounts.google.com',
       databaseUrl: null,
-      trustProxy: false,
+      trustProxy: ['127.0.0.1', '::1'],
       isDemo: false,
     });
   });
@@ -71,6 +71,7 @@ describe('settings', () => {
     ['AUTHOR_SITE_URL', 'javascript:alert(1)'],
     ['CONTACT_EMAIL', 'nobody'],
     ['TRUST_PROXY', 'true'],
+    ['TRUST_PROXY', 'none, 10.0.0.1'],
     ['APPLE_APP_ID', 'org.example.guide'],
     ['ANDROID_PACKAGE', 'org.example.guide'],
   ])('refuse %s=%s', (name, value) => {

@@ -30,7 +30,7 @@ export interface Settings extends StorageSettings {
   authorSiteUrl: string | null;
   contactEmail: string | null;
   /** The proxies whose forwarded addresses are believed, as Fastify's `trustProxy` takes them. */
-  trustProxy: string[] | false;
+  trustProxy: string[];
   appleAppId: string | null;
   androidApp: { packageName: string; fingerprints: string[] } | null;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
@@ -87,7 +87,7 @@ export function readSettings(environment: Environment): Settings {
     mapboxPhoneToken: variables.MAPBOX_PHONE_TOKEN ?? variables.MAPBOX_TOKEN ?? null,
     authorSiteUrl: variables.AUTHOR_SITE_URL ?? null,
     contactEmail: variables.CONTACT_EMAIL ?? null,
-    trustProxy: variables.TRUST_PROXY ?? false,
+    trustProxy: variables.TRUST_PROXY,
     appleAppId: variables.APPLE_APP_ID ?? null,
     androidApp: packageName && fingerprints ? { packageName, fingerprints } : null,
     logLevel: variables.LOG_LEVEL ?? 'info',

@@ -27,7 +27,9 @@ const mapboxToken = z
   .string()
   .startsWith('pk.', 'Give a public token (pk.…), never a secret one (sk.…): every phone gets it.');
 const PROXY_ADVICE =
-  'Give the addresses of your proxy, such as 127.0.0.1 or 10.0.0.0/8, or the word loopback.';
+  'Give the addresses of your proxy, such as 127.0.0.1 or 10.0.0.0/8, or the word loopback or none.';
+/** No visitor from elsewhere has these addresses, so only a proxy on this computer is believed. */
+const LOCAL_PROXY = ['127.0.0.1', '::1'];
 
 /** What every command needs to find the data. Each message tells the operator what to set. */
 export const storageVariables = z.object({
@@ -91,12 +93,13 @@ export const serverVariables = z.object({
     isSecure,
   ).default(GOOGLE_ISSUER),
   TRUST_PROXY: commaList
+    .transform((names) => (names.join() === 'none' ? [] : names))
     .pipe(
       z.array(
         z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXY_ADVICE),
       ),
     )
-    .optional(),
+    .default(LOCAL_PROXY),
   APPLE_APP_ID: z
     .string()
     .regex(
