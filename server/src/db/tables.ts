@@ -236,6 +236,8 @@ export interface Tables {
     createdAt: Time;
   };
 
+  /** One row for each backup, by which a restore tells whether other data is later than it. */
+  backups: { createdAt: Time };
   secrets: { name: string; value: string };
   /** On SQLite, what a command leaves for the running server to pick up. */
   notices: { sequence: Generated<number>; notice: Json };

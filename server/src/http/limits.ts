@@ -9,6 +9,8 @@ export const DEFAULT_LIMITS = {
   /** Signing in takes two calls. */
   signInCallsPerMinute: 1200,
   uploadsPerHour: 300,
+  /** About 500 photos as the app sends them. */
+  uploadBytesPerDay: 500 * 1024 * 1024,
   commentsPerHour: 300,
   editsPerHour: 300,
   reportsPerHour: 60,

@@ -19,7 +19,7 @@ export class UnreadablePicture extends Error {}
 
 export const DAMAGED = 'is damaged, and cannot be opened';
 const CUT_OFF = 'is damaged: it is cut off before its end. Copy or download it again';
-const UNKNOWN_KIND = 'is not a JPEG, PNG or WebP picture';
+const UNKNOWN_KIND = 'cannot be read as a JPEG, PNG or WebP picture';
 export const HEIC = 'is in HEIC format. Save or export it as a JPEG';
 const WIDE_COLOR =
   'is an HDR or wide-color AVIF, which would come out washed out. Export it as an sRGB JPEG';

@@ -12,7 +12,7 @@ const WHOLE_SCAN = Buffer.of(0, 63, 0);
 export function mendJpeg(file: Buffer): Buffer {
   const mended = Buffer.concat([file, END_OF_IMAGE]);
   let isSequential = false;
-  for (let at = 2; file[at] === MARKER && at + 4 <= file.length; ) {
+  for (let at = 2; file[at] === MARKER && at + 4 <= file.length;) {
     const kind = file.readUInt8(at + 1);
     const isPadding = kind === MARKER;
     at += isPadding ? 1 : 2 + file.readUInt16BE(at + 2);

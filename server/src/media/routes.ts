@@ -2,13 +2,15 @@ import { open } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@nature-guide/contract';
 import { uploadResultSchema } from '@nature-guide/contract/schemas';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { errorCode } from '../db/errors';
 import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
 import { accountOf } from '../http/access';
 import { spendAllowance } from '../http/allowances';
 import type { Routes } from '../http/context';
-import { notFound } from '../http/errors';
+import { ApiError, notFound } from '../http/errors';
 import { IS_PUBLIC_PHOTO } from '../posts/visibility';
 import { photoFile, readPhotoUrl } from './files';
 import { loadPhotoLinks } from './links';
@@ -38,6 +40,14 @@ const selectPhoto = prepared((db, { id }: { id: string }) =>
   db.selectFrom('photos').select(IS_PUBLIC_PHOTO.as('isPublic')).where('id', '=', id),
 );
 
+function signalOfLeaving({ raw }: FastifyReply): AbortSignal {
+  const leaving = new AbortController();
+  raw.once('close', () =>
+    leaving.abort(new ApiError(400, 'invalid_request', 'The upload was broken off.')),
+  );
+  return leaving.signal;
+}
+
 export const mediaRoutes: Routes = async (app, { context }) => {
   const { db, write, mediaDir, settings, limits } = context;
   const links = await loadPhotoLinks(db);
@@ -51,9 +61,16 @@ export const mediaRoutes: Routes = async (app, { context }) => {
     },
     async (request, reply) => {
       const holder = accountOf(request).id;
-      await write((tx) => spendAllowance(tx, { action: 'uploadsPerHour', holder, limits }));
+      const signal = signalOfLeaving(reply);
+      const spendBytes = (tx: Db, amount: number): Promise<void> =>
+        spendAllowance(tx, { action: 'uploadBytesPerDay', holder, limits, amount });
+      await write(async (tx) => {
+        await spendBytes(tx, 0);
+        await spendAllowance(tx, { action: 'uploadsPerHour', holder, limits });
+      });
+      const charge = (bytes: number): Promise<void> => write((tx) => spendBytes(tx, bytes));
       const urls = await receivePhotos(request, settings.dataDir, (paths) =>
-        storePhotos(context, holder, paths),
+        storePhotos(context, holder, paths, { signal, charge }),
       );
       return reply.code(201).send({ urls });
     },

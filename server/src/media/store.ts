@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
 import type { Storage } from '../db/storage';
 import type { Db } from '../db/tables';
 import { HOUR_MS } from '../http/limits';
 import { convertPhoto, type ConvertedPhoto } from './convert';
 import { photoUrl, removePhotoFiles, writePhotoFiles } from './files';
+
+interface StoreOptions {
+  /** Aborts when nobody waits for the photos any more. */
+  signal?: AbortSignal;
+  /** Is told each photo's size, as sent or as kept, whichever is more. It may refuse. */
+  charge?(bytes: number): Promise<void>;
+}
 
 /**
  * Stores all of these files as photos, or none, and gives their URLs. Files are booked for removal
@@ -14,6 +22,7 @@ export async function storePhotos(
   { write, mediaDir }: Storage,
   profileId: string,
   paths: string[],
+  { signal, charge }: StoreOptions = {},
 ): Promise<string[]> {
   const photos: (Omit<ConvertedPhoto, 'contents'> & { id: string })[] = [];
   const uploads = paths.map((path) => ({ path, id: randomUUID() }));
@@ -26,7 +35,9 @@ export async function storePhotos(
 
   try {
     for (const { path, id } of uploads) {
-      const { contents, ...photo } = await convertPhoto(path);
+      const { contents, ...photo } = await convertPhoto(path, signal);
+      const keptBytes = Object.values(contents).reduce((sum, { length }) => sum + length, 0);
+      await charge?.(Math.max(keptBytes, (await stat(path)).size));
       await writePhotoFiles(mediaDir, id, contents);
       photos.push({ id, ...photo });
     }

@@ -106,7 +106,9 @@ const media = (): string => `
   alter table photos add column "caseTargetId" text references cases ("targetId") on delete cascade;
   create index "photosByComment" on photos ("commentId") where "commentId" is not null;
   create index "photosByProposal" on photos ("proposalId") where "proposalId" is not null;
-  create index "photosByCase" on photos ("caseTargetId") where "caseTargetId" is not null;`;
+  create index "photosByCase" on photos ("caseTargetId") where "caseTargetId" is not null;
+
+  create table backups ("createdAt" bigint not null);`;
 
 const moderation = (engine: EngineName): string => `
   alter table cases add column reported text not null default '[]';
