@@ -47,12 +47,15 @@ const FIT = { none: 0, start: 1, whole: 3, wholeAndLast: 5 };
 function fitOf(term: Term, words: Word[]): number {
   let best = FIT.none;
   for (const { spelling, root, after } of term) {
-    words.forEach((word, index) => {
-      if (after !== undefined && words[index - 1]?.root !== after) return;
-      const whole = index === words.length - 1 ? FIT.wholeAndLast : FIT.whole;
-      if (word.root === root) best = Math.max(best, whole);
+    let previous: Word | undefined;
+    for (const word of words) {
+      const isInPlace = after === undefined || previous?.root === after;
+      previous = word;
+      if (!isInPlace) continue;
+      if (word.root === root)
+        best = Math.max(best, word === words.at(-1) ? FIT.wholeAndLast : FIT.whole);
       else if (word.spelling.startsWith(spelling)) best = Math.max(best, FIT.start);
-    });
+    }
   }
   return best;
 }
@@ -62,11 +65,15 @@ export function scoreMatch(terms: Term[], fields: Fields): number {
   let score = 1;
   let wholeWordsOfName = 0;
   for (const term of terms) {
-    const [inName = 0, ...elsewhere] = fields.map((words) => fitOf(term, words));
-    const best = Math.max(inName && inName + 1, ...elsewhere);
+    let best = FIT.none;
+    for (const words of fields) {
+      const fit = fitOf(term, words);
+      const isInName = fit > FIT.none && words === fields[0];
+      if (isInName && fit >= FIT.whole) wholeWordsOfName += 1;
+      best = Math.max(best, fit + Number(isInName));
+    }
     if (best === FIT.none) return 0;
     score += best;
-    if (inName >= FIT.whole) wholeWordsOfName += 1;
   }
   const isWholeName = terms.length > 0 && wholeWordsOfName === fields[0]?.length;
   return isWholeName ? 2 * score : score;

@@ -4,7 +4,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../db/tables';
 import { signedOut } from '../http/errors';
 import { NEEDS_AN_ANSWER } from './answers';
-import { selectPosts, type PostQuery } from './post-query';
+import { isLikedBy, selectPosts, type PostQuery } from './post-query';
 import { canSee, canSeePlace, isOpenTo } from './visibility';
 
 export interface ScopeValues {
@@ -62,8 +62,6 @@ export function selectInScope(db: Db, values: ScopeValues, shape: ScopeShape): P
     case 'unanswered':
       return posts.where(NEEDS_AN_ANSWER);
     case 'liked':
-      return posts
-        .innerJoin('likes', 'likes.postId', 'posts.id')
-        .where('likes.profileId', '=', viewerId) as PostQuery;
+      return posts.where(isLikedBy(viewerId));
   }
 }

@@ -1,5 +1,4 @@
 import { LIMITS, type FeedPage, type FeedScope } from '@nature-guide/contract';
-import { sql } from 'kysely';
 import { preparedByShape } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { DAY_MS } from '../http/limits';
@@ -16,8 +15,6 @@ interface Values extends ScopeValues {
 
 type Shape = ScopeShape & { oldestFirst?: boolean };
 type FeedRow = PostRow & { likeSequence?: number };
-
-const LIKE_SEQUENCE = sql<number>`likes.sequence`;
 
 function newestFirst(posts: PostQuery, { sequence }: Values): PostQuery {
   return posts.where('posts.sequence', '<', sequence).orderBy('posts.sequence', 'desc');
@@ -41,9 +38,11 @@ const selectFeed = preparedByShape<Shape, Values, FeedRow>((db, values, shape) =
   if (shape.filter === 'unanswered') return openQuestions(posts, values, shape.oldestFirst);
   if (shape.filter !== 'liked') return newestFirst(posts, values);
   return posts
-    .select(LIKE_SEQUENCE.as('likeSequence'))
-    .where(LIKE_SEQUENCE, '<', values.sequence)
-    .orderBy(LIKE_SEQUENCE, 'desc');
+    .innerJoin('likes', 'likes.postId', 'posts.id')
+    .select('likes.sequence as likeSequence')
+    .where('likes.profileId', '=', values.viewerId)
+    .where('likes.sequence', '<', values.sequence)
+    .orderBy('likes.sequence', 'desc');
 });
 
 type Rows = ReturnType<typeof toPage<FeedRow>>;

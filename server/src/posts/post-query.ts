@@ -1,5 +1,5 @@
 import type { OutingStatus, Post, SpeciesGroup } from '@nature-guide/contract';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { AUTHOR_COLUMNS } from '../accounts/authors';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
@@ -35,6 +35,9 @@ export interface PostRow extends ContributionRow, AnswerRow {
 
 export type PostQuery = SelectQueryBuilder<Tables, 'posts', PostRow>;
 
+export const isLikedBy = (viewerId: string | null): RawBuilder<SqlBool> =>
+  sql`exists (select 1 from likes where "postId" = posts.id and "profileId" = ${viewerId})`;
+
 /** Whole posts as this viewer sees them, with all that a card shows. The caller says which. */
 export function selectPosts(db: Db, viewerId: string | null): PostQuery {
   const query = db
@@ -66,8 +69,7 @@ export function selectPosts(db: Db, viewerId: string | null): PostQuery {
       'posts.likeCount',
       'posts.commentCount',
       'posts.writtenAt',
-      sql<SqlBool>`exists
-        (select 1 from likes where "postId" = posts.id and "profileId" = ${viewerId})`.as('liked'),
+      isLikedBy(viewerId).as('liked'),
     ])
     .select(answerColumns(db, viewerId));
   return query as unknown as PostQuery;

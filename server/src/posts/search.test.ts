@@ -185,6 +185,12 @@ describe.each(ENGINES)('searching the stream on %s', (engine) => {
     expect(await find(server.guest, 'woodpecker')).toEqual(ids(old));
     const { posts } = (await server.guest.get('/posts?q=xq&limit=3')).body;
     expect(ids(...posts)).toEqual(ids(...rest.slice(-3).reverse()));
+    const [both] = await postMany([
+      'xq zk',
+      ...Array.from({ length: 500 }, (_, index) => `zk${index}`),
+    ]);
+    expect(await find(server.guest, 'xq zk')).toEqual(ids(both));
+    expect(await find(server.guest, 'xq', `profileId=${both.profileId}`)).toEqual(ids(both));
   });
 
   it('finds by its index exactly what the app would by matching', async () => {

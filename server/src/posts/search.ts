@@ -71,7 +71,8 @@ export async function searchFeed(
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const count = Math.min((query.limit + 1) * 4 ** round, MAX_CANDIDATES_PER_ROUND);
     const candidates = await findCandidates(before, count);
-    const rows = await selectCandidates(db, { ...values, json: JSON.stringify(candidates) }, shape);
+    const json = JSON.stringify(candidates.sequences);
+    const rows = await selectCandidates(db, { ...values, json }, shape);
     for (const row of rows) {
       const post = toPost(row, viewerId);
       if (postMatches(post, terms, catalog)) posts.push(post);
@@ -80,7 +81,7 @@ export async function searchFeed(
         return { posts: page.rows, nextCursor: page.nextCursor };
       }
     }
-    const lastRead = rows[MAX_POSTS_PER_ROUND - 1]?.sequence ?? candidates[count - 1];
+    const lastRead = rows[MAX_POSTS_PER_ROUND - 1]?.sequence ?? candidates.before;
     if (lastRead === undefined) return { posts, nextCursor: null };
     before = lastRead;
   }

@@ -53,7 +53,9 @@ export const postgresWordIndex: WordIndex = {
 
   async lookUp(db, clauses) {
     const query = clauses.map(queryForClause).join(' & ');
-    return async (before, count) =>
-      (await selectSequences(db, { query, before, count })).map(({ sequence }) => sequence);
+    return async (before, count) => {
+      const rows = await selectSequences(db, { query, before, count });
+      return { sequences: rows.map(({ sequence }) => sequence), before: rows[count - 1]?.sequence };
+    };
   },
 };

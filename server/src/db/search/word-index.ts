@@ -7,8 +7,12 @@ export interface Clause {
   labels: string[];
 }
 
-/** Gives the sequences of up to `count` posts before that one, the newest first. */
-export type Candidates = (before: number, count: number) => Promise<number[]>;
+export interface Candidates {
+  /** The newest first. */
+  sequences: number[];
+  /** Where to go on from, unless there are no more. */
+  before: number | undefined;
+}
 
 /** A post's sequence, and its words and labels with spaces between. */
 export type Entry = [number, string];
@@ -18,7 +22,10 @@ export interface WordIndex {
   store(tx: Db, entries: Entry[]): Promise<unknown>;
   remove(tx: Db, sequences: number[]): Promise<unknown>;
   /** Finds every post that meets all the clauses, and may find some that do not. */
-  lookUp(db: Db, clauses: Clause[]): Promise<Candidates>;
+  lookUp(
+    db: Db,
+    clauses: Clause[],
+  ): Promise<(before: number, count: number) => Promise<Candidates>>;
 }
 
 /** Stands for an author or a species among a post's words. No typed word has its sign. */
