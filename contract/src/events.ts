@@ -49,3 +49,8 @@ export const ACCOUNT_DELETED = 'account_deleted';
 
 /** The code of the 403 for a write by a suspended account. */
 export const SUSPENDED = 'suspended';
+
+export function suspendedMessage(contactEmail?: string | null): string {
+  const contact = contactEmail ? `write to ${contactEmail}` : 'see the Contact page';
+  return `Your account is suspended, so you can read but not share. To ask about it, ${contact}.`;
+}

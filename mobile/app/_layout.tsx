@@ -2,6 +2,7 @@ import '../global.css';
 
 import type { ReactElement } from 'react';
 import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { SuspendDialog } from '@/components/moderation/SuspendDialog';
 import { AppShell } from '@/components/shared/AppShell';
 import { CommentEditor } from '@/components/stream/CommentEditor';
 import { ItemMenu } from '@/components/stream/ItemMenu';
@@ -12,6 +13,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppShell>
       <ItemMenu />
+      <SuspendDialog />
       <CommentEditor />
       <SignInPrompt />
     </AppShell>

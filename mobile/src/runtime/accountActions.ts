@@ -1,4 +1,4 @@
-import type { SignInResult } from '@nature-guide/contract';
+import { shownName, type SignInResult } from '@nature-guide/contract';
 import { ownersOfRecords } from '@/lib/outbox/records';
 import { useSession } from '@/store/session';
 import { counted } from '@/utils/wording';
@@ -25,7 +25,7 @@ export async function acceptSignIn({
   const owners = await ownersOfRecords(device.storage).catch(() => []);
   const others = owners.filter((id) => id !== profile.id && id !== GUEST);
   const { profile: last, token: lastToken } = useSession.getState();
-  const name = last && others.includes(last.id) ? last.displayName : 'Someone else';
+  const name = last && others.includes(last.id) ? shownName(last) : 'Someone else';
   const question = {
     title: `${name} has ${counted(others.length, 'unsent item')} here`,
     message:

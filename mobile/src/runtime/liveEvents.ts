@@ -77,6 +77,15 @@ export function handleEvent(account: Account, event: StreamEvent): void {
     case 'profile.changed':
       refetch(account, queryKeys.allNamings);
       return updateOwnProfile(event.author);
+    case 'suspension.changed':
+      return updateOwnProfile({ id: account.id, suspended: event.suspended });
+    case 'updates.changed':
+      return refetch(account, queryKeys.moderationUpdates);
+    case 'taken.changed':
+      return refetch(account, queryKeys.taken);
+    case 'queue.changed':
+      account.queryClient.setQueryData(queryKeys.queueCounts, event.counts);
+      return refetch(account, queryKeys.allReports, queryKeys.allPeople);
     case 'catalog.changed':
       return refetch(account, queryKeys.catalog, queryKeys.taken);
   }

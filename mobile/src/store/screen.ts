@@ -1,4 +1,4 @@
-import type { Comment, Photo, Post } from '@nature-guide/contract';
+import type { Author, Comment, Photo, Post } from '@nature-guide/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CommentItem } from '@/lib/outbox';
 
@@ -24,6 +24,7 @@ export interface ScreenState {
   confirmation: (Confirmation & { answer: (confirmed: boolean) => void }) | null;
   /** One menu serves every card, so that recycled cards hold no state of their own. */
   menu: { item: MenuItem; step: 'actions' | 'reasons' } | null;
+  personToSuspend: Author | null;
   viewing: Viewing | null;
   editedComment: CommentItem | null;
   /** Photos go on being reduced when their screen closes, so one that opens again has to know. */
@@ -35,6 +36,7 @@ export function createScreenStore(): StoreApi<ScreenState> {
   return createStore<ScreenState>(() => ({
     confirmation: null,
     menu: null,
+    personToSuspend: null,
     viewing: null,
     editedComment: null,
     picksUnderWay: 0,

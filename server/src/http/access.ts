@@ -1,4 +1,4 @@
-import { SUSPENDED, type Role } from '@nature-guide/contract';
+import { SUSPENDED, suspendedMessage, type Role } from '@nature-guide/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Settings } from '../config/settings';
 import { ApiError, forbidden, signedOut } from './errors';
@@ -26,11 +26,8 @@ declare module 'fastify' {
 const BEARER = /^bearer\b\s*(.*)$/i;
 const READING_METHODS = ['GET', 'HEAD'];
 
-export function suspended({ contactEmail }: Settings): ApiError {
-  const contact = contactEmail ? `write to ${contactEmail}` : 'see Contact in Settings';
-  const message = `Your account is suspended, so you can read but not share. To ask about it, ${contact}.`;
-  return new ApiError(403, SUSPENDED, message);
-}
+export const suspended = ({ contactEmail }: Settings): ApiError =>
+  new ApiError(403, SUSPENDED, suspendedMessage(contactEmail));
 
 /** Checks every request's token and its route's `access`, before any of its body is read. */
 export function guardRoutes(

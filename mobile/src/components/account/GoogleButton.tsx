@@ -2,6 +2,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import { useEffect, type ReactElement } from 'react';
 import { Button, AppText } from '@/components/ui';
 import { useSignInProgress } from '@/store/signIn';
+import { Consent } from './Consent';
 import { signIn, type SignInOrigin } from './signIn';
 
 /** Starts sign-in, and says why when the last try failed. */
@@ -21,6 +22,7 @@ export function GoogleButton({ origin }: { origin: SignInOrigin }): ReactElement
         busy={isBusy}
         onPress={() => void signIn(origin)}
       />
+      <Consent />
     </>
   );
 }

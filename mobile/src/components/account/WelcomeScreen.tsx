@@ -1,21 +1,14 @@
 import welcome from '@assets/welcome.webp';
-import { APP_NAME, SERVER_PAGES } from '@nature-guide/contract';
+import { APP_NAME } from '@nature-guide/contract';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Touchable, AppText } from '@/components/ui';
+import { Button, AppText } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
-import { openPage } from '@/lib/api/openPage';
 import { changeSession } from '@/runtime/session';
 import { GoogleButton } from './GoogleButton';
-
-const LINKS = [
-  { label: 'Community rules', page: SERVER_PAGES.rules },
-  { label: 'Privacy', page: SERVER_PAGES.privacy },
-  { label: 'Contact', page: SERVER_PAGES.contact },
-];
 
 function browseAsGuest(): void {
   void changeSession({ hasSeenWelcome: true });
@@ -47,20 +40,6 @@ export function WelcomeScreen(): ReactElement {
         </View>
         <GoogleButton origin="welcome" />
         <Button weight="outline" label="Browse as guest" onPress={browseAsGuest} />
-        <View className="flex-row flex-wrap justify-center">
-          {LINKS.map(({ label, page }) => (
-            <Touchable
-              key={page}
-              role="link"
-              onPress={() => openPage(page)}
-              className="min-h-11 justify-center px-2"
-            >
-              <AppText kind="small" tone="faded" className="underline">
-                {label}
-              </AppText>
-            </Touchable>
-          ))}
-        </View>
       </View>
     </ScrollView>
   );

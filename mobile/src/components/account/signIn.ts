@@ -19,7 +19,11 @@ export async function signIn(origin: SignInOrigin): Promise<void> {
     useSignInProgress.setState({ isBusy: false });
     if (!isAccepted) return closeSignInGate();
     const open = origin === 'welcome' ? router.replace : router.push;
-    if (result.isNew) open({ pathname: '/avatar', params: { from: origin } });
+    // Someone who is suspended cannot choose a name. Their profile tells them why.
+    if (result.isNew && result.profile.suspended) {
+      closeSignInGate();
+      router.dismissTo('/profile');
+    } else if (result.isNew) open({ pathname: '/avatar', params: { from: origin } });
     else if (origin === 'welcome') open('/explore');
     else resumeAfterSignIn();
   } catch (error) {

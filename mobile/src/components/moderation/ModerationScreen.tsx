@@ -1,13 +1,18 @@
-import { SERVER_PAGES } from '@nature-guide/contract';
+import { AUTHOR_PAGES, SERVER_PAGES } from '@nature-guide/contract';
+import { useLocalSearchParams } from 'expo-router';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
-import { EmptyState, Screen, Segments } from '@/components/ui';
+import { Card, EmptyState, Icon, Row, Screen, Segments } from '@/components/ui';
+import { useQueueCounts } from '@/hooks/useModeration';
 import { useSession } from '@/store/session';
 import { openPage } from '@/lib/api/openPage';
 import { PeopleSearch } from './PeopleSearch';
 import { ReportedList } from './ReportedList';
+import { ReportedThread } from './ReportedThread';
 
 const SEGMENTS = [
   { value: 'open', label: 'Queue' },
@@ -15,7 +20,24 @@ const SEGMENTS = [
   { value: 'people', label: 'People' },
 ] as const;
 
-function Tools(): ReactElement {
+function ProposalsRow(): ReactElement {
+  const { submittedProposals } = useQueueCounts();
+  return (
+    <Card className="mx-4 mb-3">
+      <Row
+        role="link"
+        glyph={Route}
+        tone="river"
+        title="Proposed outings"
+        detail={`${submittedProposals || 'None'} waiting on the authors’ site`}
+        trailing={<Icon glyph={ArrowUpRight} />}
+        onPress={() => openPage(AUTHOR_PAGES.review)}
+      />
+    </Card>
+  );
+}
+
+function Tools({ report }: { report?: string }): ReactElement {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('open');
   const { profile, token } = useSession();
   if (!token) return <SignInNeeded subject="the queue, if you are a moderator" />;
@@ -30,20 +52,23 @@ function Tools(): ReactElement {
       />
     );
   }
+  if (report) return <ReportedThread targetId={report} />;
   return (
     <>
       <View className="px-4 pb-3 pt-1">
         <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
+      {segment === 'open' && <ProposalsRow />}
       {segment === 'people' ? <PeopleSearch /> : <ReportedList key={segment} state={segment} />}
     </>
   );
 }
 
 export function ModerationScreen(): ReactElement {
+  const { report } = useLocalSearchParams<{ report?: string }>();
   return (
-    <Screen title="Moderation">
-      <Tools />
+    <Screen title={report ? 'Around the report' : 'Moderation'}>
+      <Tools report={report} />
     </Screen>
   );
 }

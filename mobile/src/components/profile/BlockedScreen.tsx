@@ -1,4 +1,4 @@
-import type { Author } from '@nature-guide/contract';
+import { shownName, type Author } from '@nature-guide/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
@@ -22,12 +22,12 @@ function BlockedCard({ person }: { person: Author }): ReactElement {
     <Card className="flex-row flex-wrap items-center justify-end gap-3 p-3">
       <Avatar person={person} />
       <AppText kind="label" className="min-w-[35%] flex-1">
-        {person.displayName}
+        {shownName(person)}
       </AppText>
       <Button
         weight="outline"
         label="Unblock"
-        aria-label={`Unblock ${person.displayName}`}
+        aria-label={`Unblock ${shownName(person)}`}
         busy={running !== undefined}
         onPress={() => run(person)}
       />

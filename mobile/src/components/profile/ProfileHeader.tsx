@@ -1,4 +1,4 @@
-import type { Profile } from '@nature-guide/contract';
+import { shownName, type Profile } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { CRITTER_PORTRAITS } from '@/components/shared/critters';
 import { Badge, Button, AppText } from '@/components/ui';
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
-  const { avatarKind, avatarPresetId, displayName, role, createdAt } = profile;
+  const { avatarKind, avatarPresetId, role, createdAt } = profile;
   const pictured =
     avatarKind === 'preset' && avatarPresetId ? CRITTER_PORTRAITS[avatarPresetId].name : 'photo';
   return (
@@ -24,7 +24,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
           maxFontSizeMultiplier={1.4}
           className="max-w-full"
         >
-          {displayName}
+          {shownName(profile)}
         </AppText>
         {role === 'naturalist' && <NaturalistBadge />}
         {role === 'moderator' && <Badge glyph={Shield} label="Moderator" tone="river" />}

@@ -7,6 +7,8 @@ import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
+import { QueueBanner } from '@/components/moderation/QueueBanner';
+import { SuspendedBanner } from '@/components/moderation/SuspendedBanner';
 import { PostFeed } from '@/components/stream/PostFeed';
 import { IconButton, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
 import { useSession } from '@/store/session';
@@ -59,6 +61,8 @@ function OwnProfile({ profile }: { profile: Profile }): ReactElement {
       <View className="px-4 pb-4">
         <ProfileHeader profile={profile} />
       </View>
+      <SuspendedBanner />
+      <QueueBanner />
       {isSignedIn ? <ProfileTabs /> : <SignInNeeded subject="your outings, posts and likes" />}
     </>
   );

@@ -8,6 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
+import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement, ReactNode } from 'react';
@@ -127,6 +128,7 @@ export function SettingsScreen(): ReactElement {
         <Group title="Community">
           <LinkRow glyph={Route} title="Create your own outing" page={authorSite} />
           <LinkRow glyph={Leaf} title="Community rules" page={SERVER_PAGES.rules} />
+          <LinkRow glyph={Shield} title="Child safety" page={SERVER_PAGES.childSafety} />
           <LinkRow glyph={Lock} title="Privacy" page={SERVER_PAGES.privacy} />
           <LinkRow glyph={MessageCircle} title="Contact" page={SERVER_PAGES.contact} />
         </Group>

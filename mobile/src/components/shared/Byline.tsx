@@ -1,4 +1,4 @@
-import type { Author } from '@nature-guide/contract';
+import { shownName, type Author } from '@nature-guide/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -38,7 +38,7 @@ export function Byline({ author, time, notes = [], badges, compact }: BylineProp
             numberOfLines={1}
             className={author.role === 'naturalist' ? 'max-w-[59%]' : 'max-w-full'}
           >
-            {author.displayName}
+            {shownName(author)}
           </AppText>
           {author.role === 'naturalist' && <NaturalistBadge />}
         </View>

@@ -7,6 +7,7 @@ import { PullToRefresh } from './PullToRefresh';
 export interface QueryListProps<Item> extends ListPlaceholderProps<Item[]> {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  header?: ReactElement;
   footer?: ReactElement;
   onEndReached?: () => void;
 }
@@ -15,6 +16,7 @@ export interface QueryListProps<Item> extends ListPlaceholderProps<Item[]> {
 export function QueryList<Item>({
   keyOf,
   renderItem,
+  header,
   footer,
   onEndReached,
   ...placeholder
@@ -34,6 +36,7 @@ export function QueryList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       refreshControl={<PullToRefresh onPull={refetch} />}
+      ListHeaderComponent={header}
       ListFooterComponent={data?.length ? footer : <ListPlaceholder {...placeholder} />}
     />
   );

@@ -14,7 +14,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Icon, Touchable, AppText, type Glyph } from '@/components/ui';
-import { useUnreadCount } from '@/hooks/useReplies';
+import { useQueueCounts } from '@/hooks/useModeration';
+import { useBellCount } from '@/hooks/useModerationUpdates';
 import { withAccount } from '@/runtime/signInGate';
 import { SPRING } from '@/theme';
 import { UnreadDot } from './UnreadDot';
@@ -23,7 +24,7 @@ const TABS = [
   { name: 'explore', label: 'Explore', glyph: Compass },
   { name: 'index', label: 'Stream', glyph: MessagesSquare },
   { name: 'profile', label: 'Profile', glyph: User },
-];
+] as const;
 
 function BouncingIcon({ glyph, isChosen }: { glyph: Glyph; isChosen: boolean }): ReactElement {
   const scale = useSharedValue(1);
@@ -39,13 +40,15 @@ function BouncingIcon({ glyph, isChosen }: { glyph: Glyph; isChosen: boolean }):
 }
 
 function Tabs({ state, navigation }: BottomTabBarProps): ReactElement {
-  const unreadReplies = useUnreadCount();
+  const { openReports, submittedProposals } = useQueueCounts();
+  const counts = { explore: 0, index: useBellCount(), profile: openReports + submittedProposals };
   return (
     <View role="tablist" className="flex-1 flex-row">
       {TABS.map(({ name, label, glyph }) => {
         const route = state.routes.find((each) => each.name === name);
         const isChosen = route === state.routes[state.index];
-        const unread = name === 'index' ? unreadReplies : 0;
+        const count = counts[name];
+        const spokenCount = `${count} ${name === 'index' ? 'unread' : 'to review'}`;
         const choose = (): void => {
           // A list scrolls to its top on this event when its tab is already the chosen one.
           navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
@@ -56,13 +59,13 @@ function Tabs({ state, navigation }: BottomTabBarProps): ReactElement {
             key={name}
             role="tab"
             aria-selected={isChosen}
-            aria-label={unread > 0 ? `${label}, ${unread} unread` : label}
+            aria-label={count > 0 ? `${label}, ${spokenCount}` : label}
             onPress={choose}
             className="min-h-15 flex-1 items-center justify-center gap-0.5 py-2"
           >
             <View>
               <BouncingIcon glyph={glyph} isChosen={isChosen} />
-              <UnreadDot count={unread} className="-top-1.5 left-4" />
+              <UnreadDot count={count} className="-top-1.5 left-4" />
             </View>
             <AppText
               kind="captionLabel"

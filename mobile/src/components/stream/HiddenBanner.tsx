@@ -4,14 +4,19 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { REASON_WORDS } from '@/utils/reportReasons';
 
+const CAUSES = {
+  reports: 'Hidden until a moderator reviews it',
+  moderator: 'Hidden by a moderator',
+  suspension: 'Hidden while your account is suspended',
+};
+
 /** Tells an author that their post or comment is hidden, and why. */
 export function HiddenBanner({ hidden }: Pick<Post, 'hidden'>): ReactElement | null {
   if (!hidden) return null;
   const reasons = hidden.reasons
     .map((reason) => REASON_WORDS[reason].title.toLowerCase())
     .join(', ');
-  const cause =
-    hidden.by === 'moderator' ? 'Hidden by a moderator' : 'Hidden until a moderator reviews it';
+  const cause = CAUSES[hidden.by];
   const why = reasons ? ` Reported as: ${reasons}.` : '';
   return <Banner glyph={EyeOff} tone="berry" message={`${cause}.${why} Only you can see it.`} />;
 }

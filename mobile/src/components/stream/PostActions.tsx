@@ -1,4 +1,4 @@
-import { postPath, withThousands, type Post } from '@nature-guide/contract';
+import { postPath, withThousands, shownName, type Post } from '@nature-guide/contract';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -42,7 +42,7 @@ interface PostActionsProps {
 
 export function PostActions({ post, onComment, onAnswer }: PostActionsProps): ReactElement {
   const share = (): void =>
-    void shareLink(`${post.author.displayName}: “${excerpt(post.text, 140)}”`, postPath(post.id));
+    void shareLink(`${shownName(post.author)}: “${excerpt(post.text, 140)}”`, postPath(post.id));
   return (
     <View className="-mx-2 -mb-2.5 -mt-1.5 flex-row flex-wrap items-center gap-x-1">
       <LikeButton post={post} />

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnreadDot } from '@/components/shared/UnreadDot';
 import { IconButton } from '@/components/ui';
-import { useUnreadCount } from '@/hooks/useReplies';
+import { useBellCount } from '@/hooks/useModerationUpdates';
 import { withAccount } from '@/runtime/signInGate';
 
 export function RepliesBell(): ReactElement {
-  const unread = useUnreadCount();
+  const unread = useBellCount();
   return (
     <View>
       <IconButton

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
+import { ModerationUpdates } from '@/components/moderation/ModerationUpdates';
 import { PagedList } from '@/components/shared/PagedList';
 import { Button, EmptyState, Screen, type EmptyStateProps } from '@/components/ui';
 import { useReplies, useUnreadCount } from '@/hooks/useReplies';
@@ -23,6 +24,7 @@ function ReplyList(): ReactElement {
       keyOf={({ post }) => post.id}
       renderItem={(group) => <ReplyGroup {...group} />}
       empty={NO_REPLIES}
+      header={<ModerationUpdates />}
       endNote="No earlier replies."
     />
   );

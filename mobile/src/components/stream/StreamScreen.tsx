@@ -6,6 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { SuspendedBanner } from '@/components/moderation/SuspendedBanner';
 import { Chip, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
 import { useOpenQuestionCount } from '@/hooks/useAnswers';
 import { usePendingPosts } from '@/hooks/useOutbox';
@@ -86,6 +87,7 @@ export function StreamScreen(): ReactElement {
 
   return (
     <TabScreen title="Stream" subtitle={<LiveStatus />} actions={<RepliesBell />}>
+      <SuspendedBanner />
       <View className="px-4 pb-3">
         <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>

@@ -1,6 +1,15 @@
-import type { NewReport, ReportReason, ReportTarget } from '@nature-guide/contract';
+import {
+  isNaturalistComment,
+  shownName,
+  type NewReport,
+  type Post,
+  type ReportReason,
+  type ReportTarget,
+} from '@nature-guide/contract';
+import { decide } from '@/hooks/useModeration';
 import { hasStatus } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/queryKeys';
+import type { Account } from '@/runtime/account';
 import { askToConfirm, setScreenState } from '@/runtime/screen';
 import { withAccount } from '@/runtime/signInGate';
 import type { MenuItem } from '@/store/screen';
@@ -16,18 +25,44 @@ export function closeItemMenu(): void {
   setScreenState({ menu: null });
 }
 
-export function startReport(item: MenuItem): void {
+/** A guest who signs in for the action may turn out to be the item's author. */
+function asAnotherPerson(
+  item: MenuItem,
+  reason: 'report' | 'block',
+  run: (account: Account) => unknown,
+): void {
   closeItemMenu();
-  withAccount('report', () => setScreenState({ menu: { item, step: 'reasons' } }));
+  withAccount(reason, (account) =>
+    account.id === item.profileId
+      ? showToast(`That ${kindOf(item)} is your own`, 'info')
+      : run(account),
+  );
+}
+
+export function startReport(item: MenuItem): void {
+  asAnotherPerson(item, 'report', () => setScreenState({ menu: { item, step: 'reasons' } }));
 }
 
 export function sendReport(item: MenuItem, reason: ReportReason): void {
-  closeItemMenu();
   const report: NewReport = { targetType: kindOf(item), targetId: item.id, reason };
-  withAccount('report', async ({ api }) => {
-    await api.report(report);
-    showToast('Reported. A moderator will take a look.');
+  asAnotherPerson(item, 'report', async ({ api }) => {
+    const reviewed = await api.report(report);
+    if (reviewed) showToast(reviewed.message, 'info');
+    else showToast('Reported. A moderator will take a look.');
   });
+}
+
+export function hideItem(item: MenuItem): void {
+  closeItemMenu();
+  withAccount('expired', (account) =>
+    decide(account, { targetType: kindOf(item), targetId: item.id, decision: 'hide' }),
+  );
+}
+
+/** True for a comment that the account may take off its own post. */
+export function canRemove({ id, queryClient }: Account, item: MenuItem): boolean {
+  if (!('postId' in item) || isNaturalistComment(item)) return false;
+  return queryClient.getQueryData<Post | null>(queryKeys.post(item.postId))?.profileId === id;
 }
 
 export async function deleteItem(item: MenuItem): Promise<void> {
@@ -58,11 +93,11 @@ export async function deleteItem(item: MenuItem): Promise<void> {
   });
 }
 
-export function blockAuthor({ author }: MenuItem): void {
-  closeItemMenu();
-  withAccount('block', async ({ api, liveCache, queryClient }) => {
+export function blockAuthor(item: MenuItem): void {
+  const { author } = item;
+  asAnotherPerson(item, 'block', async ({ api, liveCache, queryClient }) => {
     const confirmed = await askToConfirm({
-      title: `Block ${author.displayName}?`,
+      title: `Block ${shownName(author)}?`,
       message:
         'You will not see their posts or comments, and they cannot like or comment on yours. You can undo this in Settings.',
       action: 'Block',
@@ -71,6 +106,6 @@ export function blockAuthor({ author }: MenuItem): void {
     await api.block(author.id);
     liveCache.apply({ type: 'profile.removed', profileId: author.id });
     void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
-    showToast(`${author.displayName} is blocked`);
+    showToast(`${shownName(author)} is blocked`);
   });
 }

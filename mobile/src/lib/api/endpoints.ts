@@ -155,7 +155,8 @@ export class Api implements OutboxApi {
     return this.request('DELETE', path`/blocks/${profileId}`);
   }
 
-  report(report: Wire.NewReport): Promise<void> {
+  /** Gives an empty answer when the report was taken. */
+  report(report: Wire.NewReport): Promise<Wire.ReviewedReport | ''> {
     return this.request('POST', '/reports', { data: report });
   }
 
@@ -163,16 +164,36 @@ export class Api implements OutboxApi {
     return this.get('/reports', { state, cursor });
   }
 
+  getQueueCounts(): Promise<Wire.QueueCounts> {
+    return this.get('/reports/counts');
+  }
+
+  getReportedThread(targetId: string): Promise<Wire.ReportedThread> {
+    return this.get(path`/reports/${targetId}/thread`);
+  }
+
+  async getModerationUpdates(): Promise<Wire.ModerationUpdate[]> {
+    return (await this.get<Wire.ModerationUpdateList>('/me/updates')).updates;
+  }
+
+  markModerationUpdatesRead(): Promise<void> {
+    return this.request('POST', '/me/updates/read');
+  }
+
   decide(decision: Wire.NewDecision): Promise<void> {
     return this.request('POST', '/reports/decisions', { data: decision });
   }
 
-  async searchPeople(q: string): Promise<Wire.Author[]> {
-    return (await this.get<Wire.ProfileList>('/profiles', { q })).profiles;
+  async searchPeople(q: string): Promise<Wire.ModeratedProfile[]> {
+    return (await this.get<Wire.ModeratedProfileList>('/profiles', { q })).profiles;
   }
 
-  setBadge(profileId: string, naturalist: boolean): Promise<Wire.Author> {
+  setBadge(profileId: string, naturalist: boolean): Promise<Wire.ModeratedProfile> {
     return this.request('PUT', path`/profiles/${profileId}/badge`, { data: { naturalist } });
+  }
+
+  setSuspension(profileId: string, change: Wire.SuspensionChange): Promise<Wire.ModeratedProfile> {
+    return this.request('PUT', path`/profiles/${profileId}/suspension`, { data: change });
   }
 
   private get<Answer>(url: string, params?: object): Promise<Answer> {

@@ -29,9 +29,13 @@ export const queryKeys = {
 
   taken: ['taken'],
   blocks: ['blocks'],
+  isPostBlocked: (postId: string): QueryKey => ['blocks', postId],
+  moderationUpdates: ['moderation-updates'],
 
   allReports: ['reports'],
   reports: (state: ReportState): QueryKey => ['reports', state],
+  reportedThread: (targetId: string): QueryKey => ['reported-thread', targetId],
+  queueCounts: ['queue-counts'],
   allPeople: ['people'],
   people: (search: string): QueryKey => ['people', search],
 } as const;
