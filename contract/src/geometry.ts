@@ -21,6 +21,9 @@ const ROUNDING_METERS = 0.001;
 /** The catalog has latitude first. GeoJSON, and so the ruler and the maps, have longitude first. */
 export const toPosition = ({ lat, lng }: Place): [number, number] => [lng, lat];
 
+/** Six decimals are a hand's width. */
+export const roundDegrees = (degrees: number): number => Number(degrees.toFixed(6));
+
 const swapped = ([first, second]: [number, number]): [number, number] => [second, first];
 
 /** It takes the ground as flat, which within one city is off by far less than a GPS fix. */

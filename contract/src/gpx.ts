@@ -4,7 +4,7 @@ import { DOMParser, type Document } from '@xmldom/xmldom';
 import CheapRuler from 'cheap-ruler';
 import type { Geometry, Position } from 'geojson';
 import simplify from 'simplify-js';
-import { isInRegion, type Place, type RouteLine } from './geometry';
+import { isInRegion, roundDegrees, type Place, type RouteLine } from './geometry';
 import { OUTING_LIMITS } from './limits';
 import type { Region } from './schemas';
 
@@ -34,9 +34,6 @@ export interface GpxContent {
   tracks: GpxTrack[];
   places: NamedPlace[];
 }
-
-/** Six decimals are a hand's width. */
-export const roundDegrees = (degrees: number): number => Number(degrees.toFixed(6));
 
 function parse(text: string): Document {
   if (!/<gpx[\s/>]/.test(text)) {

@@ -1,4 +1,4 @@
-import { SERVER_PAGES } from '@nature-guide/contract';
+import { AUTHOR_PAGES, SERVER_PAGES } from '@nature-guide/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -68,7 +68,7 @@ function ProfileId({ id }: { id: string }): ReactElement {
 const DELETION_QUESTION = {
   title: 'Delete your account?',
   message:
-    'Your profile, posts, photos, comments, likes and taken outings are removed for good. This cannot be undone.',
+    'Your profile, posts, photos, comments, likes, taken marks and draft outings are removed for good. Outings that you published are retired, without your name and photos. This cannot be undone.',
   action: 'Delete my account',
 };
 
@@ -102,7 +102,7 @@ function LeavingRows(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const profile = useSession((session) => session.profile);
-  const authorSite = useAppConfig()?.authorSiteUrl ?? SERVER_PAGES.authoring;
+  const authorSite = useAppConfig()?.authorSiteUrl ?? AUTHOR_PAGES.home;
   return (
     <Screen title="Settings">
       <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-2">

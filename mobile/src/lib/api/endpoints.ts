@@ -11,7 +11,7 @@ export type ReportState = 'open' | 'actioned';
 type Cursor = string | null;
 
 /** Ids come from links too, so each is escaped. */
-function path(parts: TemplateStringsArray, ...ids: string[]): string {
+export function path(parts: TemplateStringsArray, ...ids: string[]): string {
   return String.raw(parts, ...ids.map(encodeURIComponent));
 }
 
@@ -200,7 +200,7 @@ export class Api implements OutboxApi {
     return this.request('GET', url, { params });
   }
 
-  private async request<Answer>(
+  protected async request<Answer>(
     method: Method,
     url: string,
     config?: AxiosRequestConfig,
