@@ -1,4 +1,10 @@
-import { cautionsOf, verdictOf, type Post, type PostAnswer } from '@nature-guide/contract';
+import {
+  cautionsOf,
+  verdictOf,
+  shownName,
+  type Post,
+  type PostAnswer,
+} from '@nature-guide/contract';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -125,11 +131,11 @@ export function AnswerPanel({ post }: { post: Post }): ReactElement | null {
             <Opinion
               key={naming.commentId}
               species={naming.species.commonName}
-              by={naming.author?.displayName ?? 'a naturalist'}
+              by={naming.author ? shownName(naming.author) : 'a naturalist'}
             />
           ))}
           {authorSpecies && (
-            <Opinion species={authorSpecies.commonName} by={`${author.displayName}’s guess`} />
+            <Opinion species={authorSpecies.commonName} by={`${shownName(author)}’s guess`} />
           )}
         </View>
       )}

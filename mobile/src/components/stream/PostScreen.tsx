@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { EmptyState, LoadFailure, Screen } from '@/components/ui';
+import { LoadFailure, Screen } from '@/components/ui';
 import { usePost } from '@/hooks/usePost';
 import { useTakeOver } from '@/hooks/useTakeOver';
+import { MissingPost } from './MissingPost';
 import { PostSkeleton } from './PostSkeleton';
 import { PostThread, type ThreadEntry } from './PostThread';
 import { StrandedDraft } from './StrandedDraft';
@@ -21,13 +20,7 @@ export function PostScreen({ postId, ...entry }: PostScreenProps): ReactElement 
     <Screen title="Post">
       <ScrollView contentContainerClassName="gap-2 px-4 pb-4">
         {post === null ? (
-          <EmptyState
-            glyph={Footprints}
-            tone="faded"
-            title="This post is no longer here"
-            message="It was removed, or the link is not right."
-            action={{ label: 'Go to the stream', onPress: () => router.dismissTo('/') }}
-          />
+          <MissingPost postId={postId} />
         ) : error ? (
           <LoadFailure subject="this post" error={error} onRetry={refetch} />
         ) : (
