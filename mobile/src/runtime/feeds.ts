@@ -7,6 +7,7 @@ import type { Account } from './account';
 const STREAM: FeedScope = { filter: 'all' };
 const SAVED_FILTERS = ['all', 'questions', 'naturalists', 'mine'];
 const SAVED_LENGTH = 80_000;
+const SEARCH_KEPT_MS = 10_000;
 
 const trimFeed = (feed: Feed): Feed => partToSave(feed, SAVED_LENGTH);
 
@@ -30,7 +31,9 @@ export async function fetchFeedPage(
 ): Promise<FeedPage> {
   const page = await account.api.getFeed(scope, cursor, limit);
   for (const post of page.posts) account.outbox.noteArrived(post);
-  return page;
+  // A search that has found nothing yet says where to go on.
+  const goesOn = page.posts.length === 0 && page.nextCursor && findFeedQuery(account, scope);
+  return goesOn ? fetchFeedPage(account, scope, page.nextCursor, limit) : page;
 }
 
 /** `keepsPlace` tells a refetch whether new posts must wait, so that nothing moves. */
@@ -55,6 +58,13 @@ export function feedQuery(
         (feed, change) => applyToFeed(feed, change, view),
       ),
     persister: isSavedFeed(scope) ? savedCopies.persister(trimFeed) : undefined,
+    // A search or a page starts with what the device has, which is all there is with no signal.
+    ...((scope.q || scope.speciesTagId || scope.profileId) && {
+      initialData: () => liveCache.knownPart(scope),
+      staleTime: 0,
+    }),
+    // Every live event is tried on every search that is kept.
+    ...(scope.q && { gcTime: SEARCH_KEPT_MS }),
     // Comparing by position would copy every post that moved down, and so render every card.
     structuralSharing: false,
   };

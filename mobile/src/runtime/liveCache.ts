@@ -8,7 +8,7 @@ import {
   type Change,
   type LivePost,
 } from '@/lib/live/changes';
-import { applyToFeed, findPost, type Feed, type FeedView } from '@/lib/live/feed';
+import { applyToFeed, findPost, partAmong, type Feed, type FeedView } from '@/lib/live/feed';
 import { applyToThread, type Thread } from '@/lib/live/thread';
 import { afterTouch } from '@/utils/touch';
 
@@ -23,7 +23,20 @@ export class LiveCache {
   ) {}
 
   viewOf(scope: FeedScope): FeedView {
-    return { ...scope, viewerId: this.viewerId };
+    return {
+      ...scope,
+      viewerId: this.viewerId,
+      catalog: this.queryClient.getQueryData(queryKeys.species),
+    };
+  }
+
+  /** The posts of a feed that are on the device already. */
+  knownPart(scope: FeedScope): Feed | undefined {
+    const feeds = this.queryClient.getQueriesData<Feed>({ queryKey: queryKeys.allFeeds });
+    return partAmong(
+      feeds.flatMap(([, feed]) => feed ?? []),
+      this.viewOf(scope),
+    );
   }
 
   /** Applies a change to every copy of what it is about, so that all screens agree. */

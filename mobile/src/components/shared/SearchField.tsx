@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@nature-guide/contract';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ interface SearchFieldProps {
   label: string;
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
@@ -16,6 +18,7 @@ export function SearchField(field: SearchFieldProps): ReactElement {
     <Field
       {...field}
       glyph={Search}
+      maxLength={MAX_SEARCH_LENGTH}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

@@ -145,6 +145,8 @@ export function PostFeed({ scope, empty, header, isShown = true }: PostFeedProps
         onScroll={place.onScroll}
         onContentSizeChange={place.onContentSizeChange}
         scrollEventThrottle={16}
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        keyboardShouldPersistTaps="handled"
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         refreshControl={<PullToRefresh onPull={() => refresh().finally(release)} />}

@@ -1,10 +1,10 @@
-import { outingPath, type Post, type SpeciesLabel } from '@nature-guide/contract';
+import { outingPath, speciesPath, type Post, type SpeciesLabel } from '@nature-guide/contract';
 import { router } from 'expo-router';
-import Leaf from 'lucide-react-native/icons/leaf';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { SPECIES_GLYPHS } from '@/components/shared/speciesGlyphs';
 import { Chip } from '@/components/ui';
 
 interface SpeciesChipProps {
@@ -16,11 +16,11 @@ export function SpeciesChip({ species, isGuess }: SpeciesChipProps): ReactElemen
   const label = isGuess ? `Guess: ${species.commonName}` : species.commonName;
   return (
     <Chip
-      glyph={Leaf}
+      glyph={SPECIES_GLYPHS[species.group]}
       tone="fern"
       label={label}
       spokenLabel={isGuess ? label : `Species: ${label}`}
-      onPress={() => router.navigate(`/sightings/${species.id}`)}
+      onPress={() => router.navigate(speciesPath(species.id))}
     />
   );
 }

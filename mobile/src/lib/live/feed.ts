@@ -1,4 +1,12 @@
-import { LIMITS, type FeedPage, type FeedScope, type Post } from '@nature-guide/contract';
+import {
+  LIMITS,
+  postMatches,
+  termsOf,
+  type FeedPage,
+  type FeedScope,
+  type Post,
+  type SpeciesTag,
+} from '@nature-guide/contract';
 import { serverNow } from '../api/serverTime';
 import { applyToPost, updateEach, type Change, type LivePost } from './changes';
 
@@ -14,12 +22,15 @@ export interface Feed {
 /** Which posts a feed holds, and for whom. */
 export interface FeedView extends FeedScope {
   viewerId: string;
+  /** Gives a search the other names of a post's species. */
+  catalog?: SpeciesTag[];
 }
 
 function belongsIn(post: Post, view: FeedView): boolean {
   if (view.outingId && post.outingId !== view.outingId) return false;
   if (view.speciesTagId && post.speciesTagId !== view.speciesTagId) return false;
   if (view.profileId && post.profileId !== view.profileId) return false;
+  if (view.q && !postMatches(post, termsOf(view.q), view.catalog ?? [])) return false;
   if (view.filter === 'mine') return post.profileId === view.viewerId && post.status !== 'deleted';
   const matches = {
     all: true,
@@ -35,7 +46,7 @@ const RECENT_MS = LIMITS.recentQuestionDays * 24 * 60 * 60 * 1000;
 
 /** A post's place in the server's order, lowest first. Not for Liked, which goes by the like's time. */
 function rankOf(post: Post, view: FeedScope): number {
-  if (view.filter !== 'unanswered') return -post.sequence;
+  if (view.filter !== 'unanswered' || view.q) return -post.sequence;
   const isRecent = serverNow() - Date.parse(post.createdAt) < RECENT_MS;
   return isRecent ? post.sequence : Number.MAX_SAFE_INTEGER - post.sequence;
 }
@@ -52,7 +63,7 @@ export function nextQuestion(open: Post[], current: Post): Post | undefined {
 }
 
 const countsNewPosts = (view: FeedView): boolean =>
-  view.filter !== 'unanswered' && view.filter !== 'liked';
+  Boolean(view.q) || (view.filter !== 'unanswered' && view.filter !== 'liked');
 
 /** A post that lies beyond the loaded pages is left for paging to bring. */
 function isWithinLoadedPages(feed: Feed, post: Post, view: FeedView): boolean {
@@ -148,6 +159,15 @@ export async function catchUp(
     fresh = appendPage(fresh, await fetchPage(fresh.nextCursor, LIMITS.maxPageSize));
   }
   return fresh;
+}
+
+/** As much of a feed as other feeds hold, if they hold any. */
+export function partAmong(others: Feed[], view: FeedView): Feed | undefined {
+  const copies = others.flatMap((feed) => [...feed.newPosts, ...feed.posts]);
+  copies.sort((one, other) => one.revision - other.revision);
+  const latest = new Map(copies.map((post) => [post.id, post]));
+  const posts = [...latest.values()].filter((post) => belongsIn(post, view));
+  return posts.length > 0 ? { ...EMPTY, posts: inOrder(posts, view) } : undefined;
 }
 
 /** The top of the feed, as much as fits in `maxLength` UTF-16 units of JSON. */
