@@ -31,10 +31,12 @@ const selectCandidates = preparedByShape<ScopeShape, ScopeValues & { json: strin
       .limit(MAX_POSTS_PER_ROUND),
 );
 
+/** The longest words narrow a search the most. A single letter is looked up only if that is all. */
 function clausesForWords(terms: Term[], catalog: SpeciesTag[]): Clause[] {
   const lengthOf = ([typed]: Term): number => typed?.spelling.length ?? 0;
   return terms
     .toSorted((a, b) => lengthOf(b) - lengthOf(a))
+    .filter((term, index) => index === 0 || lengthOf(term) > 1)
     .slice(0, MAX_TERMS_LOOKED_UP)
     .map((term) => {
       const named = catalog.filter((species) => scoreMatch([term], speciesFields(species)));
