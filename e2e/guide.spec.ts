@@ -1,5 +1,14 @@
 import sharp from 'sharp';
-import { button, expect, importPondWalk, postText, test, WAYPOINTS } from './support';
+import {
+  button,
+  continueWithGoogle,
+  fastForwardUntil,
+  expect,
+  importPondWalk,
+  postText,
+  test,
+  WAYPOINTS,
+} from './support';
 
 const ROUTE_COLOUR = '#1B5E8C';
 
@@ -46,8 +55,8 @@ test('acceptance 4: coming within 30 m of waypoint 2 opens its card', async ({
   // Jitter across the edge does not take the card back from the buttons.
   await button(page, 'Next').click();
   for (const [meters, away] of [
-    [56, '390 m'],
-    [16, '350 m'],
+    [-56, '910 ft'],
+    [-36, '980 ft'],
   ]) {
     await page.context().setGeolocation(southOf(WAYPOINTS[1], meters));
     await expect(waypointCard(page)).toContainText(`${away} awayOld oak`);
@@ -58,13 +67,69 @@ test('acceptance 5: with location refused, the map shows the route and a banner'
   product,
   openPhone,
 }) => {
-  const page = await openGuide(product, openPhone, { permissions: [] });
+  const page = await openGuide(
+    product,
+    openPhone,
+    { permissions: [] },
+    {
+      waypoints: WAYPOINTS.map((waypoint) => ({ ...waypoint, tips: 'Come early.' })),
+    },
+  );
   await expect(page.getByText('Location is not allowed')).toBeVisible();
   await expect(map(page).locator('canvas')).toBeVisible();
   await expectRouteDrawn(page);
   await expect(dot(page)).toHaveCount(0);
   await button(page, 'Next').click();
   await expect(waypointCard(page).getByRole('heading')).toHaveText('Heron pond');
+  await button(page, 'Show more').click();
+  await expect(waypointCard(page)).toContainText('Come early.');
+});
+
+test('a walk is followed, and keeps its card through a post, a sign-in and a restart', async ({
+  product,
+  openPhone,
+}) => {
+  await product.signIn('Rin', { sub: 'sample-explorer' });
+  const page = await openGuide(product, openPhone, located(southOf(WAYPOINTS[0], 0)));
+  const card = waypointCard(page);
+  const walkTo = async (meters, left) => {
+    await page.context().setGeolocation(southOf(WAYPOINTS[2], meters));
+    await expect(card).toContainText(`Next: Old oak${left}`);
+  };
+  const top = async (locator) => Math.round((await locator.boundingBox()).y);
+  await expect(card).toContainText('Next: Heron pond0.2 mi');
+  await walkTo(330, '0.2 mi');
+
+  // The map comes along, until it is dragged. Then only the dot moves.
+  const oak = button(page, /^Waypoint 3/);
+  await walkTo(60, '200 ft');
+  await expect.poll(() => top(oak)).toBeGreaterThan(200);
+  await page.mouse.move(60, 300);
+  await page.mouse.down();
+  await page.mouse.move(100, 300, { steps: 4 });
+  await expect.poll(async () => (await dot(page).boundingBox()).x).toBeGreaterThan(180);
+  await page.mouse.up();
+  const [dotTop, oakTop] = [await top(dot(page)), await top(oak)];
+  await walkTo(120, '390 ft');
+  await expect.poll(() => top(dot(page))).toBeGreaterThan(dotTop + 50);
+  expect(await top(oak)).toBe(oakTop);
+
+  await button(page, 'Post or ask').click();
+  await continueWithGoogle(page, 'Sample explorer');
+  await expect(button(page, /^Outing.*Pond walk/)).toBeVisible();
+  await postText(page).fill('A heron on the far bank');
+  await button(page, 'Post').click();
+  await expect(card.getByRole('heading')).toHaveText('Heron pond');
+
+  await button(page, 'Leave Guided Mode').click();
+  const added = { ...WAYPOINTS[0], name: 'Footbridge', lat: 45.471 };
+  await importPondWalk(product, { waypoints: WAYPOINTS.toSpliced(1, 0, added) });
+  await page.reload();
+  await button(page, 'Resume').click();
+  await expect(card).toContainText(/3 of 4.*Heron pond/);
+  await button(page, 'Leave Guided Mode').click();
+  await button(page, 'Begin again').click();
+  await expect(card.getByRole('heading')).toHaveText('Trailhead');
 });
 
 test('at 200% text the map keeps some room, and the buttons stay in reach', async ({
@@ -146,6 +211,23 @@ test('after a restart with no server or map code, the saved catalog is walked on
   await expect(dot(page)).toBeVisible();
 });
 
+test('without the settings the map is drawn, and a poor or missing fix is explained', async ({
+  product,
+  openPhone,
+}) => {
+  const page = await openGuide(product, openPhone, {
+    ...located({ ...southOf(WAYPOINTS[1], 0), accuracy: 800 }),
+    hasFakeClock: true,
+    prepare: (blank) => blank.route('**/config', (route) => route.abort()),
+  });
+  await expect(page.getByText('only a rough guess')).toBeVisible();
+  await expect(waypointCard(page).getByRole('heading')).toHaveText('Trailhead');
+  await expectRouteDrawn(page);
+  await expect(page.getByRole('img', { name: /^North is up/ })).toBeVisible();
+  await page.context().setGeolocation(null);
+  await fastForwardUntil(page, page.getByText('Still looking for you'));
+});
+
 test("with a token the map asks for Mapbox's tiles, and still draws when they fail", async ({
   product,
   openPhone,
@@ -164,6 +246,7 @@ test("with a token the map asks for Mapbox's tiles, and still draws when they fa
     },
   });
   await expect(page.getByRole('link', { name: '© Mapbox' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Mapbox' })).toBeVisible();
   await expect
     .poll(() => tiles[0])
     .toMatch(/outdoors-v12\/tiles\/512\/\d+\/\d+\/\d+@2x\?access_token=pk.test/);

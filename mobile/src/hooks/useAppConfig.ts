@@ -1,4 +1,4 @@
-import type { AppConfig } from '@nature-guide/contract';
+import type { AppConfig, DistanceUnit } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { useAccount } from './useAccount';
@@ -13,4 +13,8 @@ export function useAppConfig({ enabled = true } = {}): AppConfig | undefined {
     gcTime: Infinity,
     enabled,
   }).data;
+}
+
+export function useDistanceUnit(): DistanceUnit {
+  return useAppConfig()?.region.distanceUnit ?? 'kilometers';
 }

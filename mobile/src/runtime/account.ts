@@ -14,6 +14,7 @@ import { Drafts } from './drafts';
 import { LiveCache } from './liveCache';
 import { createQueryClient } from './queryClient';
 import { UnreadReplies } from './unreadReplies';
+import { Walks } from './walks';
 
 /** The id of the account that is open while nobody is signed in. */
 export const GUEST = 'guest';
@@ -50,6 +51,7 @@ export class Account {
   readonly liveCache: LiveCache;
   readonly savedCopies: SavedCopies;
   readonly unreadReplies: UnreadReplies;
+  readonly walks: Walks;
   readonly drafts: Drafts;
   readonly outbox: Outbox;
   readonly pending = createPendingStore();
@@ -69,6 +71,7 @@ export class Account {
     this.savedCopies = new SavedCopies(device, id);
     this.unreadReplies = new UnreadReplies(this.queryClient, this.savedCopies);
     if (!this.isGuest) void this.unreadReplies.restore();
+    this.walks = new Walks(this.savedCopies, guest?.walks);
 
     this.drafts = new Drafts(device.storage, id);
     // A draft that cannot be moved stays the guest's.

@@ -127,7 +127,7 @@ const ROUTES = [
   {
     file: 'outing/[id]/guide.tsx',
     url: '/outing/loop/guide',
-    texts: [OUTING.title, WAYPOINT.name, 'Previous'],
+    texts: [OUTING.title, WAYPOINT.name, 'Finish'],
   },
   {
     file: 'outing/[id]/waypoint/[waypointId].tsx',

@@ -1,36 +1,34 @@
 import type { Outing } from '@nature-guide/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Disc, MarkButton } from '@/components/map/marks';
+import { Disc, MarkButton, PIN_SIZE } from '@/components/map/marks';
 import { OutingMap } from '@/components/map/OutingMap';
-import type { Mark } from '@/components/map/scene';
-import { Icon } from '@/components/ui';
+import { startOf, type Mark } from '@/components/map/scene';
+import { Button, Icon } from '@/components/ui';
 import { ACTIVITY_LOOKS } from './labels';
 import { OutingPreview } from './OutingCard';
 
-/** Beyond this many, pins are the layer's plain dots, since each icon is a view of its own. */
-const MOST_ICONS = 60;
+/** Beyond this many there is no room for icons side by side, so pins are the layer's plain dots. */
+const MOST_ICONS = 30;
 /** The search and its chips float at the top, and the preview at the bottom. */
 const FLOATING = { top: 96, bottom: 132 };
 
-const startOf = ({ id, startLat, startLng }: Outing): Omit<Mark, 'view'> => ({
-  id,
-  lat: startLat,
-  lng: startLng,
-});
-
 /** A pin at each outing's start. A tapped pin floats a preview. */
 export function ExploreMap({ outings }: { outings: Outing[] }): ReactElement {
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const chosen = outings.find(({ id }) => id === chosenId);
+  // Dots may lie on one another, so a tap can pick several, which are shown in turn.
+  const [{ ids, turn }, setPicked] = useState({ ids: [] as string[], turn: 0 });
+  const pick = (picked: string[]): void => setPicked({ ids: picked, turn: 0 });
+  const here = ids.flatMap((id) => outings.find((outing) => outing.id === id) ?? []);
+  const chosen = here[turn % here.length];
   const pins = useMemo(() => outings.map(startOf), [outings]);
   const marks = outings
     .filter((outing) => outings.length <= MOST_ICONS || outing === chosen)
     .map((outing): Mark => ({
       ...startOf(outing),
+      size: PIN_SIZE,
       raised: outing === chosen,
       view: (
-        <MarkButton label={`Pin: ${outing.title}`} onPress={() => setChosenId(outing.id)}>
+        <MarkButton label={`Pin: ${outing.title}`} onPress={() => pick([outing.id])}>
           <Disc chosen={outing === chosen}>
             <Icon
               glyph={ACTIVITY_LOOKS[outing.activities[0] ?? 'walking'].glyph}
@@ -45,14 +43,22 @@ export function ExploreMap({ outings }: { outings: Outing[] }): ReactElement {
     <>
       <OutingMap
         label="Map of outings"
-        pins={pins}
+        pins={outings.length > MOST_ICONS ? pins : undefined}
         marks={marks}
         frame={pins}
         keepClear={FLOATING}
-        onPick={setChosenId}
+        onPick={pick}
       />
       {chosen && (
-        <View className="absolute inset-x-4 bottom-10">
+        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-10 gap-2">
+          {here.length > 1 && (
+            <Button
+              className="self-end"
+              tone="river"
+              label={`Next of ${here.length} here`}
+              onPress={() => setPicked({ ids, turn: turn + 1 })}
+            />
+          )}
           <OutingPreview outing={chosen} />
         </View>
       )}

@@ -1,4 +1,4 @@
-import type { Outing, TakenOuting } from '@nature-guide/contract';
+import { distanceText, type Outing, type TakenOuting } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,11 +7,12 @@ import Route from 'lucide-react-native/icons/route';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { waypointMarks } from '@/components/map/marks';
-import { OutingMap, RouteCredit } from '@/components/map/OutingMap';
+import { OutingMap } from '@/components/map/OutingMap';
 import { outingPlaces } from '@/components/map/scene';
 import { Badge, Card, Chip, Icon, AppText, type Glyph } from '@/components/ui';
+import { useDistanceUnit } from '@/hooks/useAppConfig';
 import { useNow } from '@/hooks/useNow';
-import { durationText, lengthText } from '@/utils/measures';
+import { durationText } from '@/utils/measures';
 import { counted } from '@/utils/wording';
 import { openWaypoint } from './actions';
 import { Cover } from './Cover';
@@ -40,6 +41,7 @@ export function OutingAbout({
 }): ReactElement {
   const { waypoints, species, distanceKm } = outing;
   const now = useNow();
+  const unit = useDistanceUnit();
   const frame = useMemo(() => outingPlaces(outing), [outing]);
   return (
     <ScrollView contentContainerClassName="gap-6 px-4 pb-6">
@@ -61,7 +63,9 @@ export function OutingAbout({
         </View>
         <View className="flex-row flex-wrap gap-x-4 gap-y-2">
           <Fact glyph={Clock} label={durationText(outing.durationMinutes)} />
-          {distanceKm !== null && <Fact glyph={Route} label={lengthText(distanceKm)} />}
+          {distanceKm !== null && (
+            <Fact glyph={Route} label={distanceText(distanceKm * 1000, unit)} />
+          )}
           <Fact glyph={MapPin} label={outing.area} />
           {outing.activities.map((activity) => (
             <Fact key={activity} {...ACTIVITY_LOOKS[activity]} />
@@ -80,7 +84,11 @@ export function OutingAbout({
             interactive={false}
           />
         </Card>
-        <RouteCredit credit={outing.credit} />
+        {outing.credit && (
+          <AppText kind="caption" tone="faded" maxFontSizeMultiplier={1.2}>
+            {outing.credit}
+          </AppText>
+        )}
       </Section>
 
       <WaypointGroups waypoints={waypoints} now={now} />

@@ -2,12 +2,16 @@ import { outingPath, type Outing } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Route from 'lucide-react-native/icons/route';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PostFeed } from '@/components/stream/PostFeed';
-import { Button, IconButton, Screen, Segments } from '@/components/ui';
+import { Banner, Button, IconButton, Screen, Segments } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
 import { useTakenMark } from '@/hooks/useTaken';
+import { useStoredWalk } from '@/hooks/useWalk';
+import { canResume } from '@/lib/guide/walk';
 import { postAbout, shareOuting } from './actions';
 import { OutingAbout } from './OutingAbout';
 
@@ -20,11 +24,29 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('about');
   const { record, mark } = useTakenMark(outing.id);
   const isOffered = outing.status === 'published';
+  const { walks } = useAccount();
+  const walk = useStoredWalk(outing.id);
+  const isUnderWay = walk !== null && canResume(walk);
+  const resume = (): void => router.push(`${outingPath(outing.id)}/guide`);
+  const start = (): void => {
+    void walks.forget(outing.id);
+    resume();
+  };
   const footer =
     tab === 'stream' ? (
       <Button glyph={Camera} label="Post" onPress={() => postAbout(outing)} />
     ) : (
       <View className="flex-row flex-wrap gap-2">
+        {isUnderWay && (
+          <View className="w-full">
+            <Banner
+              glyph={Route}
+              tone="river"
+              message="You are partway through."
+              action={{ label: 'Begin again', onPress: start }}
+            />
+          </View>
+        )}
         <Button
           className="grow"
           weight="outline"
@@ -35,8 +57,8 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
         <Button
           className="grow-[6]"
           glyph={Navigation}
-          label="Start"
-          onPress={() => router.push(`${outingPath(outing.id)}/guide`)}
+          label={isUnderWay ? 'Resume' : 'Start'}
+          onPress={isUnderWay ? resume : start}
         />
       </View>
     );
@@ -51,7 +73,7 @@ export function OutingScreen({ outing }: { outing: Outing }): ReactElement {
           onPress={() => shareOuting(outing, 'An outing to try')}
         />
       }
-      footer={isOffered && footer}
+      footer={(isOffered || isUnderWay) && footer}
     >
       <View className="px-4 pb-3">
         <Segments options={TABS} value={tab} onChange={setTab} />

@@ -1,5 +1,6 @@
-import { outingPath, type Outing } from '@nature-guide/contract';
-import { router } from 'expo-router';
+import { outingPath, type Outing, type Place } from '@nature-guide/contract';
+import { router, Stack, useIsFocused } from 'expo-router';
+import { useKeepAwake } from 'expo-keep-awake';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Route from 'lucide-react-native/icons/route';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -14,28 +15,67 @@ import { OutingMap } from '@/components/map/OutingMap';
 import { legPlaces, outingPlaces } from '@/components/map/scene';
 import { IconButton, AppText } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { useWalk } from '@/hooks/useWalk';
-import type { Place } from '@/lib/guide/places';
+import { useStoredWalk, useWalk } from '@/hooks/useWalk';
+import type { Walk } from '@/lib/guide/walk';
+import { useConnectivity } from '@/store/connectivity';
 import { GuidePanel } from './GuidePanel';
 import { PositionBanner } from './PositionBanner';
 
 /** The panel's rounded corners lie over the map by this much. */
 const OVERLAP = 20;
 const CONTROLS_WIDTH = 44;
+// From iOS 26 a swipe anywhere goes back, and panning the map is such a swipe.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+/** What the map keeps in view. `walk` is the walker, with the card's stop until it is reached. */
+type MapFocus = 'walk' | 'walker' | 'route' | 'dragged';
+
+function KeepAwake(): null {
+  // A browser may refuse the lock, and then has none to give back.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
 
 export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
+  const walk = useStoredWalk(outing.id);
+  const isFocused = useIsFocused();
+  // A browser drops the lock when its tab is hidden, so each return takes a new one.
+  const isForeground = useConnectivity((state) => state.isForeground);
+  return (
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      {isFocused && isForeground && <KeepAwake />}
+      {walk && <Guide outing={outing} walk={walk} />}
+    </>
+  );
+}
+
+function Guide({ outing, walk }: { outing: Outing; walk: Walk }): ReactElement {
   const { waypoints } = outing;
   const insets = useSafeAreaInsets();
   const now = useNow();
-  const walk = useWalk(waypoints);
-  const { shown, show, fix, problem } = walk;
+  const { show, fix, problem, ...guidance } = useWalk(outing, walk);
+  const { shown, isOutOnRoute } = guidance;
   const waypoint = waypoints[shown];
   const [headHeight, setHeadHeight] = useState(insets.top + 56);
-  // What a map control asked to see. It holds until another card is shown.
-  const [asked, setAsked] = useState<{ places: Place[]; shown: number } | null>(null);
-  if (asked && asked.shown !== shown) setAsked(null);
+  const [focus, setFocus] = useState<MapFocus>('walk');
+
   const wholeRoute = useMemo(() => outingPlaces(outing), [outing]);
   const leg = useMemo(() => legPlaces(outing, shown), [outing, shown]);
+  const followed =
+    focus === 'walker' || (focus === 'walk' && waypoint && isOutOnRoute) ? fix : null;
+  const target = focus === 'walk' && !walk.reachedIds.includes(waypoint?.id ?? '') && waypoint;
+  const overview = focus === 'route' || shown === 0 || !waypoint ? wholeRoute : leg;
+  const frame = useMemo(
+    (): Place[] => (followed ? [followed, target || followed] : overview),
+    [followed, target, overview],
+  );
+
+  function turnTo(index: number): void {
+    setFocus('walk');
+    show(index);
+  }
+
   const leave = (): void => router.dismissTo(outingPath(outing.id));
 
   return (
@@ -50,8 +90,10 @@ export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
             onPress: ({ order }) => show(order - 1),
           })}
           position={fix}
-          frame={asked?.places ?? (shown === 0 || !waypoint ? wholeRoute : leg)}
-          keepClear={{ top: headHeight, right: CONTROLS_WIDTH, bottom: OVERLAP }}
+          frame={frame}
+          isDragged={focus === 'dragged'}
+          onDrag={() => setFocus('dragged')}
+          keepClear={{ top: headHeight, right: CONTROLS_WIDTH }}
           coveredBottom={OVERLAP}
         />
         <View
@@ -82,20 +124,21 @@ export function GuideScreen({ outing }: { outing: Outing }): ReactElement {
             raised
             glyph={Route}
             label="Show the whole route"
-            onPress={() => setAsked({ places: [...wholeRoute], shown })}
+            onPress={() => setFocus('route')}
           />
           {fix && (
             <IconButton
               raised
               glyph={LocateFixed}
+              tone={followed ? 'river' : 'ink'}
               label="Show where I am"
-              onPress={() => setAsked({ places: [fix], shown })}
+              onPress={() => setFocus('walker')}
             />
           )}
         </View>
       </View>
 
-      <GuidePanel outing={outing} walk={walk} onDone={leave} />
+      <GuidePanel outing={outing} guidance={guidance} onShow={turnTo} onDone={leave} />
     </View>
   );
 }

@@ -1,19 +1,13 @@
+import { toPosition } from '@nature-guide/contract';
 import type { LayerSpecification, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette } from '@/theme';
 import { baseStyle, MAPBOX_CREDITS, ZOOM_RANGE } from './baseStyle';
+import { mapboxLogoUrl } from './mapboxLogo';
 import { loadMapLibre, type MapLibre } from './maplibre.web';
 import { MapSketch } from './MapSketch';
-import {
-  filterFor,
-  layersOf,
-  PIN_LAYER,
-  toPosition,
-  type CanvasProps,
-  type Layer,
-  type Mark,
-} from './scene';
+import { filterFor, layersOf, PIN_LAYER, type CanvasProps, type Layer, type Mark } from './scene';
 
 const TAP_REACH = 22;
 
@@ -44,16 +38,16 @@ function toSpecification({ id, type, role, paint }: Layer): LayerSpecification {
 }
 
 export function MapCanvas(props: CanvasProps): ReactElement {
-  const { shapes, marks, box, padding, coveredBottom, region, mapboxToken, interactive, onPick } =
-    props;
+  const { shapes, marks, box, padding, coveredBottom, paperBounds, mapboxToken } = props;
+  const { interactive, isDragged } = props;
   const palette = usePalette();
   const container = useRef<HTMLDivElement>(null);
   const [open, setOpen] = useState<OpenMap | null>(null);
   const [failed, setFailed] = useState(false);
 
   const base = useMemo(
-    () => baseStyle(palette, region, mapboxToken),
-    [palette, region, mapboxToken],
+    () => baseStyle(palette, { bounds: paperBounds }, mapboxToken),
+    [palette, paperBounds, mapboxToken],
   );
   const style = useMemo(
     (): StyleSpecification => ({
@@ -68,7 +62,9 @@ export function MapCanvas(props: CanvasProps): ReactElement {
     [box],
   );
 
-  const pick = useEffectEvent(onPick);
+  const pick = useEffectEvent(props.onPick);
+  const reportDrag = useEffectEvent(props.onDrag);
+  const reportZoom = useEffectEvent(props.onZoom);
   const create = useEffectEvent((maplibre: MapLibre, element: HTMLElement): LibreMap => {
     const map = new maplibre.Map({
       container: element,
@@ -100,7 +96,14 @@ export function MapCanvas(props: CanvasProps): ReactElement {
       );
       pick(pin?.properties.id ?? null);
     });
-    map.once('style.load', () => setOpen({ maplibre, map }));
+    // A move that the app made has no event of the browser's behind it.
+    map.on('movestart', ({ originalEvent }) => originalEvent && reportDrag());
+    map.on('wheel', () => reportDrag());
+    map.on('moveend', () => reportZoom(map.getZoom()));
+    map.once('style.load', () => {
+      reportZoom(map.getZoom());
+      setOpen({ maplibre, map });
+    });
     return map;
   });
 
@@ -116,10 +119,9 @@ export function MapCanvas(props: CanvasProps): ReactElement {
       );
   }, []);
   useEffect(() => void open?.map.setStyle(style), [open, style]);
-  useEffect(
-    () => void open?.map.resize().fitBounds(bounds, { padding, linear: true, duration: 500 }),
-    [open, bounds, padding],
-  );
+  useEffect(() => {
+    if (!isDragged) open?.map.resize().fitBounds(bounds, { padding, linear: true, duration: 500 });
+  }, [open, bounds, padding, isDragged]);
 
   if (failed) return <MapSketch {...props} />;
   return (
@@ -128,9 +130,12 @@ export function MapCanvas(props: CanvasProps): ReactElement {
       {open && marks.map((mark) => <MarkerPortal key={mark.id} mark={mark} {...open} />)}
       {mapboxToken && (
         <div
-          className="absolute right-2 flex gap-2 rounded-chip bg-paper px-2 py-1"
+          className="absolute left-2 mr-2 flex flex-wrap items-center gap-x-2 rounded-chip bg-paper px-2 py-1"
           style={{ bottom: coveredBottom + 4 }}
         >
+          <a href="https://www.mapbox.com/" target="_blank" rel="noreferrer">
+            <img src={mapboxLogoUrl(palette.ink)} alt="Mapbox" className="h-4" />
+          </a>
           {MAPBOX_CREDITS.map(({ label, url }) => (
             <a
               key={url}
@@ -151,6 +156,7 @@ export function MapCanvas(props: CanvasProps): ReactElement {
 function MarkerPortal({ maplibre, map, mark }: OpenMap & { mark: Mark }): ReactElement {
   const { lat, lng, inert, raised, view } = mark;
   const [element] = useState(() => document.createElement('div'));
+  const [marker] = useState(() => new maplibre.Marker({ element }));
   useEffect(() => {
     Object.assign(element.style, {
       position: 'absolute',
@@ -160,9 +166,10 @@ function MarkerPortal({ maplibre, map, mark }: OpenMap & { mark: Mark }): ReactE
       pointerEvents: inert ? 'none' : 'auto',
     });
   }, [element, inert, raised]);
+  useEffect(() => void marker.setLngLat(toPosition({ lat, lng })), [marker, lat, lng]);
   useEffect(() => {
-    const marker = new maplibre.Marker({ element }).setLngLat(toPosition({ lat, lng })).addTo(map);
+    marker.addTo(map);
     return () => void marker.remove();
-  }, [maplibre, map, element, lat, lng]);
+  }, [marker, map]);
   return createPortal(view, element);
 }

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { toPosition } from '@nature-guide/contract';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { AppText } from '@/components/ui';
-import { longitudeScale } from '@/lib/guide/places';
 import { usePalette } from '@/theme';
-import { toPosition, type CanvasProps } from './scene';
+import { zoomFor } from './layout';
+import { layersOf, longitudeScale, type CanvasProps } from './scene';
 
 /** The room in which a mark is centred. */
 const MARK_ROOM = 160;
@@ -17,8 +18,9 @@ export function MapSketch({
   padding,
   coveredBottom,
   onPick,
+  onZoom,
 }: CanvasProps): ReactElement {
-  const { river } = usePalette();
+  const palette = usePalette();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const squeeze = longitudeScale(box.south);
   const roomX = width - padding.left - padding.right;
@@ -31,6 +33,9 @@ export function MapSketch({
     padding.left + roomX / 2 + (lng - (box.west + box.east) / 2) * squeeze * scale,
     padding.top + roomY / 2 - (lat - (box.south + box.north) / 2) * scale,
   ];
+  useEffect(() => {
+    if (scale > 0) onZoom(zoomFor(squeeze * scale));
+  }, [onZoom, squeeze, scale]);
 
   return (
     <View
@@ -39,34 +44,38 @@ export function MapSketch({
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       <Svg width={width} height={height}>
-        {shapes.features.map(({ geometry, properties }) => {
-          if (geometry.type === 'LineString') {
-            const points = geometry.coordinates.map(project).join(' ');
+        {layersOf(palette).flatMap((layer) =>
+          shapes.features.map(({ geometry, properties }, index) => {
+            const key = `${layer.id} ${index}`;
+            if (properties?.role !== layer.role) return null;
+            if (layer.type === 'line' && geometry.type === 'LineString') {
+              return (
+                <Polyline
+                  key={key}
+                  points={geometry.coordinates.map(project).join(' ')}
+                  fill="none"
+                  stroke={layer.paint.lineColor}
+                  strokeWidth={layer.paint.lineWidth}
+                  strokeOpacity={layer.paint.lineOpacity}
+                  strokeLinecap="round"
+                  strokeLinejoin="round"
+                />
+              );
+            }
+            if (layer.type !== 'circle' || geometry.type !== 'Point') return null;
+            const [cx, cy] = project(geometry.coordinates);
             return (
-              <Polyline
-                key="route"
-                points={points}
-                fill="none"
-                stroke={river}
-                strokeWidth={3}
-                strokeLinecap="round"
-                strokeLinejoin="round"
+              <Circle
+                key={key}
+                cx={cx}
+                cy={cy}
+                r={layer.paint.circleRadius}
+                fill={layer.paint.circleColor}
+                onPress={() => onPick(properties.id)}
               />
             );
-          }
-          if (geometry.type !== 'Point') return null;
-          const [cx, cy] = project(geometry.coordinates);
-          return (
-            <Circle
-              key={properties?.id}
-              cx={cx}
-              cy={cy}
-              r={7}
-              fill={river}
-              onPress={() => onPick(properties?.id)}
-            />
-          );
-        })}
+          }),
+        )}
       </Svg>
       {marks.map((mark) => {
         const [x, y] = project(toPosition(mark));
@@ -91,10 +100,10 @@ export function MapSketch({
       <AppText
         kind="caption"
         tone="faded"
-        className="absolute left-4 right-4"
-        style={{ bottom: coveredBottom + 4 }}
+        className="absolute left-1/2 right-4 text-right"
+        style={{ bottom: coveredBottom + 8 }}
       >
-        The full map cannot be drawn here, so this is a sketch.
+        No base map: this is a sketch
       </AppText>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { Region } from '@nature-guide/contract';
+import { PALETTES, type Palette } from '@nature-guide/contract/palette';
 import type { MultiLineString, Position } from 'geojson';
 import type { StyleSpecification } from 'maplibre-gl';
-import { longitudeScale } from '@/lib/guide/places';
-import { PALETTES, type Palette } from '@/theme';
+import { longitudeScale } from './scene';
 
 export const ZOOM_RANGE = { min: 8, max: 18 };
 
@@ -34,13 +34,16 @@ function grid({ south, west, north, east }: Region['bounds'], degrees: number): 
   return { type: 'MultiLineString', coordinates };
 }
 
+export const mapboxStyleId = (palette: Palette): string =>
+  palette === PALETTES.dark ? 'mapbox/dark-v11' : 'mapbox/outdoors-v12';
+
 /**
  * Squared paper, and over it Mapbox's tiles when there is a token. The style itself needs no
  * network, so wherever a tile cannot be had, the paper shows and the route is drawn all the same.
  */
 export function baseStyle(
   palette: Palette,
-  region: Region,
+  region: Pick<Region, 'bounds'>,
   mapboxToken: string | null,
 ): StyleSpecification {
   const style: StyleSpecification = {
@@ -59,15 +62,11 @@ export function baseStyle(
     });
   }
   if (mapboxToken) {
-    const look = palette === PALETTES.dark ? 'dark-v11' : 'outdoors-v12';
-    const tiles = `https://api.mapbox.com/styles/v1/mapbox/${look}/tiles/512/{z}/{x}/{y}@2x`;
+    const tiles = `https://api.mapbox.com/styles/v1/${mapboxStyleId(palette)}/tiles/512/{z}/{x}/{y}@2x`;
     style.sources.mapbox = {
       type: 'raster',
       tileSize: 512,
       tiles: [`${tiles}?access_token=${encodeURIComponent(mapboxToken)}`],
-      attribution: MAPBOX_CREDITS.map(({ label, url }) => `<a href="${url}">${label}</a>`).join(
-        ' ',
-      ),
     };
     style.layers.push({ id: 'mapbox', source: 'mapbox', type: 'raster' });
   }

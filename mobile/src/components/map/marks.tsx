@@ -1,9 +1,14 @@
-import type { Waypoint } from '@nature-guide/contract';
+import type { Region, Waypoint } from '@nature-guide/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable, AppText } from '@/components/ui';
 import { isPastEvent } from '@/lib/catalog/events';
 import type { Mark } from './scene';
+
+export const PIN_SIZE = { width: 34, height: 34 };
+/** Like a base map's labels, names keep one size. Their type is monospaced, so it can be foretold. */
+const NAME_TYPE = { fontSize: 12, lineHeight: 16 };
+const LETTER = { width: 7.5, height: 16 };
 
 interface DiscProps {
   chosen?: boolean;
@@ -66,8 +71,8 @@ export function waypointMarks(
       id,
       lat,
       lng,
-      // Where a loop's two ends lie together, the start is the one to see.
-      raised: chosenId ? id === chosenId : order === 1,
+      size: PIN_SIZE,
+      raised: id === chosenId,
       view: (
         <MarkButton label={`Waypoint ${order}: ${name}`} onPress={() => onPress(waypoint)}>
           <NumberDisc number={order} chosen={id === chosenId} greyed={isPastEvent(waypoint, now)} />
@@ -77,18 +82,26 @@ export function waypointMarks(
   });
 }
 
-export function DistrictName({ name }: { name: string }): ReactElement {
-  return (
-    <AppText
-      aria-hidden
-      kind="smallFigure"
-      tone="faded"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
-    >
-      {name}
-    </AppText>
-  );
+export function districtMarks(districts: Region['districts']): Mark[] {
+  return districts.map(({ name, lat, lng }) => ({
+    id: `district ${name}`,
+    lat,
+    lng,
+    size: { ...LETTER, width: name.length * LETTER.width },
+    inert: true,
+    view: (
+      <AppText
+        aria-hidden
+        kind="smallFigure"
+        tone="faded"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={NAME_TYPE}
+      >
+        {name}
+      </AppText>
+    ),
+  }));
 }
 
 export function PositionDot(): ReactElement {

@@ -1,8 +1,14 @@
-import type { Outing, Region } from '@nature-guide/contract';
-import type { Feature, FeatureCollection, Position } from 'geojson';
+import {
+  metersBetween,
+  toPosition,
+  type Outing,
+  type Place,
+  type Region,
+  type RouteLine,
+} from '@nature-guide/contract';
+import type { Palette } from '@nature-guide/contract/palette';
+import type { Feature, FeatureCollection } from 'geojson';
 import type { ReactElement } from 'react';
-import { longitudeScale, metersBetween, type Place } from '@/lib/guide/places';
-import type { Palette } from '@/theme';
 
 export interface Pin extends Place {
   id: string;
@@ -11,6 +17,8 @@ export interface Pin extends Place {
 /** A view that stands on the map. Text is drawn this way, since a layer's text needs a network. */
 export interface Mark extends Pin {
   view: ReactElement;
+  /** The room that other marks leave it. */
+  size: { width: number; height: number };
   /** Lets touches through to the map. */
   inert?: boolean;
   /** Stands above the others. */
@@ -23,23 +31,32 @@ export type Edges = Record<'top' | 'right' | 'bottom' | 'left', number>;
 export interface CanvasProps {
   shapes: FeatureCollection;
   marks: Mark[];
-  /** The camera moves to a box whenever it is given a new one. */
+  /** The camera moves to a box whenever it is given a new one, unless `isDragged`. */
   box: Region['bounds'];
+  isDragged: boolean;
   padding: Edges;
   /** How much of the map's foot other things cover. */
   coveredBottom: number;
-  region: Region;
+  paperBounds: Region['bounds'];
   mapboxToken: string | null;
   interactive: boolean;
   /** Gets a pin's id, or null for a tap on the bare map. */
   onPick: (id: string | null) => void;
+  /** The person has moved or zoomed the map. */
+  onDrag: () => void;
+  onZoom: (zoom: number) => void;
 }
 
-/** The catalog has latitude first. GeoJSON, and so both map libraries, have longitude first. */
-export const toPosition = ({ lat, lng }: Place): [number, number] => [lng, lat];
+/** How long a degree of longitude is drawn at a latitude, against a degree of latitude. */
+export const longitudeScale = (lat: number): number => Math.cos((lat * Math.PI) / 180);
 
-const routePlaces = (route: Outing['routeLine']): Place[] =>
-  route.map(([lat, lng]) => ({ lat, lng }));
+export const startOf = ({ id, startLat, startLng }: Outing): Pin => ({
+  id,
+  lat: startLat,
+  lng: startLng,
+});
+
+const routePlaces = (route: RouteLine): Place[] => route.map(([lat, lng]) => ({ lat, lng }));
 
 export const outingPlaces = ({ routeLine, waypoints }: Outing): Place[] => [
   ...routePlaces(routeLine),
@@ -57,30 +74,34 @@ export function legPlaces(outing: Outing, index: number): Place[] {
   return [...ends, ...route.slice(Math.min(...along), Math.max(...along) + 1)];
 }
 
+const toLine = (role: Layer['role'], route: RouteLine): Feature => ({
+  type: 'Feature',
+  properties: { role },
+  geometry: { type: 'LineString', coordinates: routePlaces(route).map(toPosition) },
+});
+
 export function toShapes(
-  route: Outing['routeLine'] | undefined,
+  route: RouteLine | undefined,
   pins: readonly Pin[],
+  otherRoutes: readonly RouteLine[] = [],
 ): FeatureCollection {
-  const features: Feature[] = pins.map((pin) => ({
+  const points = pins.map((pin): Feature => ({
     type: 'Feature',
     properties: { role: 'pin', id: pin.id },
     geometry: { type: 'Point', coordinates: toPosition(pin) },
   }));
-  if (route) {
-    const coordinates: Position[] = routePlaces(route).map(toPosition);
-    features.push({
-      type: 'Feature',
-      properties: { role: 'route' },
-      geometry: { type: 'LineString', coordinates },
-    });
-  }
-  return { type: 'FeatureCollection', features };
+  const lines = otherRoutes.map((other) => toLine('other-route', other));
+  if (route) lines.push(toLine('route', route));
+  return { type: 'FeatureCollection', features: [...points, ...lines] };
 }
 
 /** About 300 m, so that a single point does not zoom the map in without end. */
 const LEAST_SPAN_DEGREES = 0.0027;
 
-export function boxAround(places: readonly Place[]): Region['bounds'] {
+export function boxAround(
+  places: readonly Place[],
+  leastDegrees = LEAST_SPAN_DEGREES,
+): Region['bounds'] {
   const span = (values: number[], least: number): [number, number] => {
     const [low, high] = [Math.min(...values), Math.max(...values)];
     const slack = Math.max(0, least - (high - low)) / 2;
@@ -88,19 +109,19 @@ export function boxAround(places: readonly Place[]): Region['bounds'] {
   };
   const [south, north] = span(
     places.map(({ lat }) => lat),
-    LEAST_SPAN_DEGREES,
+    leastDegrees,
   );
   const [west, east] = span(
     places.map(({ lng }) => lng),
-    LEAST_SPAN_DEGREES / longitudeScale(south),
+    leastDegrees / longitudeScale(south),
   );
   return { south, west, north, east };
 }
 
 export const PIN_LAYER = 'pins';
 
-export type Layer = { id: string; role: 'route' | 'pin' } & (
-  | { type: 'line'; paint: { lineColor: string; lineWidth: number } }
+export type Layer = { id: string; role: 'route' | 'other-route' | 'pin' } & (
+  | { type: 'line'; paint: { lineColor: string; lineWidth: number; lineOpacity?: number } }
   | {
       type: 'circle';
       paint: {
@@ -113,8 +134,14 @@ export type Layer = { id: string; role: 'route' | 'pin' } & (
 );
 
 /** From the lowest to the highest. */
-export function layersOf({ paper, river }: Palette): Layer[] {
+export function layersOf({ paper, river, faded }: Palette): Layer[] {
   return [
+    {
+      id: 'other-routes',
+      role: 'other-route',
+      type: 'line',
+      paint: { lineColor: faded, lineWidth: 2, lineOpacity: 0.35 },
+    },
     { id: 'route-edge', role: 'route', type: 'line', paint: { lineColor: paper, lineWidth: 7 } },
     { id: 'route', role: 'route', type: 'line', paint: { lineColor: river, lineWidth: 3 } },
     {

@@ -1,9 +1,21 @@
-import { metersBetween, type Place } from './places';
+// Which card shows as a person walks. Stops are kept by id, since an import may change the list.
+import { metersBetween, type Place } from '@nature-guide/contract';
+import {
+  advance,
+  directionOf,
+  isAtEnd,
+  metersAhead,
+  modulo,
+  NO_PROGRESS,
+  type Progress,
+  type Stop,
+  type Trail,
+} from './progress';
 
-const ARRIVAL_METERS = 40;
+export const ARRIVAL_METERS = 40;
 /** Well beyond arriving, so that jitter at the edge does not count as leaving and coming back. */
 const DEPARTURE_METERS = 80;
-/** GPS cannot tell which of two waypoints is nearer when they differ by less than this. */
+/** GPS cannot tell two distances apart when they differ by less than this. */
 const TIE_METERS = 15;
 /** A fix from Wi-Fi or a cell tower says nothing about a 40 m circle. */
 const WORST_ACCURACY_METERS = 100;
@@ -12,63 +24,100 @@ export interface Fix extends Place {
   accuracy: number | null;
 }
 
-/** Waypoints are named by their index. */
+/** It is stored on the device, and holds no position. */
 export interface Walk {
-  /** Whose card is showing. One past the last means that the outing is finished. */
-  shown: number;
-  /** The last one arrived at, or -1. */
-  reached: number;
-  /** Arrived at and not yet left. These do not open again. */
-  visiting: number[];
-  /** Counts the arrivals, so that a screen can tell a new one. */
-  arrivals: number;
-  /** The last waypoint has been reached by way of the others, so the way now leads back. */
-  isHomeward: boolean;
+  /** The index stands in for a stop that an import has renamed or removed. */
+  card: { id: string | null; index: number } | 'finish';
+  /** In the order of arrival. These cards do not open by themselves again. */
+  reachedIds: string[];
+  /** The reached stops at which the walker is now. */
+  visitingIds: string[];
+  progress: Progress;
+  hasReachedEnd: boolean;
 }
 
-export const WALK_START: Walk = {
-  shown: 0,
-  reached: -1,
-  visiting: [],
-  arrivals: 0,
-  isHomeward: false,
+export const NEW_WALK: Walk = {
+  card: { id: null, index: 0 },
+  reachedIds: [],
+  visitingIds: [],
+  progress: NO_PROGRESS,
+  hasReachedEnd: false,
 };
 
-function findArrival({ visiting, reached }: Walk, distances: number[]): number | undefined {
-  const least = Math.min(...distances);
-  if (least > ARRIVAL_METERS) return undefined;
-  const nearest = distances.indexOf(least);
-  const tied = distances.flatMap((meters, index) => (meters <= least + TIE_METERS ? index : []));
-  if (tied.some((index) => visiting.includes(index))) return undefined;
+export const isVague = ({ accuracy }: Fix): boolean => (accuracy ?? 0) > WORST_ACCURACY_METERS;
 
-  // Where a loop's two ends lie together, the one that comes next on the route is meant.
-  const next = tied.find((index) => index > reached) ?? nearest;
-  if ((distances[next] ?? Infinity) <= ARRIVAL_METERS) return next;
-  return Math.abs(next - nearest) === 1 ? nearest : undefined;
+/** Whether it has begun, and is not over. */
+export function canResume({ card, reachedIds, hasReachedEnd }: Walk): boolean {
+  return card !== 'finish' && !hasReachedEnd && (card.index > 0 || reachedIds.length > 0);
+}
+
+/** The index of the stop whose card shows. One past the last is the finish. */
+export function shownIndex({ stops }: Trail, { card }: Walk): number {
+  if (card === 'finish') return stops.length;
+  const index = stops.findIndex(({ id }) => id === card.id);
+  return index < 0 ? Math.min(card.index, stops.length - 1) : index;
+}
+
+export function showCard({ stops }: Trail, walk: Walk, index: number): Walk {
+  const stop = stops[index];
+  return { ...walk, card: stop ? { id: stop.id, index } : 'finish' };
 }
 
 /**
- * Opens a waypoint's card once for each arrival, and otherwise leaves the choice to the buttons.
- * Coming home to the first waypoint finishes the outing, rather than start it again.
+ * The stops still to be reached, in the order of travel. Where a route comes back to one spot for
+ * a later stop, as for a café at a loop's trailhead, that stop waits for those in between.
  */
-export function followFix(walk: Walk, waypoints: readonly Place[], fix: Fix): Walk {
-  const accuracy = fix.accuracy ?? 0;
-  const isFinished = walk.shown >= waypoints.length;
-  if (isFinished || accuracy > WORST_ACCURACY_METERS) return walk;
-  const distances = waypoints.map((waypoint) => metersBetween(waypoint, fix));
-  const visiting = walk.visiting.filter(
-    (index) => (distances[index] ?? Infinity) <= DEPARTURE_METERS + accuracy,
-  );
-  const arrival = findArrival({ ...walk, visiting }, distances);
-  if (arrival === undefined) return { ...walk, visiting };
-  const last = waypoints.length - 1;
-  const completes = arrival === last && walk.reached > 0 && walk.reached < last;
-  const finishes = walk.isHomeward && arrival === 0;
-  return {
-    shown: finishes ? waypoints.length : arrival,
-    reached: arrival,
-    visiting: [...visiting, arrival],
-    arrivals: walk.arrivals + 1,
-    isHomeward: !finishes && (walk.isHomeward || completes),
-  };
+function stopsToCome({ stops }: Trail, { reachedIds, progress }: Walk): Stop[] {
+  const direction = directionOf(progress);
+  const latest = stops.findIndex(({ id }) => id === reachedIds.at(-1));
+  const first = latest < 0 ? Math.min(0, direction) : latest;
+  const inTurn = stops
+    .flatMap((_, turn) => stops[modulo(first + turn * direction, stops.length)] ?? [])
+    .map((stop, turn) => ({ stop, turn, isToCome: !reachedIds.includes(stop.id) }))
+    .filter(({ turn, isToCome }) => isToCome || turn === 0);
+  const waits = (stop: Stop, turn: number): boolean =>
+    inTurn.some(
+      (other) => other.turn < turn - 1 && metersBetween(other.stop, stop) <= ARRIVAL_METERS,
+    );
+  return inTurn.flatMap(({ stop, turn, isToCome }) => (isToCome && !waits(stop, turn) ? stop : []));
+}
+
+function findArrival(trail: Trail, walk: Walk, fix: Fix): Stop | undefined {
+  const away = (stop: Stop): number => metersBetween(stop, fix);
+  const inReach = stopsToCome(trail, walk).filter((stop) => away(stop) <= ARRIVAL_METERS);
+  const least = Math.min(...inReach.map(away));
+  return inReach.find((stop) => away(stop) <= least + TIE_METERS);
+}
+
+/** Opens each stop's card when it is first reached, and otherwise leaves the choice to the buttons. */
+export function followFix(trail: Trail, before: Walk, fix: Fix): Walk {
+  if (before.card === 'finish' || isVague(fix)) return before;
+  let walk = { ...before, progress: advance(trail, before.progress, fix) };
+
+  const arrival = findArrival(trail, walk, fix);
+  if (arrival) {
+    walk = showCard(trail, walk, trail.stops.indexOf(arrival));
+    walk.reachedIds = [...walk.reachedIds, arrival.id];
+  }
+
+  walk.visitingIds = trail.stops.flatMap((stop) => {
+    const wasThere = before.visitingIds.includes(stop.id);
+    const reach = wasThere ? DEPARTURE_METERS + (fix.accuracy ?? 0) : ARRIVAL_METERS;
+    return walk.reachedIds.includes(stop.id) && metersBetween(stop, fix) <= reach ? stop.id : [];
+  });
+
+  if (walk.hasReachedEnd || !isAtEnd(trail, walk.progress, fix)) return walk;
+  // The card of a stop at the very end stays open, to be read.
+  const shown = trail.stops[shownIndex(trail, walk)];
+  const isReading = shown && walk.visitingIds.includes(shown.id);
+  return { ...walk, hasReachedEnd: true, card: isReading ? walk.card : 'finish' };
+}
+
+/** The first stop ahead that has not been reached. One that was missed is not gone back for. */
+export function nextStop(trail: Trail, walk: Walk): Stop | undefined {
+  const toCome = stopsToCome(trail, walk);
+  if (walk.progress.courses.length === 0) return toCome[0];
+  const ahead = toCome.map((stop) => metersAhead(trail, walk.progress, stop) ?? Infinity);
+  const least = Math.min(...ahead);
+  return least < Infinity ? toCome[ahead.indexOf(least)] : undefined;
 }
