@@ -1,13 +1,13 @@
 import { toPosition } from '@nature-guide/contract';
-import type { LayerSpecification, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
+import type { Map as LibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette } from '@/theme';
-import { baseStyle, MAPBOX_CREDITS, ZOOM_RANGE } from './baseStyle';
+import { baseStyle, MAPBOX_CREDITS, withShapes, ZOOM_RANGE } from './baseStyle';
 import { mapboxLogoUrl } from './mapboxLogo';
 import { loadMapLibre, type MapLibre } from './maplibre.web';
 import { MapSketch } from './MapSketch';
-import { filterFor, layersOf, PIN_LAYER, type CanvasProps, type Layer, type Mark } from './scene';
+import { PIN_LAYER, type CanvasProps, type Mark } from './scene';
 
 const TAP_REACH = 22;
 
@@ -19,22 +19,6 @@ interface OpenMap {
 /** Loads the map's code ahead of need, while there is a signal. */
 export function prepareMap(): void {
   loadMapLibre().catch(() => undefined);
-}
-
-function toSpecification({ id, type, role, paint }: Layer): LayerSpecification {
-  const hyphenated = Object.entries(paint).map(([name, value]) => [
-    name.replace(/[A-Z]/g, '-$&').toLowerCase(),
-    value,
-  ]);
-  const common = {
-    id,
-    source: 'shapes',
-    filter: filterFor(role),
-    paint: Object.fromEntries(hyphenated),
-  };
-  return type === 'line'
-    ? { ...common, type, layout: { 'line-cap': 'round', 'line-join': 'round' } }
-    : { ...common, type };
 }
 
 export function MapCanvas(props: CanvasProps): ReactElement {
@@ -49,14 +33,7 @@ export function MapCanvas(props: CanvasProps): ReactElement {
     () => baseStyle(palette, { bounds: paperBounds }, mapboxToken),
     [palette, paperBounds, mapboxToken],
   );
-  const style = useMemo(
-    (): StyleSpecification => ({
-      ...base,
-      sources: { ...base.sources, shapes: { type: 'geojson', data: shapes } },
-      layers: [...base.layers, ...layersOf(palette).map(toSpecification)],
-    }),
-    [base, shapes, palette],
-  );
+  const style = useMemo(() => withShapes(base, shapes, palette), [base, shapes, palette]);
   const bounds = useMemo(
     (): [number, number, number, number] => [box.west, box.south, box.east, box.north],
     [box],

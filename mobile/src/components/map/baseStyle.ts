@@ -1,8 +1,8 @@
 import type { Region } from '@nature-guide/contract';
 import { PALETTES, type Palette } from '@nature-guide/contract/palette';
-import type { MultiLineString, Position } from 'geojson';
-import type { StyleSpecification } from 'maplibre-gl';
-import { longitudeScale } from './scene';
+import type { FeatureCollection, MultiLineString, Position } from 'geojson';
+import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import { filterFor, layersOf, longitudeScale, type Layer } from './scene';
 
 export const ZOOM_RANGE = { min: 8, max: 18 };
 
@@ -71,4 +71,33 @@ export function baseStyle(
     style.layers.push({ id: 'mapbox', source: 'mapbox', type: 'raster' });
   }
   return style;
+}
+
+function toSpecification({ id, type, role, paint }: Layer): LayerSpecification {
+  const hyphenated = Object.entries(paint).map(([name, value]) => [
+    name.replace(/[A-Z]/g, '-$&').toLowerCase(),
+    value,
+  ]);
+  const common = {
+    id,
+    source: 'shapes',
+    filter: filterFor(role),
+    paint: Object.fromEntries(hyphenated),
+  };
+  return type === 'line'
+    ? { ...common, type, layout: { 'line-cap': 'round', 'line-join': 'round' } }
+    : { ...common, type };
+}
+
+/** Lays the routes and pins over a base style, for MapLibre. */
+export function withShapes(
+  base: StyleSpecification,
+  shapes: FeatureCollection,
+  palette: Palette,
+): StyleSpecification {
+  return {
+    ...base,
+    sources: { ...base.sources, shapes: { type: 'geojson', data: shapes } },
+    layers: [...base.layers, ...layersOf(palette).map(toSpecification)],
+  };
 }
