@@ -22,7 +22,7 @@ import {
 import { dumpTables, ENGINES } from '../testing/databases';
 import { startServer, type Person } from '../testing/server';
 import { useServer } from '../testing/use-server';
-import { deleteAccount, ROWS_PER_ROUND } from './deletion';
+import { deleteAccount, REACTIONS_PER_ROUND, ROWS_PER_ROUND } from './deletion';
 
 describe.each(ENGINES)('deleting an account on %s', (engine) => {
   const server = useServer(engine);
@@ -168,6 +168,28 @@ describe.each(ENGINES)('deleting a busy account on %s', (engine) => {
     expect(ownLive.events).toContainEqual({ type: 'profile.removed', profileId: leaver.id });
     await otherLive.next('resync');
     await otherLive.next('replies.unread', ({ unreadCount }) => unreadCount === 0);
+  });
+
+  it("takes a long thread under the account's post apart over several writes", async () => {
+    const [leaver, other] = [await server.signIn(), await server.signIn()];
+    const { id: postId } = await post(leaver);
+    const row = { postId, profileId: other.id, text: 'Hi', photos: '[]', createdAt: 1 };
+    const rows = Array.from({ length: 3 * REACTIONS_PER_ROUND }, () => ({
+      ...row,
+      id: randomUUID(),
+    }));
+    await server.context.write((tx) => tx.insertInto('comments').values(rows).execute());
+    const thread = server.context.db
+      .selectFrom('comments')
+      .select('id')
+      .where('postId', '=', postId);
+    const left: number[] = [];
+    const write: Write = (work) =>
+      server.context.write(work).finally(async () => left.push((await thread.execute()).length));
+
+    await deleteAccount({ ...server.context, write }, leaver.id);
+
+    expect([...new Set(left)]).toEqual([2 * REACTIONS_PER_ROUND, REACTIONS_PER_ROUND, 0]);
   });
 
   it('stays deleted when it is cut short, and a restart removes the rest', async () => {

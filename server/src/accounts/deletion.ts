@@ -1,8 +1,9 @@
 import type { Profile } from '@nature-guide/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import { unlessOutage } from '../db/errors';
 import type { Announce, Notice } from '../db/notices';
 import type { Storage } from '../db/storage';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 import { removeDueFiles } from '../media/removal';
 import { closeCasesWithoutReports } from '../moderation/cases';
 import { removeAuthor } from '../proposals/bylines';
@@ -13,15 +14,39 @@ import { keepSuspension } from './suspensions';
 // An account's rows lie all over the file, about two pages each. Removing a few to a write lets
 // other requests in between.
 export const ROWS_PER_ROUND = 50;
+/** The comments or likes that may go along with a round's posts. */
+export const REACTIONS_PER_ROUND = 200;
 
 /** The newest go first, since those are the ones on people's screens. */
+const nextPosts = (
+  tx: Db,
+  profileId: string,
+): SelectQueryBuilder<Tables, 'posts', { id: string }> =>
+  tx
+    .selectFrom('posts')
+    .select('id')
+    .where('profileId', '=', profileId)
+    .orderBy('sequence', 'desc')
+    .limit(ROWS_PER_ROUND);
+
 function removePosts(tx: Db, profileId: string): Promise<unknown[]> {
-  const own = tx.selectFrom('posts').select('sequence').where('profileId', '=', profileId);
   return tx
     .deleteFrom('posts')
-    .where('sequence', 'in', own.orderBy('sequence', 'desc').limit(ROWS_PER_ROUND))
+    .where('id', 'in', nextPosts(tx, profileId))
     .returning('id')
     .execute();
+}
+
+/** Removes some of what the next posts have beyond a round's worth. False when there is no such thing. */
+async function thinOut(tx: Db, table: 'comments' | 'likes', profileId: string): Promise<boolean> {
+  const surplus = tx
+    .selectFrom(table)
+    .select('sequence')
+    .where('postId', 'in', nextPosts(tx, profileId))
+    .limit(REACTIONS_PER_ROUND)
+    .offset(REACTIONS_PER_ROUND);
+  const removal = tx.deleteFrom(table).where('sequence', 'in', surplus);
+  return (await removal.executeTakeFirstOrThrow()).numDeletedRows > 0;
 }
 
 /** Gives the post that each was on. */
@@ -55,7 +80,9 @@ function removeReadMarks(tx: Db, profileId: string): Promise<unknown[]> {
  * remain, and then the notices of what this last round changed on others' posts.
  */
 async function removeRound(tx: Db, profileId: string): Promise<Notice[] | null> {
-  // Posts go first, so that no trigger recounts a thread that is about to go too.
+  if (await thinOut(tx, 'comments', profileId)) return null;
+  if (await thinOut(tx, 'likes', profileId)) return null;
+  // Posts go next, so that no trigger recounts a thread that is about to go too.
   if ((await removePosts(tx, profileId)).length === ROWS_PER_ROUND) return null;
   const commented = await removeReactions(tx, 'comments', profileId);
   if (commented.length === ROWS_PER_ROUND) return null;

@@ -10,6 +10,7 @@ export type Notice =
   /** Nothing of the post has changed but its likes or its number of comments. */
   | { kind: 'counts'; postId: string }
   | { kind: 'like'; postId: string; profileId: string; result: LikeResult }
+  /** `isNew` is false for an edit, and left out when the comment was removed, hidden or restored. */
   | { kind: 'comment'; postId: string; commentId: string; isNew?: boolean }
   /** The unread counts of those who take part in this post's thread may have changed. */
   | { kind: 'thread'; postId: string }

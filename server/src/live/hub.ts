@@ -116,7 +116,8 @@ export class Hub {
       case 'comment': {
         const hasChangedPost = await broadcastComment(db, audience, notice);
         (hasChangedPost ? this.#changedPosts : this.#changedCounts).add([notice.postId]);
-        return notice.isNew ? undefined : this.#recountThread(notice.postId);
+        const hasChangedStatus = notice.isNew === undefined;
+        return hasChangedStatus ? this.#recountThread(notice.postId) : undefined;
       }
       case 'thread':
         return this.#recountThread(notice.postId);
