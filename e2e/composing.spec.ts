@@ -2,11 +2,13 @@ import { rm, writeFile } from 'node:fs/promises';
 import type { Photo } from '@nature-guide/contract';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { importFixture } from '../server/src/catalog/fixtures';
 import { makePhoto } from '../server/src/testing/pictures';
 import {
   button,
   card,
   commentBox,
+  DAY_MS,
   draftPost,
   expect,
   expectAccessible,
@@ -99,20 +101,62 @@ test('a comment draft survives leaving the post', async ({ product, openPhone })
   await expect(commentBox(page)).toHaveValue('Maybe a racc');
 });
 
-test('a link fills the outing in, and it can be taken out again', async ({
+test('a link fills in even a retired outing, and never swaps that of an earlier draft', async ({
   product,
   openPhone,
 }) => {
-  await product.loadCatalog();
-  const [outing] = (await product.guest.get('/outings')).body.outings;
-  const page = await openPhone(await product.signIn('Rin'), {
-    path: `/compose?outingId=${outing.id}`,
-  });
-  await expect(button(page, /^Outing/)).toContainText(outing.title);
+  await importFixture(product.context, { outings: { pond: {}, marsh: {} } });
+  const outings = { pond: { status: 'retired' }, marsh: {} };
+  const { outingIds } = await importFixture(product.context, { outings });
+  const composerOf = (slug: string) => `/compose?outingId=${outingIds.get(slug)}`;
+  const page = await openPhone(await product.signIn('Rin'), { path: composerOf('pond') });
+  await expect(button(page, /^Outing/)).toContainText('pond');
+  await postText(page).fill('Turtles on a log');
+
+  await page.goto(composerOf('marsh'));
+  await expect(page.getByText('Here is your earlier draft, about pond.')).toBeVisible();
+  await expect(button(page, /^Outing/)).toContainText('pond');
+  await button(page, 'Move it').click();
+  await expect(button(page, /^Outing/)).toContainText('marsh');
   await button(page, /^Outing/).click();
   await button(page, 'No outing').click();
   await postText(page).fill('Elsewhere');
   await expect(button(page, /^Outing/)).toContainText('Optional');
+
+  // The composer's Post button appears where the tab bar's was.
+  await button(page, 'Close').click();
+  await button(page, 'Post').dblclick({ delay: 60 });
+  await button(page, 'Clear draft').click();
+  await button(page, 'Clear').click();
+  expect((await product.guest.get('/posts')).body.posts).toEqual([]);
+});
+
+test('the composer dates a sighting by its photo, makes its offers, and asks for a name', async ({
+  product,
+  openPhone,
+}) => {
+  const owl = { commonName: 'Barred Owl', scientificName: 'Strix varia', group: 'bird' };
+  await importFixture(product.context, { species: [{ ...owl, sensitive: true }] });
+  const rin = await product.signIn('New explorer');
+  const page = await openPhone(rin);
+  const seenOn = new Date(Date.now() - 20 * DAY_MS).toISOString().slice(0, 10);
+  const exif = { IFD2: { DateTimeOriginal: `${seenOn.replaceAll('-', ':')} 23:30:00` } };
+  await draftPost(page, 'What owl is this?', [
+    await sharp(await makePhoto())
+      .withExif(exif)
+      .toBuffer(),
+  ]);
+  await button(page, 'Make it a question?').click();
+  await button(page, 'Keep the place private?').click();
+  await expect(page.getByText('can still give the place away')).toBeVisible();
+  await choose(page, /^Species/, 'barred', /Barred Owl/);
+  await expect(page.getByRole('switch', { name: /Always on for the Barred Owl/ })).toBeDisabled();
+  await button(page, 'Post').click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Rin');
+  await button(page, 'Save and send').click();
+  await expect
+    .poll(() => postsOf(rin))
+    .toMatchObject([{ seenOn, isQuestion: true, hidePlace: true, author: { displayName: 'Rin' } }]);
 });
 
 test('the counter agrees with the server, and an empty post is not sent', async ({
@@ -186,7 +230,7 @@ test('files that cannot be used get a clear message, and the rest of the post st
   product,
   openPhone,
 }) => {
-  const photo = await makePhoto();
+  const photo = await makePhoto({ width: 640, height: 480 });
   const rin = await product.signIn('Rin');
   const page = await openPhone(rin);
   await draftPost(page, 'Still here', [photo]);
@@ -194,8 +238,10 @@ test('files that cannot be used get a clear message, and the rest of the post st
   await chooseFiles(page, {
     'notes.jpg': Buffer.from('Dear diary'),
     'IMG_1.jpg': Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1'),
-    'good.jpg': photo,
+    'half.jpg': photo.subarray(0, photo.length / 2),
+    'unended.jpg': photo.subarray(0, -2),
   });
+  await expect(page.getByText('“half.jpg” is cut off')).toBeVisible();
   await expect(page.getByText('“notes.jpg” is not a photo')).toBeVisible();
   await expect(page.getByText(/“IMG_1.jpg” is a HEIC photo.*Save it as a JPEG/)).toBeVisible();
   await expect(page.getByText('2 of 4')).toBeVisible();
@@ -208,7 +254,18 @@ test('files that cannot be used get a clear message, and the rest of the post st
   await expect(page.getByText('“huge.jpg” is too large')).toBeVisible();
   await rm(huge);
 
-  await chooseFiles(page, { '3.jpg': photo, '4.jpg': photo, '5.jpg': photo });
+  const frames = await Promise.all(
+    ['red', 'blue'].map((background) =>
+      sharp({ create: { width: 40, height: 30, channels: 3, background } })
+        .png()
+        .toBuffer(),
+    ),
+  );
+  const animation = await sharp(frames, { join: { animated: true } })
+    .gif()
+    .toBuffer();
+  await chooseFiles(page, { '3.gif': animation, '4.jpg': photo, '5.jpg': photo });
+  await expect(page.getByText('“3.gif” is animated. Only its first frame')).toBeVisible();
   await expect(page.getByText('A post can have at most 4 photos.')).toBeVisible();
   await expect(postText(page)).toHaveValue('Still here');
   await button(page, 'Post').click();

@@ -88,7 +88,7 @@ test('a naturalist’s draft keeps that it is not the answer', async ({ product,
   const rin = await product.signIn('Rin');
   const { id } = await publish(rin, { text: 'What is this?', isQuestion: true });
   const guide = await product.signIn('Sample guide', { role: 'naturalist' });
-  const phone = await openPhone(guide, { path: `/post/${id}` });
+  const phone = await openPhone(guide, { path: `/post/${id}?write=answer` });
   await phone.getByRole('switch', { name: 'This answers it' }).click();
   await commentBox(phone).fill('A closer photo?');
   await phone.reload();

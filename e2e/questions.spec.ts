@@ -93,11 +93,11 @@ test('asking for a closer photo leaves a question open, and deleting its answer 
   });
   const question = card(reader, 'What is this?');
 
-  await guide.getByRole('switch', { name: 'This answers it' }).click();
   await comment(guide, 'A closer photo?');
   await expect(button(question, 'Comment, 1 comment')).toBeVisible();
   await expect(question).toContainText('Open question');
 
+  await guide.getByRole('switch', { name: 'This answers it' }).click();
   await comment(guide, 'A newt.');
   await expect(question).toContainText('A newt.');
   await button(card(guide, 'A newt.'), 'Comment menu').click();

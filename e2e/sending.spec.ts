@@ -120,11 +120,12 @@ test('the hourly limit is shown with the time at which it lifts', async ({
   await expect(unsentPost(page)).toContainText(/20 posts an hour.* at \d+:\d\d/);
 });
 
-test('a refused comment says why and keeps its text', async ({ product, openPhone }) => {
+test('a comment on a deleted post says why, and can be copied', async ({ product, openPhone }) => {
   const [rin, sam] = [await product.signIn('Rin'), await product.signIn('Sam')];
   const post = await publish(sam, { text: 'Who made these tracks?' });
   const page = await openPhone(rin, {
     path: `/post/${post.id}`,
+    permissions: ['clipboard-read', 'clipboard-write'],
     prepare: (phone) =>
       phone.route('**/comments', async (route) => {
         await sam.delete(`/posts/${post.id}`);
@@ -139,6 +140,9 @@ test('a refused comment says why and keeps its text', async ({ product, openPhon
   await button(page, 'Back').click();
   await expect(page.getByText('A raccoon').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
+  await expect(card(page, 'A raccoon').getByRole('button', { name: /retry|Edit/ })).toHaveCount(0);
+  await button(page, 'Copy comment').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('A raccoon');
 });
 
 test('the composer stays open, and says so, when the device cannot save', async ({
@@ -191,27 +195,26 @@ test('two tabs that queue offline lose nothing, though one is closed', async ({
     ]);
 });
 
-test('an edit cut short is offered again, and replaces the text that went out', async ({
+test('a queued post whose edit was cut short waits for it, and says so', async ({
   product,
   openPhone,
 }) => {
-  const page = await openPhone(await product.signIn('Rin'));
-  const texts = async () => (await product.guest.get('/posts')).body.posts.map((post) => post.text);
+  const rin = await product.signIn('Rin');
+  const page = await openPhone(rin);
   await waitUntilLive(page);
   await page.context().setOffline(true);
-  await button(page, 'Post').click();
-  await page.getByLabel('Post text').fill('Beavers');
-  await button(page, 'Post').click();
+  await writePost(page, 'Beavers');
   await button(page, 'Edit post').click();
-  await page.getByLabel('Post text').fill('Otters');
+  await postText(page).fill('Otters');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Otters'));
 
   await page.goto('about:blank');
   await page.context().setOffline(false);
   await page.goto('/');
-  await expect.poll(texts).toEqual(['Beavers']);
-  await button(page, 'Post').click();
-  await expect(page.getByLabel('Post text')).toHaveValue('Otters');
+  await writePost(page, 'A newt');
+  await expect.poll(() => postsOf(rin)).toMatchObject([{ text: 'A newt' }]);
+  await button(page, 'Edit not finished – tap to go on').click();
+  await expect(postText(page)).toHaveValue('Otters');
   await button(page, 'Save and send').click();
-  await expect.poll(texts).toEqual(['Otters']);
+  await expect.poll(() => postsOf(rin)).toMatchObject([{ text: 'Otters', editedAt: null }, {}]);
 });

@@ -8,6 +8,7 @@ const TRANSFORMED = [
   'nativewind',
   'standard-navigation',
   'nanoid',
+  'is-animated',
   'cheap-ruler',
 ];
 
@@ -17,6 +18,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/src/testing/styles.ts',

@@ -12,6 +12,9 @@ const PILED_ACCENTS = /([\u0300-\u036f\u0483-\u0489\u1ab0-\u1aff\u1dc0-\u1dff\u2
 const RIGHT_TO_LEFT =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
+/** A new account's name, until its owner chooses one. */
+export const STARTING_NAME = 'New explorer';
+
 export const visiblePart = (name: string): string => name.replace(BLANKS, '');
 
 /** Says why a new name cannot be used, in words fit to show, or gives null when it can. */

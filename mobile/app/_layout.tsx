@@ -1,10 +1,10 @@
 import '../global.css';
 
 import type { ReactElement } from 'react';
+import { NamePrompt } from '@/components/account/NamePrompt';
 import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { SuspendDialog } from '@/components/moderation/SuspendDialog';
 import { AppShell } from '@/components/shared/AppShell';
-import { CommentEditor } from '@/components/stream/CommentEditor';
 import { ItemMenu } from '@/components/stream/ItemMenu';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shared/CrashScreen';
@@ -14,7 +14,7 @@ export default function RootLayout(): ReactElement {
     <AppShell>
       <ItemMenu />
       <SuspendDialog />
-      <CommentEditor />
+      <NamePrompt />
       <SignInPrompt />
     </AppShell>
   );

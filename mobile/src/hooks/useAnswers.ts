@@ -7,7 +7,10 @@ import { feedQuery } from '@/runtime/feeds';
 import { useAccount } from './useAccount';
 
 /** Each naturalist's naming that counts, oldest first. It is empty until the server has said. */
-export function useNamings({ id, namingCount }: Post): NamingList['namings'] {
+export function useNamings({
+  id,
+  namingCount,
+}: Pick<Post, 'id' | 'namingCount'>): NamingList['namings'] {
   const account = useAccount();
   const { data } = useQuery({
     queryKey: queryKeys.namings(id),

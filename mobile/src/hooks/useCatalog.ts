@@ -38,7 +38,7 @@ export function useOuting(id: string): OutingResult {
   const { data, error, refetch } = useQuery({
     queryKey: queryKeys.outing(id),
     queryFn: () => account.api.getOuting(id),
-    enabled: !listed,
+    enabled: id !== '' && !listed,
   });
   // An outing that is retired under a walker stays on screen until its new copy arrives.
   const found = listed ?? data;

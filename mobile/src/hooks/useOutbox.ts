@@ -1,13 +1,15 @@
+import type { Comment, Post } from '@nature-guide/contract';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import {
-  isNotSent,
-  isWritten,
+  findWritten,
   likeKey,
+  needsAuthor,
   type Pending,
   type PendingComment,
   type PendingPost,
   type TakenItem,
+  type WrittenItem,
 } from '@/lib/outbox';
 import { useAccount } from './useAccount';
 
@@ -35,13 +37,25 @@ export function usePendingComments(postId: string): PendingComment[] {
   );
 }
 
-/** The comments marked "Not sent", on any post. */
+/** The comments that wait for their author, on any post. */
 export function useStuckComments(): PendingComment[] {
   return usePending(
     useShallow(({ pending }) =>
-      pending.filter(isComment).filter(({ status }) => isNotSent(status)),
+      pending.filter(isComment).filter(({ status }) => needsAuthor(status)),
     ),
   );
+}
+
+/** The reader's unsent or unfinished edit of something that they have published. */
+export function usePendingEdit({
+  submissionKey,
+}: Post | Comment): Pending<WrittenItem> | undefined {
+  return usePending(({ pending }) => {
+    const entry = findWritten(pending, submissionKey);
+    return entry && (entry.item.edition > 0 || entry.status.state === 'editing')
+      ? entry
+      : undefined;
+  });
 }
 
 export function usePendingTakenMarks(): TakenItem[] {
@@ -59,13 +73,11 @@ export function usePendingLike(postId: string): boolean | undefined {
   });
 }
 
-/** The keys whose copy on the server is not to be shown: it is being withdrawn or replaced. */
+/** The keys whose copy on the server is not to be shown, since it is being withdrawn. */
 export function useDiscardedKeys(): string[] {
   return usePending(
     useShallow(({ pending }) =>
-      pending
-        .filter(({ item }) => item.kind === 'withdrawal' || (isWritten(item) && item.edition > 0))
-        .map(({ item }) => item.key),
+      pending.filter(({ item }) => item.kind === 'withdrawal').map(({ item }) => item.key),
     ),
   );
 }

@@ -1,102 +1,79 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { KeptPhoto } from '@/lib/outbox';
+import { useEffect, useState } from 'react';
 import { photoPicker } from '@/lib/photos/picker';
-import { reduceAndKeep, TOO_MANY_PHOTOS } from '@/lib/photos/reduce';
-import type { Original, PhotoSource } from '@/lib/photos/types';
+import type { PhotoSource } from '@/lib/photos/types';
+import {
+  addPhotos,
+  changeIntake,
+  limitOf,
+  NO_INTAKE,
+  PHOTO_USES,
+  rememberTarget,
+  roomIn,
+  type PhotoTarget,
+} from '@/runtime/photoIntake';
 import { useConnectivity } from '@/store/connectivity';
 import { useAccount, useScreenState } from './useAccount';
+import { usePhotoDrop } from './usePhotoDrop';
 
-export const PHOTO_SOURCES: PhotoSource[] = ['camera', 'library'];
+const NONE_REFUSED = { camera: false, library: false };
 
 export interface PhotoPicking {
-  /** Lets the person choose, and hands on at most `limit` reduced photos. */
-  pick: (source: PhotoSource, limit: number) => void;
+  /** Lets the person choose as many photos as fit, and adds them to the draft. */
+  pick: (source: PhotoSource) => void;
+  limit: number;
   refused: Record<PhotoSource, boolean>;
   /** True while photos are being reduced. */
   busy: boolean;
   /** Why files of the last pick were left out. */
   problems: string[];
-  dismissProblems: () => void;
+  /** What to know about those that were taken. */
+  notes: string[];
+  dismissMessages: () => void;
 }
 
-interface PickingOptions {
-  /** Caps the photos that are recovered after Android killed the app during a pick. */
-  room?: number;
-  /** The long edge to reduce to, where less than a post's will do. */
-  edgePixels?: number;
-}
+export function usePhotoPicking(target: PhotoTarget): PhotoPicking {
+  const account = useAccount();
+  const { name } = target;
+  const [refused, setRefused] = useState(NONE_REFUSED);
+  const { batches, problems, notes } = useScreenState(({ intakes }) => intakes[name] ?? NO_INTAKE);
+  const say = (...messages: string[]): void =>
+    changeIntake(account, name, () => ({ problems: messages, notes: [] }));
 
-export function usePhotoPicking(
-  onPhoto: (photo: KeptPhoto) => void,
-  { room = 1, edgePixels }: PickingOptions = {},
-): PhotoPicking {
-  const [refused, setRefused] = useState({ camera: false, library: false });
-  const { screen } = useAccount();
-  const busy = useScreenState(({ picksUnderWay }) => picksUnderWay > 0);
-  const problems = useScreenState(({ pickProblems }) => pickProblems);
-  const setProblems = (pickProblems: string[]): void => screen.setState({ pickProblems });
-  const countPicks = (by: number): void =>
-    screen.setState(({ picksUnderWay }) => ({ picksUnderWay: picksUnderWay + by }));
-  const isForeground = useConnectivity((connectivity) => connectivity.isForeground);
-
-  // One at a time: a decoded photo takes some 50 MB.
-  async function take(originals: Original[], limit: number): Promise<void> {
-    if (originals.length === 0) return;
-    countPicks(1);
-    const reasons: string[] = [];
-    let taken = 0;
-    for (const original of originals) {
-      if (taken >= limit) {
-        reasons.push(`${TOO_MANY_PHOTOS} The rest were left out.`);
-        break;
-      }
-      try {
-        onPhoto(await reduceAndKeep(original, edgePixels));
-        taken += 1;
-      } catch (problem) {
-        reasons.push((problem as Error).message);
-      }
-    }
-    setProblems([...new Set(reasons)]);
-    countPicks(-1);
-  }
-
-  function pick(source: PhotoSource, limit: number): void {
-    if (limit < 1) return setProblems([`${TOO_MANY_PHOTOS} Remove one to add another.`]);
-    setProblems([]);
-    photoPicker.open(source, limit).then(
+  function pick(source: PhotoSource): void {
+    const room = roomIn(account, target);
+    if (room < 1) return say(`${limitOf(target)} Remove one to add another.`);
+    say();
+    rememberTarget(account, target);
+    photoPicker.open(source, room).then(
       (originals) =>
-        originals ? take(originals, limit) : setRefused((all) => ({ ...all, [source]: true })),
-      () => setProblems([`The ${source} could not be opened. Try again.`]),
+        originals
+          ? void addPhotos(account, target, originals)
+          : setRefused((all) => ({ ...all, [source]: true })),
+      () => say(`The ${source} could not be opened. Try again.`),
     );
   }
 
-  const recover = useEffectEvent(() => {
-    photoPicker.recover().then(
-      (originals) => take(originals, room),
-      () => setProblems(['The last photo was lost when the app closed. Add it again.']),
-    );
-  });
-  useEffect(() => {
-    recover();
-    return () => screen.setState({ pickProblems: [] });
-  }, [screen]);
+  usePhotoDrop((originals) => void addPhotos(account, target, originals));
 
-  // Coming back from Settings may have changed either answer.
-  useEffect(() => {
-    if (!isForeground) return;
-    for (const source of PHOTO_SOURCES) {
-      void photoPicker.access(source).then((access) => {
-        if (access !== 'askable') setRefused((all) => ({ ...all, [source]: access === 'blocked' }));
-      });
-    }
-  }, [isForeground]);
+  useEffect(
+    () => () => changeIntake(account, name, () => ({ problems: [], notes: [] })),
+    [account, name],
+  );
+
+  // A visit to Settings may change either answer, and Android reports "Ask every time" as a
+  // refusal. Only asking again tells.
+  useEffect(
+    () => useConnectivity.subscribe(({ isForeground }) => isForeground || setRefused(NONE_REFUSED)),
+    [],
+  );
 
   return {
     pick,
+    limit: PHOTO_USES[target.use].limit,
     refused,
-    busy,
+    busy: batches.length > 0,
     problems,
-    dismissProblems: () => setProblems([]),
+    notes,
+    dismissMessages: () => say(),
   };
 }

@@ -35,7 +35,10 @@ describe('signing out', () => {
     await account.queryClient.fetchQuery(feedQuery(account, { filter: 'mine' }));
     await account.savedCopies.write('large', 'My newt '.repeat(100_000));
     await app.takePhoto(512);
-    await account.drafts.set('post', postOf('Half a thought', [await app.takePhoto(20)]));
+    await account.drafts.set('post', {
+      key: 'draft',
+      content: postOf('Half a thought', [await app.takePhoto(20)]),
+    });
     setScreenState({ menu: { item: post, step: 'actions' } });
     app.network.fateOf = () => 'hold';
     const late = account.queryClient.prefetchQuery(feedQuery(account, { filter: 'questions' }));
@@ -105,7 +108,10 @@ describe('a guest who signs in', () => {
 describe('after a 401', () => {
   async function expireWithDraft(sub?: string) {
     const { me, app } = await startSignedIn(sub);
-    await app.account.drafts.set('post', postOf('Half a thought', [await app.takePhoto(20)]));
+    await app.account.drafts.set('post', {
+      key: 'draft',
+      content: postOf('Half a thought', [await app.takePhoto(20)]),
+    });
     await me.post('/auth/sign-out');
     await app.until(() => expect(useSignInGate.getState().prompt).toBe('expired'));
     await app.account.outbox.addPost(postOf('Otters'));
@@ -164,7 +170,10 @@ describe('a deleted account is cleared, with a word,', () => {
 
   async function quitWithDraft() {
     const { me, app } = await startSignedIn();
-    await app.account.drafts.set('post', postOf('Half a thought', [await app.takePhoto(20)]));
+    await app.account.drafts.set('post', {
+      key: 'draft',
+      content: postOf('Half a thought', [await app.takePhoto(20)]),
+    });
     await app.quit();
     await app.settle();
     return { me, app };

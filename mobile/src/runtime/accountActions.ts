@@ -1,4 +1,5 @@
 import { shownName, type SignInResult } from '@nature-guide/contract';
+import { countUnsent, signOutQuestion, withdrawnAtSignOut } from '@/lib/outbox/losses';
 import { ownersOfRecords } from '@/lib/outbox/records';
 import { useSession } from '@/store/session';
 import { counted } from '@/utils/wording';
@@ -24,15 +25,16 @@ export async function acceptSignIn({
   const { device } = currentAccount();
   const owners = await ownersOfRecords(device.storage).catch(() => []);
   const others = owners.filter((id) => id !== profile.id && id !== GUEST);
+  const unsentCount = await countUnsent(device.storage, others).catch(() => others.length);
   const { profile: last, token: lastToken } = useSession.getState();
   const name = last && others.includes(last.id) ? shownName(last) : 'Someone else';
   const question = {
-    title: `${name} has ${counted(others.length, 'unsent item')} here`,
+    title: `${name} has ${counted(unsentCount, 'unsent item')} here`,
     message:
       'Changing accounts discards their unsent work. To keep it, cancel and let them sign in first.',
     action: 'Discard and continue',
   };
-  if (others.length > 0 && !(await askToConfirm(question))) {
+  if (unsentCount > 0 && !(await askToConfirm(question))) {
     await endToken(device, { token, discardedKeys: [] });
     return false;
   }
@@ -44,18 +46,13 @@ export async function acceptSignIn({
 }
 
 export async function signOut(account: Account): Promise<void> {
-  const drafts = await account.drafts.storedNames();
-  const unsentCount = account.pending.getState().pending.length + drafts.length;
-  const question = {
-    title: `${counted(unsentCount, 'item has', 'items have')} not been sent`,
-    message: 'Signing out discards your drafts, and all that is waiting to be sent.',
-    action: 'Discard and sign out',
-  };
-  if (unsentCount > 0 && !(await askToConfirm(question))) return;
+  const { pending } = account.pending.getState();
+  const question = signOutQuestion(pending, await account.drafts.all());
+  if (question && !(await askToConfirm(question))) return;
   const { token } = useSession.getState();
-  const discardedKeys = account.pending
-    .getState()
-    .pending.flatMap(({ item }) => (item.kind === 'like' || item.kind === 'taken' ? [] : item.key));
+  const discardedKeys = withdrawnAtSignOut(account.pending.getState().pending).map(
+    ({ key }) => key,
+  );
   await Promise.all([
     token && endToken(account.device, { token, discardedKeys }),
     forgetAccount(account, 'You are signed out'),

@@ -1,16 +1,24 @@
-import type { TakenOuting } from '@nature-guide/contract';
+import type { Comment, Post, TakenOuting } from '@nature-guide/contract';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Delivery } from '@/lib/outbox';
 import { showToast } from '@/store/toast';
 import type { Account } from './account';
 
+function sayIfHidden({ hidden, editedAt }: Post | Comment, noun: string): void {
+  if (hidden && editedAt) {
+    showToast(`Your changes are saved, but the ${noun} is hidden, so only you see them.`, 'info');
+  }
+}
+
 /** Shows what the queue has sent, without waiting for the stream to say so. */
 export function showDelivery({ liveCache, queryClient }: Account, delivery: Delivery): void {
   switch (delivery.kind) {
     case 'post':
+      sayIfHidden(delivery.post, 'post');
       return liveCache.apply({ type: 'post.read', post: delivery.post });
     case 'comment': {
       const { comment } = delivery;
+      sayIfHidden(comment, 'comment');
       return liveCache.apply({ type: 'comment.changed', postId: comment.postId, comment });
     }
     case 'like':

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/lib/outbox';
-import { accountPrefix, keysUnder, readRecord, writeRecord } from '@/lib/outbox/records';
+import { draftPrefix, keysUnder, readRecord, writeRecord } from '@/lib/outbox/records';
 
 export interface Draft<Value> {
   value: Value | null;
@@ -19,7 +19,7 @@ export class Drafts {
     private readonly storage: KeyValueStorage,
     accountId: string,
   ) {
-    this.prefix = `${accountPrefix(accountId)}draft/`;
+    this.prefix = draftPrefix(accountId);
   }
 
   get<Value>(name: string): Draft<Value> | undefined {
@@ -29,6 +29,12 @@ export class Drafts {
   async storedNames(): Promise<string[]> {
     const keys = await keysUnder(this.storage, this.prefix).catch(() => []);
     return keys.map((key) => key.slice(this.prefix.length));
+  }
+
+  /** Every draft, with those that only another tab has seen and those that could not be stored. */
+  async all<Value>(): Promise<Value[]> {
+    await Promise.all((await this.storedNames()).map((name) => this.load(name)));
+    return Object.values(this.store.getState()).flatMap(({ value }) => (value as Value) ?? []);
   }
 
   /** Reads a draft afresh, since another tab may have changed it. What is typed meanwhile wins. */

@@ -1,4 +1,4 @@
-import { ACCOUNT_DELETED, type Profile } from '@nature-guide/contract';
+import { ACCOUNT_DELETED, SUSPENDED, type Profile } from '@nature-guide/contract';
 import { createStore } from 'zustand/vanilla';
 import { restoreServerTime } from '@/lib/api/serverTime';
 import { eraseAccount } from '@/lib/outbox/records';
@@ -20,9 +20,16 @@ export function currentAccount(): Account {
   return account;
 }
 
+/** What a suspended person writes is not tried, so it cannot go by itself when that is lifted. */
+function holdIfSuspended({ outbox }: Account, profile: Profile | null): void {
+  const refusal = { code: SUSPENDED, message: 'Your account is suspended.' };
+  outbox.setRefusal(profile?.suspended ? refusal : undefined);
+}
+
 function openAccount(device: AppDevice, { profile, token }: Session, guest?: Account): Account {
   const id = profile?.id ?? GUEST;
   const account = new Account(device, { id, token, guest, onTokenRefused: handleRefusedToken });
+  holdIfSuspended(account, profile);
   accountStore.setState({ account });
   return account;
 }
@@ -58,6 +65,7 @@ export async function changeSession(changes: Partial<Session>): Promise<void> {
   } else if (session.token !== before.token) {
     previous.setToken(session.token);
   }
+  holdIfSuspended(currentAccount(), session.profile);
   useSession.setState(session);
   // On a full disk the change still holds until the app closes.
   await Promise.allSettled(work);

@@ -1,9 +1,11 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { sweepStrayPhotos } from '@/lib/outbox/records';
+import { photoPicker } from '@/lib/photos/picker';
 import { watchConnectivity } from './connectivity';
 import { device } from './device';
 import { followServer } from './liveConnection';
+import { recoverPhotos } from './photoIntake';
 import { openStoredAccount } from './session';
 
 /**
@@ -16,7 +18,9 @@ export function startApp(): (() => void) | undefined {
 
   void preventAutoHideAsync();
   const stopWatching = watchConnectivity();
-  const following = openStoredAccount(device).then(followServer);
+  const opening = openStoredAccount(device);
+  const following = opening.then(followServer);
+  void opening.then((account) => recoverPhotos(account, photoPicker));
   void sweepStrayPhotos(device);
   return () => {
     stopWatching();

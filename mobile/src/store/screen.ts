@@ -1,6 +1,5 @@
 import type { Author, Comment, Photo, Post } from '@nature-guide/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CommentItem } from '@/lib/outbox';
 
 export interface Confirmation {
   title: string;
@@ -17,6 +16,17 @@ export type ViewablePhoto = Pick<Photo, 'url' | 'width' | 'height'> & Partial<Ph
 export interface Viewing {
   photos: ViewablePhoto[];
   startIndex: number;
+  /** The published post or comment that they belong to. The viewer closes if it goes. */
+  owner?: Post | Comment;
+}
+
+/** The photos that are being added to one draft. */
+export interface Intake {
+  /** One for each pick that is still being reduced. */
+  batches: object[];
+  /** Why files of the last pick were left out. */
+  problems: string[];
+  notes: string[];
 }
 
 /** What an account's screens share. State that one screen alone needs stays in that screen. */
@@ -26,10 +36,11 @@ export interface ScreenState {
   menu: { item: MenuItem; step: 'actions' | 'reasons' } | null;
   personToSuspend: Author | null;
   viewing: Viewing | null;
-  editedComment: CommentItem | null;
-  /** Photos go on being reduced when their screen closes, so one that opens again has to know. */
-  picksUnderWay: number;
-  pickProblems: string[];
+  /** Set while someone is being asked for their name. */
+  answerName: ((goesOn: boolean) => void) | null;
+  hasAnsweredName: boolean;
+  /** By draft. Photos go on being reduced when their screen closes, so one that opens again has to know. */
+  intakes: Record<string, Intake>;
 }
 
 export function createScreenStore(): StoreApi<ScreenState> {
@@ -38,8 +49,8 @@ export function createScreenStore(): StoreApi<ScreenState> {
     menu: null,
     personToSuspend: null,
     viewing: null,
-    editedComment: null,
-    picksUnderWay: 0,
-    pickProblems: [],
+    answerName: null,
+    hasAnsweredName: false,
+    intakes: {},
   }));
 }

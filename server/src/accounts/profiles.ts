@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   CRITTERS,
   indexedWords,
+  STARTING_NAME,
   type Author,
   type Critter,
   type Profile,
@@ -71,7 +72,7 @@ export async function insertProfile(tx: Db, profile: NewProfile): Promise<Profil
     .values({
       id: randomUUID(),
       authUid: profile.authUid,
-      ...named(profile.displayName ?? 'New explorer'),
+      ...named(profile.displayName ?? STARTING_NAME),
       avatarKind: 'preset',
       avatarPresetId: profile.avatarPresetId ?? CRITTERS[randomInt(CRITTERS.length)],
       role: profile.role,

@@ -1,72 +1,84 @@
-import { TEXT_RULES, textProblem, type Critter, type Profile } from '@nature-guide/contract';
+import { nameProblem, type Critter, type Profile } from '@nature-guide/contract';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PhotoSourceButtons } from '@/components/compose/PhotoSourceButtons';
+import { PhotoMessages, PhotoSourceButtons } from '@/components/compose/PhotoSourceButtons';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button, Field, FormScroll, Screen, AppText } from '@/components/ui';
 import { useAccountAction } from '@/hooks/useAccountAction';
+import { useDraft } from '@/hooks/useDraft';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
-import { usePhotoUri } from '@/hooks/usePhotoUri';
+import { useShownPhotos } from '@/hooks/useShownPhotos';
+import { hasStatus, messageOf } from '@/lib/api/client';
+import type { ContentDraft, Writing } from '@/lib/outbox';
 import type { Account } from '@/runtime/account';
+import { whenPhotosAreIn } from '@/runtime/photoIntake';
 import { askToConfirm } from '@/runtime/screen';
 import { updateOwnProfile } from '@/runtime/session';
 import { resumeAfterSignIn } from '@/runtime/signInGate';
+import { replaceDraft } from '@/runtime/writing';
 import { useSession } from '@/store/session';
 import { goBack } from '@/utils/navigation';
 import { CritterGrid } from './CritterGrid';
 import type { SignInOrigin } from './signIn';
 import { SignInNeeded } from './SignInNeeded';
 
-const AVATAR_EDGE_PIXELS = 512;
+/** Holds the photo that was picked. */
+const AVATAR_DRAFT = { name: 'avatar', blank: { text: '', photos: [] } };
 
 /** With neither, the profile keeps the avatar that it has. */
-interface Choice {
-  critter?: Critter;
-  photoName?: string;
-}
-
-function avatarFields(critter?: Critter, photoUrl?: string | null): Partial<Profile> {
-  if (critter) return { avatarKind: 'preset', avatarPresetId: critter };
-  return photoUrl ? { avatarKind: 'photo', avatarUrl: photoUrl } : {};
+function avatarFields(critter?: Critter, photoUrl?: string): Partial<Profile> {
+  if (photoUrl) return { avatarKind: 'photo', avatarUrl: photoUrl };
+  return critter ? { avatarKind: 'preset', avatarPresetId: critter } : {};
 }
 
 async function saveProfile(
-  { api }: Account,
+  account: Account,
   displayName: string,
-  { critter, photoName }: Choice,
+  critter?: Critter,
 ): Promise<void> {
-  const photoUrl = photoName && (await api.uploadPhoto(photoName));
+  await whenPhotosAreIn(account, AVATAR_DRAFT.name);
+  const photo = account.drafts.get<ContentDraft>(AVATAR_DRAFT.name)?.value?.content.photos[0];
+  const photoUrl = photo && (await account.api.uploadPhoto(photo.name));
   const changes = { displayName, ...avatarFields(critter, photoUrl) };
-  updateOwnProfile(await api.updateOwnProfile(changes));
+  updateOwnProfile(await account.api.updateOwnProfile(changes));
+  await replaceDraft(account, AVATAR_DRAFT.name, null);
 }
 
 /** `from` is set on a first sign-in, and says where to go on to. */
 function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }): ReactElement {
   const startingName = from ? '' : profile.displayName;
   const [name, setName] = useState(startingName);
-  const [choice, setChoice] = useState<Choice>({});
+  const [critter, setCritter] = useState<Critter>();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [usesPhoto, setUsesPhoto] = useState(false);
-  const picker = usePhotoPicking((photo) => setChoice({ photoName: photo.name }), {
-    edgePixels: AVATAR_EDGE_PIXELS,
-  });
-  const photoUri = usePhotoUri(choice.photoName ?? null);
-  const problem = textProblem(name, TEXT_RULES.displayName);
+  const draft = useDraft<Writing>(AVATAR_DRAFT);
+  const picker = usePhotoPicking({ ...AVATAR_DRAFT, use: 'avatar' });
+  const [photo] = useShownPhotos(draft.stored?.content.photos);
+  const [refusals, setRefusals] = useState(new Map<string, string>());
+  // A stored name stays, even one that would be refused today.
+  const problem = name === profile.displayName ? null : (refusals.get(name) ?? nameProblem(name));
 
-  const shown = { ...profile, ...avatarFields(choice.critter, photoUri) };
+  const shown = { ...profile, ...avatarFields(critter, photo?.url) };
 
   const leave = (): void => (from === 'welcome' ? router.replace('/explore') : goBack());
   const navigation = useNavigation();
   const saving = useAccountAction(async (account, displayName: string) => {
-    await saveProfile(account, displayName, choice);
+    try {
+      await saveProfile(account, displayName, critter);
+    } catch (error) {
+      if (!hasStatus(error, 400)) throw error;
+      return setRefusals(new Map([[displayName, messageOf(error)]]));
+    }
     // A slow answer may come after the person has moved on.
     if (navigation.isFocused()) leave();
   });
   const isSaving = saving.isRunning;
+  const dropUnsavedPhoto = useEffectEvent(() => isSaving || draft.clear());
+  useEffect(() => () => void dropUnsavedPhoto(), []);
   const leaveUnsaved = async (): Promise<void> => {
-    const isUntouched = name === startingName && !choice.critter && !choice.photoName;
+    const isUntouched = name === startingName && !critter && !photo && !picker.busy;
     const question = {
       title: 'Leave without saving?',
       message: 'Your name and avatar stay as they were.',
@@ -110,10 +122,13 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
           <AppText kind="label">Pick a critter</AppText>
           <CritterGrid
             chosen={shown.avatarKind === 'preset' ? shown.avatarPresetId : null}
-            onChoose={(critter) => setChoice({ critter })}
+            onChoose={(chosen) => {
+              setCritter(chosen);
+              draft.clear();
+            }}
           />
           {usesPhoto ? (
-            <PhotoSourceButtons picker={picker} limit={1} />
+            <PhotoSourceButtons picker={picker} />
           ) : (
             <Button
               weight="outline"
@@ -122,6 +137,7 @@ function AvatarForm({ profile, from }: { profile: Profile; from?: SignInOrigin }
               onPress={() => setUsesPhoto(true)}
             />
           )}
+          <PhotoMessages picker={picker} />
         </View>
       </FormScroll>
     </Screen>

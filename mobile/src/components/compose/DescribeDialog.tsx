@@ -1,20 +1,30 @@
-import { TEXT_RULES, textProblem, tidyText } from '@nature-guide/contract';
-import { Image } from 'expo-image';
+import { TEXT_RULES, textProblem, tidyText, type Photo } from '@nature-guide/contract';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { Button, Dialog, Field, LengthCounter } from '@/components/ui';
-import { usePhotoUri } from '@/hooks/usePhotoUri';
-import type { AttachedPhoto } from '@/lib/outbox';
+import { View } from 'react-native';
+import { AppText, Button, Dialog, Field, IconButton, LengthCounter } from '@/components/ui';
+import { PhotoPreview } from './PhotoPreview';
+
+const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 interface DescribeDialogProps {
-  photo: AttachedPhoto;
+  photo: Photo;
+  place: { index: number; count: number };
   /** Called as the person types, with every text that the server would take. */
   onSave: (description: string) => void;
+  onMove: (index: number) => void;
   onClose: () => void;
 }
 
-export function DescribeDialog({ photo, onSave, onClose }: DescribeDialogProps): ReactElement {
-  const uri = usePhotoUri(photo.name);
-  const [text, setText] = useState(photo.description);
+export function DescribeDialog({
+  photo,
+  place: { index, count },
+  onSave,
+  onMove,
+  onClose,
+}: DescribeDialogProps): ReactElement {
+  const [text, setText] = useState(photo.description ?? '');
   const rule = TEXT_RULES.photoDescription;
   const problem = textProblem(text, rule);
 
@@ -28,12 +38,28 @@ export function DescribeDialog({ photo, onSave, onClose }: DescribeDialogProps):
 
   return (
     <Dialog title="Describe this photo" onClose={close}>
-      <Image
-        source={uri}
-        accessibilityLabel=""
-        contentFit="contain"
-        style={{ height: 140, marginBottom: 4 }}
-      />
+      <PhotoPreview photo={photo} fit="contain" style={{ height: 140, marginBottom: 4 }} />
+      {count > 1 && (
+        <View className="-mt-2 flex-row items-center justify-center gap-2">
+          <IconButton
+            glyph={ChevronLeft}
+            label="Move earlier"
+            disabled={index === 0}
+            className={index === 0 ? 'opacity-30' : ''}
+            onPress={() => onMove(index - 1)}
+          />
+          <AppText kind="small" tone="faded" aria-live="polite" className="shrink">
+            Shown {ORDINALS[index]} of {count}
+          </AppText>
+          <IconButton
+            glyph={ChevronRight}
+            label="Move later"
+            disabled={index === count - 1}
+            className={index === count - 1 ? 'opacity-30' : ''}
+            onPress={() => onMove(index + 1)}
+          />
+        </View>
+      )}
       <Field
         label="Photo description"
         placeholder="What it shows, for people who cannot see it"

@@ -1,10 +1,11 @@
 import { tidyText } from '@nature-guide/contract';
-import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Leaf from 'lucide-react-native/icons/leaf';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,13 +13,14 @@ import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
 import { Badge, Card, Chip } from '@/components/ui';
-import { usePhotoUris } from '@/hooks/usePhotoUri';
-import { isNotSent, photoNames, type PendingPost, type SendState } from '@/lib/outbox';
+import { useShownPhotos } from '@/hooks/useShownPhotos';
+import { isNotSent, type PendingPost, type SendState } from '@/lib/outbox';
 import { useSession } from '@/store/session';
 import { SendStatus } from './SendStatus';
 
 function StateBadge({ status }: { status: SendState }): ReactElement {
   if (isNotSent(status)) return <Badge glyph={CircleAlert} label="Not sent" tone="berry" />;
+  if (status.state === 'editing') return <Badge glyph={Pencil} label="Editing" tone="amber" />;
   if (status.state === 'sending') return <Badge glyph={Send} label="Sending" tone="amber" />;
   return <Badge glyph={Clock} label="Queued" tone="amber" />;
 }
@@ -26,9 +28,9 @@ function StateBadge({ status }: { status: SendState }): ReactElement {
 /** A post that is still on the device, at the top of its author's stream. */
 export function PendingPostCard({ pending }: { pending: PendingPost }): ReactElement | null {
   const { item, status } = pending;
-  const { text, photos, isQuestion, outing, species } = item.content;
+  const { text, isQuestion, outing, species, hidePlace } = item.content;
   const author = useSession((session) => session.profile);
-  const uris = usePhotoUris(photoNames(item));
+  const photos = useShownPhotos(item.content.photos);
   if (!author) return null;
   return (
     <Card
@@ -50,17 +52,14 @@ export function PendingPostCard({ pending }: { pending: PendingPost }): ReactEle
         />
       </View>
       <FoldedText text={tidyText(text)} />
-      <PhotoGrid photos={photos.map((photo, index) => ({ ...photo, url: uris[index] ?? '' }))} />
+      <PhotoGrid photos={photos} />
       {(outing ?? species) && (
         <View className="flex-row flex-wrap gap-2">
-          {outing && <Chip glyph={MapPin} tone="river" label={outing.title} />}
+          {outing && <Chip glyph={hidePlace ? Lock : MapPin} tone="river" label={outing.title} />}
           {species && <Chip glyph={Leaf} tone="fern" label={species.commonName} />}
         </View>
       )}
-      <SendStatus
-        pending={pending}
-        onEdit={() => router.push({ pathname: '/compose', params: { edit: item.key } })}
-      />
+      <SendStatus pending={pending} />
     </Card>
   );
 }

@@ -5,32 +5,26 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { Banner, Button } from '@/components/ui';
-import { PHOTO_SOURCES, type PhotoPicking } from '@/hooks/usePhotoPicking';
+import type { PhotoPicking } from '@/hooks/usePhotoPicking';
 
-const SOURCES = {
-  camera: { label: 'Take photo', glyph: Camera, noun: 'the camera' },
-  library: { label: 'Library', glyph: Images, noun: 'your photos' },
-};
+const SOURCES = [
+  { source: 'camera', label: 'Take photo', glyph: Camera, noun: 'the camera' },
+  { source: 'library', label: 'Library', glyph: Images, noun: 'your photos' },
+] as const;
 
-interface PhotoSourceButtonsProps {
-  picker: PhotoPicking;
-  /** How many more photos there is room for. */
-  limit: number;
-}
-
-export function PhotoSourceButtons({ picker, limit }: PhotoSourceButtonsProps): ReactElement {
-  const refused = PHOTO_SOURCES.filter((source) => picker.refused[source]);
+export function PhotoSourceButtons({ picker }: { picker: PhotoPicking }): ReactElement {
+  const refused = SOURCES.filter(({ source }) => picker.refused[source]);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
-        {PHOTO_SOURCES.map((source) => (
+        {SOURCES.map(({ source, label, glyph }) => (
           <Button
             key={source}
             weight="outline"
-            label={SOURCES[source].label}
-            glyph={SOURCES[source].glyph}
+            label={label}
+            glyph={glyph}
             disabled={picker.refused[source] || picker.busy}
-            onPress={() => picker.pick(source, limit)}
+            onPress={() => picker.pick(source)}
             className="min-w-[48%] grow bg-paper"
           />
         ))}
@@ -38,18 +32,24 @@ export function PhotoSourceButtons({ picker, limit }: PhotoSourceButtonsProps): 
       {refused.length > 0 && (
         <Banner
           glyph={Lock}
-          message={`Access to ${refused.map((source) => SOURCES[source].noun).join(' and ')} is off.`}
+          message={`Access to ${refused.map(({ noun }) => noun).join(' and ')} is off.`}
           action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
         />
       )}
-      {picker.problems.length > 0 && (
-        <Banner
-          glyph={TriangleAlert}
-          tone="berry"
-          message={picker.problems.join('\n')}
-          action={{ label: 'OK', onPress: picker.dismissProblems }}
-        />
-      )}
     </View>
+  );
+}
+
+/** What became of the files that were last picked, pasted or dropped. */
+export function PhotoMessages({ picker }: { picker: PhotoPicking }): ReactElement | null {
+  const { problems, notes, dismissMessages } = picker;
+  if (problems.length + notes.length === 0) return null;
+  return (
+    <Banner
+      glyph={problems.length > 0 ? TriangleAlert : Images}
+      tone={problems.length > 0 ? 'berry' : 'amber'}
+      message={[...problems, ...notes].join('\n')}
+      action={{ label: 'OK', onPress: dismissMessages }}
+    />
   );
 }

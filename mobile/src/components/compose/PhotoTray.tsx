@@ -1,36 +1,35 @@
-import { LIMITS } from '@nature-guide/contract';
-import { Image } from 'expo-image';
+import type { Photo } from '@nature-guide/contract';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, Touchable, AppText } from '@/components/ui';
+import type { Change } from '@/hooks/useDraft';
 import type { PhotoPicking } from '@/hooks/usePhotoPicking';
-import { usePhotoUri } from '@/hooks/usePhotoUri';
-import type { PostDrafting } from '@/hooks/usePostDraft';
-import type { AttachedPhoto } from '@/lib/outbox';
+import { useShownPhotos } from '@/hooks/useShownPhotos';
+import type { AttachedPhoto, Writing } from '@/lib/outbox';
 import { usePalette } from '@/theme';
 import { DescribeDialog } from './DescribeDialog';
+import { PhotoPreview } from './PhotoPreview';
 
 const OPEN_TILE =
   'flex-1 items-center justify-center rounded-chip border border-dashed border-faded';
 
-export function roomFor(photos: AttachedPhoto[]): number {
-  return LIMITS.photosPerPost - photos.length;
-}
-
 interface PhotoTrayProps {
   photos: AttachedPhoto[];
   picker: PhotoPicking;
-  change: PostDrafting['change'];
+  change: Change<Writing>;
 }
 
 export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElement | null {
   const { fern } = usePalette();
-  const [described, setDescribed] = useState<AttachedPhoto | null>(null);
+  const [openName, setOpenName] = useState<string | null>(null);
+  const shown = useShownPhotos(photos);
   if (photos.length === 0 && !picker.busy) return null;
-  const room = roomFor(photos);
+  const room = picker.limit - photos.length;
+  const openIndex = photos.findIndex(({ name }) => name === openName);
+  const opened = shown[openIndex];
   const openSource = picker.refused.library ? 'camera' : 'library';
 
   const remove = (name: string): void =>
@@ -41,15 +40,21 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
         photo.name === name ? { ...photo, description } : photo,
       ),
     }));
+  const move = (name: string, to: number): void =>
+    change((content) => {
+      const others = content.photos.filter((photo) => photo.name !== name);
+      const moved = content.photos.filter((photo) => photo.name === name);
+      return { photos: [...others.slice(0, to), ...moved, ...others.slice(to)] };
+    });
 
   return (
     <View className="-m-1 flex-row flex-wrap items-end">
       {photos.map((photo, index) => (
         <Thumbnail
           key={photo.name}
-          photo={photo}
+          photo={shown[index] as Photo}
           number={index + 1}
-          onDescribe={() => setDescribed(photo)}
+          onDescribe={() => setOpenName(photo.name)}
           onRemove={() => remove(photo.name)}
         />
       ))}
@@ -64,7 +69,7 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
         <Slot>
           <Touchable
             aria-label="Add a photo"
-            onPress={() => picker.pick(openSource, room)}
+            onPress={() => picker.pick(openSource)}
             className={OPEN_TILE}
           >
             <Icon glyph={Plus} />
@@ -72,13 +77,15 @@ export function PhotoTray({ photos, picker, change }: PhotoTrayProps): ReactElem
         </Slot>
       )}
       <AppText kind="smallFigure" tone="faded" className="ml-auto p-1">
-        {photos.length} of {LIMITS.photosPerPost}
+        {photos.length} of {picker.limit}
       </AppText>
-      {described && (
+      {opened && openName && (
         <DescribeDialog
-          photo={described}
-          onSave={(description) => describe(described.name, description)}
-          onClose={() => setDescribed(null)}
+          photo={opened}
+          place={{ index: openIndex, count: photos.length }}
+          onSave={(description) => describe(openName, description)}
+          onMove={(to) => move(openName, to)}
+          onClose={() => setOpenName(null)}
         />
       )}
     </View>
@@ -91,14 +98,13 @@ function Slot({ children }: { children: ReactNode }): ReactElement {
 }
 
 interface ThumbnailProps {
-  photo: AttachedPhoto;
+  photo: Photo;
   number: number;
   onDescribe: () => void;
   onRemove: () => void;
 }
 
 function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): ReactElement {
-  const uri = usePhotoUri(photo.name);
   const { description } = photo;
   return (
     <Slot>
@@ -111,7 +117,7 @@ function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): Rea
         onPress={onDescribe}
         className="flex-1 overflow-hidden rounded-chip bg-well"
       >
-        <Image source={uri} accessibilityLabel="" style={{ flex: 1 }} />
+        <PhotoPreview photo={photo} style={{ flex: 1 }} />
         <View className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-0.5 bg-black/70 py-0.5">
           {description ? <Icon glyph={Check} tone="white" size={12} /> : null}
           <AppText kind="caption" tone="white" numberOfLines={1} className="shrink">

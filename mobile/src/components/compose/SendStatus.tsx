@@ -1,17 +1,24 @@
+import { SUSPENDED } from '@nature-guide/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable, AppText, type TextTone } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { serverNow } from '@/lib/api/serverTime';
 import {
   CANNOT_SAVE,
+  hasNowhereToGo,
   isNotSent,
-  type PendingComment,
-  type PendingPost,
+  needsAuthor,
+  type Pending,
+  type Refusal,
   type SendState,
+  type WrittenItem,
 } from '@/lib/outbox';
-import { askToConfirm } from '@/runtime/screen';
+import { askToDiscard } from '@/runtime/discarding';
 import { withAccount } from '@/runtime/signInGate';
+import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
+import { copyWords, startEditing } from './editActions';
 
 const WAITS = {
   offline: 'Sends when you are back online',
@@ -30,70 +37,89 @@ function sentenceFor(status: SendState): string {
         hour: 'numeric',
         minute: '2-digit',
       });
-      return `${status.message} This one goes out by itself at ${time}.`;
+      const isToday =
+        new Date(status.until).toDateString() === new Date(serverNow()).toDateString();
+      return `${status.message} This one goes out by itself ${isToday ? '' : 'tomorrow '}at ${time}.`;
     }
     case 'signed_out':
       return 'Sign in to send';
+    case 'editing':
+      return 'Edit not finished – tap to go on';
     case 'failed':
     case 'refused':
-      return 'Not sent – tap to retry';
+      return 'edition' in status && status.edition ? 'Use this version' : 'Not sent – tap to retry';
   }
 }
 
 interface SendStatusProps {
-  pending: PendingPost | PendingComment;
-  onEdit: () => void;
+  pending: Pending<WrittenItem>;
+  /** The id of the published post that this is an edit of. */
+  postId?: string;
 }
 
-/** Says where a queued post or comment stands, and offers what can be done with it. */
-export function SendStatus({ pending: { item, status }, onEdit }: SendStatusProps): ReactElement {
-  const { outbox } = useAccount();
+/** Says where a queued post, comment or edit stands, and offers what can be done with it. */
+export function SendStatus({ pending: { item, status }, postId }: SendStatusProps): ReactElement {
+  const account = useAccount();
   const noun = item.kind;
   const sentence = sentenceFor(status);
-  const needsTap = isNotSent(status) || status.state === 'signed_out';
-
-  async function discard(): Promise<void> {
-    const isSure = await askToConfirm({
-      title: `Discard this ${noun}?`,
-      message: 'It will not be sent, and cannot be brought back.',
-      action: 'Discard',
-    });
-    if (isSure) await outbox.discard(item.key).catch(() => showToast(CANNOT_SAVE, 'problem'));
-  }
+  const isStranded = hasNowhereToGo(status);
+  const edit = (): void => void startEditing(item, postId);
+  const retry = (): void =>
+    withAccount(noun, ({ outbox }) =>
+      outbox.retry(item.key).catch(() => showToast(CANNOT_SAVE, 'problem')),
+    );
 
   return (
     <View className="gap-1">
       {status.state === 'sending' && status.progress > 0 && <Progress fraction={status.progress} />}
-      {status.state === 'refused' && (
-        <AppText role="alert" kind="small" tone="berry">
-          {status.message}
-        </AppText>
-      )}
+      {status.state === 'refused' && <Reason refusal={status} />}
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <View role="status" className="shrink grow items-start">
-          {needsTap ? (
-            <Action
-              label={sentence}
-              tone={isNotSent(status) ? 'berry' : 'amber'}
-              onPress={() => withAccount(noun, () => outbox.retry(item.key))}
-            />
-          ) : (
-            <AppText kind="small" tone={status.state === 'limited' ? 'amber' : 'faded'}>
-              {sentence}
-            </AppText>
-          )}
-        </View>
+        {!isStranded && (
+          <View role="status" className="shrink grow items-start">
+            {needsAuthor(status) || status.state === 'signed_out' ? (
+              <Action
+                label={sentence}
+                tone={isNotSent(status) ? 'berry' : 'amber'}
+                onPress={status.state === 'editing' ? edit : retry}
+              />
+            ) : (
+              <AppText kind="small" tone={status.state === 'limited' ? 'amber' : 'faded'}>
+                {sentence}
+              </AppText>
+            )}
+          </View>
+        )}
         <View className="flex-row gap-1">
           <Action
             label="Discard"
-            spoken={`Discard ${noun}`}
+            spoken={`Discard ${item.isPublished && !isStranded ? 'changes' : noun}`}
             tone="faded"
-            onPress={() => void discard()}
+            onPress={() => void askToDiscard(account, item.key)}
           />
-          <Action label="Edit" spoken={`Edit ${noun}`} tone="fern" onPress={onEdit} />
+          {isStranded ? (
+            <Action
+              label="Copy"
+              spoken={`Copy ${noun}`}
+              tone="fern"
+              onPress={() => void copyWords(item.content.text)}
+            />
+          ) : (
+            <Action label="Edit" spoken={`Edit ${noun}`} tone="fern" onPress={edit} />
+          )}
         </View>
       </View>
     </View>
+  );
+}
+
+function Reason({ refusal: { code, message } }: { refusal: Refusal }): ReactElement {
+  const suspension = useSession(({ profile }) => profile?.suspended)
+    ? 'Your account is suspended, so this stays on your device for now.'
+    : 'This waited while your account was suspended. Send it if you still want to.';
+  return (
+    <AppText role="alert" kind="small" tone="berry">
+      {code === SUSPENDED ? suspension : message}
+    </AppText>
   );
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
 import { queryKeys } from '@/lib/api/queryKeys';
+import { photoPicker } from '@/lib/photos/picker';
 import { useConnectivity } from '@/store/connectivity';
 import { useSession } from '@/store/session';
 import { afterDrawing } from '@/utils/frames';
@@ -14,6 +15,7 @@ function Prefetch(): ReactElement | null {
   useAppConfig();
   useOutings();
   useSpecies();
+  useEffect(() => photoPicker.prefetch(), []);
   // A queued post shows its author's avatar, which has to be fetched while there is a signal.
   return (
     profile && (

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/ui';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { setScreenState } from '@/runtime/screen';
-import type { ViewablePhoto } from '@/store/screen';
+import type { ViewablePhoto, Viewing } from '@/store/screen';
 import { photoLabel } from './photoLabel';
 import { Picture } from './Picture';
 
 /** Takes its full size before any photo loads. A tap opens the viewer. */
-export function PhotoGrid({ photos }: { photos: ViewablePhoto[] }): ReactElement | null {
+export function PhotoGrid({ photos, owner }: Omit<Viewing, 'startIndex'>): ReactElement | null {
   const layout = layOutPhotos(photos);
   if (!layout) return null;
   return (
@@ -20,7 +20,7 @@ export function PhotoGrid({ photos }: { photos: ViewablePhoto[] }): ReactElement
       {layout.columns.map(({ isLead, tiles }, column) => (
         <View key={column} className={`gap-0.5 ${isLead ? 'flex-[3]' : 'flex-[2]'}`}>
           {tiles.map(({ index }) => (
-            <Tile key={index} photos={photos} index={index} large={isLead} />
+            <Tile key={index} photos={photos} owner={owner} index={index} large={isLead} />
           ))}
         </View>
       ))}
@@ -30,10 +30,10 @@ export function PhotoGrid({ photos }: { photos: ViewablePhoto[] }): ReactElement
 
 function Tile({
   photos,
+  owner,
   index,
   large,
-}: {
-  photos: ViewablePhoto[];
+}: Omit<Viewing, 'startIndex'> & {
   index: number;
   large: boolean;
 }): ReactElement {
@@ -42,7 +42,7 @@ function Tile({
   return (
     <Touchable
       aria-label={photoLabel(photos, index)}
-      onPress={() => setScreenState({ viewing: { photos, startIndex: index } })}
+      onPress={() => setScreenState({ viewing: { photos, owner, startIndex: index } })}
       className="flex-1 bg-well"
     >
       <View className="flex-1" style={{ backgroundColor: photo.color }}>

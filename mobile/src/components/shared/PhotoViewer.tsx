@@ -1,8 +1,9 @@
+import type { Comment, Post } from '@nature-guide/contract';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,6 +15,8 @@ import {
   type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
 import { IconButton, Overlay, AppText } from '@/components/ui';
+import { usePost } from '@/hooks/usePost';
+import { useThread } from '@/hooks/useThread';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { setScreenState } from '@/runtime/screen';
 import type { ViewablePhoto, Viewing } from '@/store/screen';
@@ -21,6 +24,9 @@ import { photoLabel } from './photoLabel';
 import { Picture } from './Picture';
 
 const PULL_TO_CLOSE = 100;
+const LEAST_ZOOM = 6;
+/** How many screens a photo's short side can be made to fill, so that a long one can be read. */
+const SHORT_SIDE_SCREENS = 1.25;
 const CONTROL = 'bg-black/60';
 
 function closePhotoViewer(): void {
@@ -32,8 +38,35 @@ function closeWhenPulledDown({ translateY, released }: VerticalPullOptions): voi
   if (released && translateY > PULL_TO_CLOSE) scheduleOnRN(closePhotoViewer);
 }
 
+/** `present` is undefined while it is being read, and null once it has gone. */
+function useCloseWhenGone(
+  opened: Post | Comment,
+  present: Post | Comment | null | undefined,
+): null {
+  const isGone =
+    present === null ||
+    (present !== undefined &&
+      (present.hidden !== null ||
+        opened.photoUrls.some((url) => !present.photoUrls.includes(url))));
+  useEffect(() => {
+    if (isGone) closePhotoViewer();
+  }, [isGone]);
+  return null;
+}
+
+function PostWatch({ post }: { post: Post }): null {
+  return useCloseWhenGone(post, usePost(post.id).data);
+}
+
+function CommentWatch({ comment }: { comment: Comment }): null {
+  const post = usePost(comment.postId).data;
+  const { thread } = useThread(comment.postId);
+  const present = thread && (thread.comments.find(({ id }) => id === comment.id) ?? null);
+  return useCloseWhenGone(comment, post && present);
+}
+
 /** Shows photos whole, with swipe, pinch and double-tap zoom, and a pull down to close. */
-export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
+export function PhotoViewer({ photos, startIndex, owner }: Viewing): ReactElement {
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(startIndex);
   const screen = useWindowDimensions();
@@ -46,6 +79,13 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
   const closeWhenPannedDown = ({ translationX, translationY }: PanGestureEvent): void => {
     const isPull = translationY > Math.max(PULL_TO_CLOSE, Math.abs(translationX));
     if (isPull && gallery.current?.getState().scale === 1) closePhotoViewer();
+  };
+
+  const largestSizeOf = (photo: ViewablePhoto): { width: number; height: number } => {
+    const { width, height } = fitContainer(photo.width / photo.height, screen);
+    const fillsShortSide = Math.min(screen.width, screen.height) / Math.min(width, height);
+    const zoom = Math.max(LEAST_ZOOM, fillsShortSide * SHORT_SIDE_SCREENS);
+    return { width: width * zoom, height: height * zoom };
   };
 
   const renderPhoto = (photo: ViewablePhoto, position: number): ReactElement => (
@@ -66,6 +106,7 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
   return (
     <Overlay label="Photo viewer" onClose={closePhotoViewer}>
       <StatusBar style="light" />
+      {owner && ('postId' in owner ? <CommentWatch comment={owner} /> : <PostWatch post={owner} />)}
       <View className="flex-1 bg-[#0C0B0A]">
         <Gallery
           ref={gallery}
@@ -73,6 +114,7 @@ export function PhotoViewer({ photos, startIndex }: Viewing): ReactElement {
           initialIndex={startIndex}
           keyExtractor={(photo) => photo.url}
           renderItem={renderPhoto}
+          maxScale={photos.map(largestSizeOf)}
           tapOnEdgeToItem={false}
           onIndexChange={setIndex}
           onVerticalPull={closeWhenPulledDown}

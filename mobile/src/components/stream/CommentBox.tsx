@@ -1,84 +1,119 @@
-import { TEXT_RULES, textLength, textProblem, type Post } from '@nature-guide/contract';
-import Leaf from 'lucide-react-native/icons/leaf';
+import {
+  TEXT_RULES,
+  textLength,
+  textProblem,
+  type Post,
+  type SpeciesLabel,
+} from '@nature-guide/contract';
+import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
-import { SpeciesPicker } from '@/components/compose/SpeciesPicker';
-import { Chip, Field, Icon, LengthCounter, SwitchRow, Touchable } from '@/components/ui';
-import { useCommentDraft } from '@/hooks/useCommentDraft';
-import { CANNOT_SAVE } from '@/lib/outbox';
+import { askForName } from '@/components/account/NamePrompt';
+import { CommentMarks, useMayName } from '@/components/compose/CommentMarks';
+import { PhotoMessages, PhotoSourceButtons } from '@/components/compose/PhotoSourceButtons';
+import { PhotoTray } from '@/components/compose/PhotoTray';
+import { Field, Icon, IconButton, LengthCounter, Touchable } from '@/components/ui';
+import { useCommentDraft, type CommentEntry } from '@/hooks/useDraft';
+import { usePhotoPicking } from '@/hooks/usePhotoPicking';
+import { blankComment, CANNOT_SAVE } from '@/lib/outbox';
 import type { Account } from '@/runtime/account';
 import { withAccount } from '@/runtime/signInGate';
-import { useSession } from '@/store/session';
+import { replaceDraft } from '@/runtime/writing';
 import { showToast } from '@/store/toast';
-import { mayAnswer } from './PostCard';
+import { AgreeChips } from './AgreeChips';
 
 const COUNTER_SHOWS_FROM = 400;
 
 interface CommentBoxProps {
   post: Post;
   inputRef: Ref<TextInput>;
-  autoFocus: boolean;
+  /** Which button led here. It puts the cursor in the box, and sets "This answers it". */
+  opensAs?: CommentEntry;
   onAdded: () => void;
 }
 
-export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxProps): ReactElement {
-  const { text, isAnswer, species, change, clear } = useCommentDraft(post.id);
-  const [isPickingSpecies, setIsPickingSpecies] = useState(false);
-  const canAnswer = useSession((session) => mayAnswer(session, post));
+export function CommentBox({ post, inputRef, opensAs, onAdded }: CommentBoxProps): ReactElement {
+  const mayName = useMayName(post);
+  const mayAnswer = mayName && post.isQuestion;
+  // Whatever follows an answer is a plain comment, until its author says otherwise.
+  const [hasSent, setHasSent] = useState(false);
+  const draft = useCommentDraft(post.id, mayAnswer && !hasSent ? opensAs : undefined);
+  const { content, change } = draft;
+  const { text, photos } = content;
+  // Only marks that are in sight are sent, so a sign-in on the way cannot make this an answer.
+  const species = mayName ? content.species : null;
+  const isAnswer = mayAnswer && (content.isAnswer || species !== null);
+
+  const picker = usePhotoPicking({ ...draft.slot, use: 'comment' });
+  const [showsSources, setShowsSources] = useState(false);
+  if (showsSources && picker.busy) setShowsSources(false);
   const isSaving = useRef(false);
   const length = textLength(text);
   const problem = textProblem(text, TEXT_RULES.comment);
+  const isReady = problem === null && !picker.busy;
 
-  const send = async ({ outbox }: Account): Promise<void> => {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    try {
-      await outbox.addComment({
-        postId: post.id,
-        text,
-        isAnswer,
-        species: isAnswer ? species : null,
-      });
-      clear();
-      onAdded();
-    } catch {
-      showToast(CANNOT_SAVE, 'problem');
-    } finally {
-      isSaving.current = false;
-    }
-  };
+  const submit = (queue: (account: Account) => Promise<void>): void =>
+    withAccount('comment', async (account) => {
+      if (isSaving.current) return;
+      isSaving.current = true;
+      try {
+        if (!(await askForName())) return;
+        await queue(account);
+        setHasSent(true);
+        onAdded();
+      } catch {
+        showToast(CANNOT_SAVE, 'problem');
+      } finally {
+        isSaving.current = false;
+      }
+    });
 
+  const send = (): void =>
+    submit(async (account) => {
+      const comment = { postId: post.id, text, photos, isAnswer, species };
+      await account.outbox.addComment(comment, draft.stored?.key);
+      picker.dismissMessages();
+      void replaceDraft(account, draft.slot.name, null);
+    });
+
+  const agree = (named: SpeciesLabel): void =>
+    submit(({ outbox }) =>
+      outbox.addComment({
+        ...blankComment(post.id),
+        text: `I agree: ${named.commonName}.`,
+        isAnswer: post.isQuestion,
+        species: named,
+      }),
+    );
+
+  const prompt = photos.length > 0 ? 'Add a few words' : 'Add a comment';
   return (
     <>
-      {canAnswer && (
-        <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2">
-          <SwitchRow
-            title="This answers it"
-            value={isAnswer}
-            onChange={(value) => change({ isAnswer: value })}
-            className="-mx-3 min-w-52 grow"
-          />
-          {isAnswer && (
-            <Chip
-              glyph={Leaf}
-              tone="fern"
-              label={species?.commonName ?? 'Name the species'}
-              onPress={() => setIsPickingSpecies(true)}
-            />
-          )}
-        </View>
-      )}
+      <CommentMarks post={post} content={{ ...content, isAnswer, species }} change={change}>
+        {!species && <AgreeChips post={post} onAgree={agree} />}
+      </CommentMarks>
+      {showsSources && <PhotoSourceButtons picker={picker} />}
+      <PhotoMessages picker={picker} />
+      <PhotoTray photos={photos} picker={picker} change={change} />
       <View className="flex-row items-end gap-2">
+        <IconButton
+          glyph={Camera}
+          label="Add photos"
+          aria-expanded={showsSources}
+          tone={showsSources ? 'fern' : 'faded'}
+          className="-mx-2"
+          onPress={() => setShowsSources(!showsSources)}
+        />
         <View className="flex-1">
           <Field
             ref={inputRef}
             label="Comment"
-            placeholder={canAnswer && isAnswer ? 'Write your answer' : 'Add a comment'}
+            placeholder={isAnswer ? 'Write your answer' : prompt}
             multiline
-            autoFocus={autoFocus}
+            autoFocus={opensAs !== undefined}
             value={text}
-            onChangeText={(typed) => change({ text: typed })}
+            onChangeText={(typed) => change(() => ({ text: typed }))}
             problem={length > 0 ? problem : null}
             className="max-h-32 web:[field-sizing:content]"
             footer={
@@ -90,20 +125,13 @@ export function CommentBox({ post, inputRef, autoFocus, onAdded }: CommentBoxPro
         </View>
         <Touchable
           aria-label="Send comment"
-          disabled={problem !== null}
-          onPress={() => withAccount('comment', send)}
-          className={`size-11.5 items-center justify-center rounded-full ${problem ? 'bg-well' : 'bg-fern'}`}
+          disabled={!isReady}
+          onPress={send}
+          className={`size-11.5 items-center justify-center rounded-full ${isReady ? 'bg-fern' : 'bg-well'}`}
         >
-          <Icon glyph={SendHorizontal} tone={problem ? 'faded' : 'onFill'} />
+          <Icon glyph={SendHorizontal} tone={isReady ? 'onFill' : 'faded'} />
         </Touchable>
       </View>
-      {isPickingSpecies && (
-        <SpeciesPicker
-          selected={species}
-          onPick={(picked) => change({ species: picked })}
-          onClose={() => setIsPickingSpecies(false)}
-        />
-      )}
     </>
   );
 }

@@ -2,10 +2,12 @@ import type { Comment, SpeciesLabel } from '@nature-guide/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { EditStatus } from '@/components/compose/EditStatus';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
 import { AppText, IconButton } from '@/components/ui';
+import { useEdited } from '@/hooks/useEdited';
 import { HiddenBanner } from './HiddenBanner';
 import { openItemMenu } from './itemActions';
 import { PostTags } from './PostTags';
@@ -24,10 +26,11 @@ interface CommentRowProps {
 }
 
 export const CommentRow = memo(function CommentRow({
-  comment,
+  comment: published,
   isMarked,
   namedNow,
 }: CommentRowProps): ReactElement {
+  const comment = useEdited(published);
   const surface = comment.isAnswer ? 'border-line bg-paper pb-3' : 'border-transparent';
   return (
     <View
@@ -55,7 +58,7 @@ export const CommentRow = memo(function CommentRow({
       <HiddenBanner hidden={comment.hidden} />
       <View className="gap-2.5 pl-13">
         <FoldedText text={comment.text} isWhole />
-        {!comment.hidden && <PhotoGrid photos={comment.photos} />}
+        {!comment.hidden && <PhotoGrid photos={comment.photos} owner={published} />}
         {comment.species && namedNow && namedNow.id !== comment.species.id ? (
           <AppText kind="small" tone="faded">
             Named {comment.species.commonName}, and now says {namedNow.commonName}.
@@ -64,6 +67,7 @@ export const CommentRow = memo(function CommentRow({
           <PostTags species={comment.species} />
         )}
       </View>
+      <EditStatus published={published} />
     </View>
   );
 });

@@ -2,6 +2,7 @@ import { REPORT_REASONS, shownName } from '@nature-guide/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
@@ -17,6 +18,7 @@ import {
   canRemove,
   closeItemMenu,
   deleteItem,
+  editItem,
   hideItem,
   kindOf,
   sendReport,
@@ -107,13 +109,22 @@ export function ItemMenu(): ReactElement | null {
     >
       <View className="px-1">
         {isMine ? (
-          <Row
-            glyph={Trash}
-            tone="berry"
-            title={`Delete ${kind}`}
-            trailing={null}
-            onPress={() => void deleteItem(item)}
-          />
+          <>
+            <Row
+              glyph={Pencil}
+              tone="fern"
+              title={`Edit ${kind}`}
+              trailing={null}
+              onPress={() => editItem(item)}
+            />
+            <Row
+              glyph={Trash}
+              tone="berry"
+              title={`Delete ${kind}`}
+              trailing={null}
+              onPress={() => void deleteItem(item)}
+            />
+          </>
         ) : (
           <>
             <ModeratorRows item={item} />

@@ -3,15 +3,18 @@ import { View } from 'react-native';
 import { SendStatus } from '@/components/compose/SendStatus';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
+import { PhotoGrid } from '@/components/shared/PhotoGrid';
 import { Badge, Card } from '@/components/ui';
+import { useShownPhotos } from '@/hooks/useShownPhotos';
 import { isNotSent, type PendingComment } from '@/lib/outbox';
 import { useSession } from '@/store/session';
-import { openCommentEditor } from './CommentEditor';
+import { PostTags } from './PostTags';
 
 export function PendingCommentRow({ pending }: { pending: PendingComment }): ReactElement | null {
   const profile = useSession((session) => session.profile);
-  if (!profile) return null;
   const { item, status } = pending;
+  const photos = useShownPhotos(item.content.photos);
+  if (!profile) return null;
   return (
     <Card
       role="article"
@@ -22,13 +25,15 @@ export function PendingCommentRow({ pending }: { pending: PendingComment }): Rea
         <Byline
           author={profile}
           time={new Date(item.createdAt).toISOString()}
-          badges={<Badge label="Comment" tone="faded" />}
+          badges={<Badge label={item.content.isAnswer ? 'Answer' : 'Comment'} tone="faded" />}
         />
       </View>
-      <View className="pl-13">
+      <View className="gap-2.5 pl-13">
         <FoldedText text={item.content.text} />
+        <PhotoGrid photos={photos} />
+        <PostTags species={item.content.species} />
       </View>
-      <SendStatus pending={pending} onEdit={() => openCommentEditor(item)} />
+      <SendStatus pending={pending} />
     </Card>
   );
 }

@@ -5,11 +5,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { EditStatus } from '@/components/compose/EditStatus';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
 import { Badge, Card, IconButton, Touchable } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
+import { useEdited } from '@/hooks/useEdited';
 import { useNow } from '@/hooks/useNow';
 import { useSession, type Session } from '@/store/session';
 import { AnswerPreview } from './AnswerPanel';
@@ -35,7 +37,11 @@ interface PostCardProps {
   onComment?: () => void;
 }
 
-export const PostCard = memo(function PostCard({ post, onComment }: PostCardProps): ReactElement {
+export const PostCard = memo(function PostCard({
+  post: published,
+  onComment,
+}: PostCardProps): ReactElement {
+  const post = useEdited(published);
   const now = useNow();
   const awaitsMyAnswer = useSession((session) => !post.isAnswered && mayAnswer(session, post));
   const timeZone = useAppConfig({ enabled: false })?.region.timeZone;
@@ -80,13 +86,14 @@ export const PostCard = memo(function PostCard({ post, onComment }: PostCardProp
       </View>
       <HiddenBanner hidden={post.hidden} />
       <FoldedText text={post.text} isWhole={!isInFeed} onPress={isInFeed ? open : undefined} />
-      {!post.hidden && <PhotoGrid photos={post.photos} />}
+      {!post.hidden && <PhotoGrid photos={post.photos} owner={published} />}
       <PostTags
         outing={post.outing}
         hidePlace={post.hidePlace}
         species={post.namingCount === 0 ? post.species : null}
         isGuess={post.isQuestion}
       />
+      <EditStatus published={published} />
       {isInFeed && <AnswerPreview post={post} onPress={open} />}
       {!post.hidden && (
         <PostActions

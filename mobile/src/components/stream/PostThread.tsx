@@ -110,12 +110,7 @@ export function PostThread({ post, opensAs, target }: ThreadEntry & { post: Post
       actions={hasAnswered && <NextQuestion answered={post} />}
       footer={
         !post.hidden && (
-          <CommentBox
-            post={post}
-            inputRef={input}
-            autoFocus={opensAs !== undefined}
-            onAdded={showNewComment}
-          />
+          <CommentBox post={post} inputRef={input} opensAs={opensAs} onAdded={showNewComment} />
         )
       }
     >

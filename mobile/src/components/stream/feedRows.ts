@@ -1,5 +1,5 @@
 import type { FeedScope, Post } from '@nature-guide/contract';
-import type { PendingComment, PendingPost } from '@/lib/outbox';
+import { needingOwnRow, type PendingComment, type PendingPost } from '@/lib/outbox';
 
 export type FeedRow =
   | { type: 'offline'; key: string }
@@ -23,7 +23,7 @@ interface RowSources {
   pendingPosts: PendingPost[];
   /** Shown on the main stream too, since their post may be gone or never opened again. */
   stuckComments: PendingComment[];
-  /** Posts that the author has discarded or rewritten, of which the server has not heard yet. */
+  /** Posts that the author has discarded, of which the server has not heard yet. */
   discardedKeys: string[];
   isCutOff: boolean;
 }
@@ -38,7 +38,7 @@ export function feedRows({
 }: RowSources): FeedRow[] {
   const isMainStream = scope.filter === 'all' && !scope.outingId && !scope.speciesTagId;
   const rows: FeedRow[] = [
-    ...pendingPosts
+    ...needingOwnRow(pendingPosts, posts)
       .filter((pending) => willAppearIn(pending, scope))
       .map((pending): FeedRow => ({ type: 'pending', key: pending.item.key, pending })),
     ...(isMainStream ? stuckComments : []).map((pending): FeedRow => ({

@@ -6,12 +6,17 @@ import {
   type ReportReason,
   type ReportTarget,
 } from '@nature-guide/contract';
+import { startEditing } from '@/components/compose/editActions';
 import { decide } from '@/hooks/useModeration';
 import { hasStatus } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/queryKeys';
+import { findWritten } from '@/lib/outbox';
+import { toEditable } from '@/lib/outbox/edits';
 import type { Account } from '@/runtime/account';
 import { askToConfirm, setScreenState } from '@/runtime/screen';
+import { currentAccount } from '@/runtime/session';
 import { withAccount } from '@/runtime/signInGate';
+import { discard } from '@/runtime/writing';
 import type { MenuItem } from '@/store/screen';
 import { showToast } from '@/store/toast';
 
@@ -65,18 +70,27 @@ export function canRemove({ id, queryClient }: Account, item: MenuItem): boolean
   return queryClient.getQueryData<Post | null>(queryKeys.post(item.postId))?.profileId === id;
 }
 
+/** Goes on from an edit that is still in the queue, if there is one. */
+export function editItem(item: MenuItem): void {
+  closeItemMenu();
+  const queued = findWritten(currentAccount().pending.getState().pending, item.submissionKey);
+  void startEditing(queued?.item ?? toEditable(item), 'postId' in item ? undefined : item.id);
+}
+
 export async function deleteItem(item: MenuItem): Promise<void> {
   closeItemMenu();
   const isComment = 'postId' in item;
+  const hasEdit = findWritten(currentAccount().pending.getState().pending, item.submissionKey);
   const confirmed = await askToConfirm({
-    title: `Delete this ${kindOf(item)}?`,
+    title: `Delete this ${kindOf(item)}${hasEdit ? ' and your unsent changes' : ''}?`,
     message: isComment
       ? 'This cannot be undone.'
       : 'Its photos and comments go with it. This cannot be undone.',
     action: 'Delete',
   });
   if (!confirmed) return;
-  withAccount('expired', async ({ api, liveCache }) => {
+  withAccount('expired', async (account) => {
+    const { api, liveCache } = account;
     showToast('Deleting…', 'info');
     await (isComment ? api.deleteComment(item.id) : api.deletePost(item.id)).catch(
       (error: unknown) => {
@@ -89,6 +103,7 @@ export async function deleteItem(item: MenuItem): Promise<void> {
         ? { type: 'comment.removed', postId: item.postId, commentId: item.id }
         : { type: 'post.removed', postId: item.id },
     );
+    if (item.submissionKey) await discard(account, toEditable(item));
     showToast(isComment ? 'Comment deleted' : 'Post deleted');
   });
 }

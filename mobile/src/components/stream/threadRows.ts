@@ -1,6 +1,6 @@
 import type { Comment } from '@nature-guide/contract';
 import type { Thread } from '@/lib/live/thread';
-import type { PendingComment } from '@/lib/outbox';
+import { needingOwnRow, type PendingComment } from '@/lib/outbox';
 
 export type ThreadRow = { key: string; sequence: number } & (
   | { type: 'comment'; comment: Comment }
@@ -8,7 +8,7 @@ export type ThreadRow = { key: string; sequence: number } & (
   | { type: 'pending'; pending: PendingComment }
 );
 
-/** `discardedKeys` are those of comments that the author has discarded or rewritten, unknown to the server. */
+/** `discardedKeys` are those of comments that the author has discarded, unknown to the server. */
 export function threadRows(
   thread: Thread | undefined,
   pendingComments: PendingComment[],
@@ -25,7 +25,7 @@ export function threadRows(
         sequence: comment.sequence,
         comment,
       })),
-    ...pendingComments.map((pending): ThreadRow => ({
+    ...needingOwnRow(pendingComments, comments).map((pending): ThreadRow => ({
       type: 'pending',
       key: pending.item.key,
       sequence: Number.MAX_SAFE_INTEGER,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { CommentItem } from './items';
-import { postOf } from './testing/phone';
+import { commentOf, postOf } from './testing/phone';
 import { withRealServer } from './testing/server';
 
 const { start, postByAnother } = withRealServer();
@@ -28,7 +28,7 @@ describe.each(['lose reply', 'drop', 'hold'] as const)(
     it('an edit is neither lost nor posted beside the first text', async () => {
       const { me, phone, network, app, letLateRequestsArrive } = await notSent();
       const photos = [app.firstPost.content.photos[1], await phone.takePhoto(12)];
-      await app.outbox.editPost(app.firstPost, postOf('Heron', photos));
+      await app.outbox.saveEdit({ ...app.firstPost, content: postOf('Heron', photos) });
       await letLateRequestsArrive();
       expect(await me.posts()).toMatchObject([
         { text: 'Heron', photos: [{ width: 11 }, { width: 12 }] },
@@ -55,7 +55,7 @@ describe('edits', () => {
     await app.outbox.addPost(postOf('Herron'));
     const opened = app.firstPost;
     await phone.settle();
-    await app.outbox.editPost(opened, postOf('Heron'));
+    await app.outbox.saveEdit({ ...opened, content: postOf('Heron') });
     await phone.settle();
     expect(await me.texts()).toEqual(['Heron']);
   });
@@ -66,7 +66,7 @@ describe('edits', () => {
     await app.outbox.addPost(postOf('Herron'));
     await phone.settle();
     app.outbox.setOnline(false);
-    await app.outbox.editPost(app.firstPost, postOf('Heron'));
+    await app.outbox.saveEdit({ ...app.firstPost, content: postOf('Heron') });
     app.outbox.noteArrived((await me.posts())[0]);
     expect(app.firstPost.content.text).toBe('Heron');
   });
@@ -76,14 +76,14 @@ describe('edits', () => {
     const postId = await postByAnother();
     network.fateOf = () => 'lose reply';
     for (const text of ['A racoon', 'Oops']) {
-      await app.outbox.addComment({ postId, text, isAnswer: false, species: null });
+      await app.outbox.addComment(commentOf(postId, text));
     }
     await phone.wait(60);
     expect(await me.comments(postId)).toHaveLength(2);
 
     network.fateOf = () => 'pass';
     const [first, second] = app.pending.map(({ item }) => item as CommentItem);
-    await app.outbox.editComment(first, { text: 'A raccoon' });
+    await app.outbox.saveEdit({ ...first, content: commentOf(postId, 'A raccoon') });
     await app.outbox.discard(second.key);
     await phone.settle();
     expect(await me.comments(postId)).toMatchObject([{ text: 'A raccoon' }]);

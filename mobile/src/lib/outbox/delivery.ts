@@ -1,8 +1,10 @@
+import type { Comment, Post } from '@nature-guide/contract';
 import { ApiError } from '../api/client';
-import type { Delivery, OutboxItem, PostItem } from './items';
+import type { Delivery, OutboxItem, WrittenItem } from './items';
 import type { OutboxApi } from './ports';
+import type { Progress } from './storedQueue';
 
-/** Only a post that waited this long says when it was written, since the device's clock may be wrong. */
+/** Only a post that waited this long says when it was written. */
 const LONG_WAIT_MS = 60 * 60 * 1000;
 
 export interface Attempt {
@@ -11,7 +13,16 @@ export interface Attempt {
   now(): number;
   deviceId: Promise<string>;
   onProgress(fraction: number): void;
-  remember(item: PostItem): Promise<void>;
+  remember(progress: Progress): Promise<void>;
+}
+
+const refusal = (code: string, message: string): ApiError =>
+  new ApiError('refused', null, { code, message });
+
+export function deliveryOf(arrived: Post | Comment): Delivery {
+  return 'postId' in arrived
+    ? { kind: 'comment', comment: arrived }
+    : { kind: 'post', post: arrived };
 }
 
 /** Makes one attempt to bring an item to the server. Repeating it is always safe. */
@@ -20,11 +31,12 @@ export async function deliver(item: OutboxItem, attempt: Attempt): Promise<Deliv
   const { key, edition } = item;
   switch (item.kind) {
     case 'post':
-      return deliverPost(item, attempt);
     case 'comment': {
-      const { species, ...content } = item.content;
-      const comment = { ...content, speciesTagId: species?.id, edition };
-      return { kind: 'comment', comment: await api.sendComment(key, comment, signal) };
+      const arrived = await sendWithPhotos(item, attempt);
+      if (edition > 0 && arrived.status === 'deleted') {
+        throw refusal('not_found', `This ${item.kind} has been deleted, so it cannot be changed.`);
+      }
+      return deliveryOf(arrived);
     }
     case 'like': {
       const { postId, liked } = item;
@@ -41,36 +53,60 @@ export async function deliver(item: OutboxItem, attempt: Attempt): Promise<Deliv
   }
 }
 
-async function deliverPost(item: PostItem, attempt: Attempt): Promise<Delivery> {
-  const { text, photos, isQuestion, outing, species } = item.content;
+async function sendWithPhotos(item: WrittenItem, attempt: Attempt): Promise<Post | Comment> {
   const uploads = await uploadMissingPhotos(item, attempt);
-  const hasWaited = attempt.now() - item.createdAt > LONG_WAIT_MS;
-  const body = {
-    text,
-    photoUrls: photos.flatMap(({ name }) => uploads[name] ?? []),
-    photoDescriptions: photos.map(({ description }) => description),
-    isQuestion,
-    outingId: outing?.id,
-    speciesTagId: species?.id,
-    writtenAt: hasWaited ? new Date(item.createdAt).toISOString() : undefined,
-    edition: item.edition,
-  };
+  await attempt.remember({ sentEdition: item.edition });
   try {
-    return { kind: 'post', post: await attempt.api.sendPost(item.key, body, attempt.signal) };
+    return await send({ ...item, uploads }, attempt);
   } catch (error) {
     const missing = (error instanceof ApiError && error.body?.missingPhotoUrls) || [];
-    const kept = Object.entries(uploads).filter(([, url]) => !missing.includes(url));
+    if (item.content.photos.some(({ published }) => published && missing.includes(published.url))) {
+      const message = 'One of its photos was removed on another device. Tap Edit to take it out.';
+      throw refusal('photo_lost', message);
+    }
     // Only a photo from an earlier attempt can have been swept, which also bounds the recursion.
     if (!Object.values(item.uploads).some((url) => missing.includes(url))) throw error;
-    const reduced = { ...item, uploads: Object.fromEntries(kept) };
-    await attempt.remember(reduced);
-    return deliverPost(reduced, attempt);
+    const kept = Object.entries(uploads).filter(([, url]) => !missing.includes(url));
+    const progress = { uploads: Object.fromEntries(kept) };
+    await attempt.remember(progress);
+    return sendWithPhotos({ ...item, ...progress }, attempt);
   }
 }
 
-async function uploadMissingPhotos(item: PostItem, attempt: Attempt): Promise<PostItem['uploads']> {
+function send(item: WrittenItem, { api, signal, now }: Attempt): Promise<Post | Comment> {
+  const { text, photos, species } = item.content;
+  const shared = {
+    text,
+    photoUrls: photos.flatMap(({ name, published }) => published?.url ?? item.uploads[name] ?? []),
+    photoDescriptions: photos.map(({ description }) => description),
+    speciesTagId: species?.id,
+    edition: item.edition,
+    baseEdition: item.baseEdition,
+    device: item.series,
+  };
+  if (item.kind === 'comment') {
+    const { postId, isAnswer } = item.content;
+    return api.sendComment(item.key, { ...shared, postId, isAnswer }, signal);
+  }
+  const { isQuestion, outing, seenOn, hidePlace } = item.content;
+  const hasWaited = !item.isPublished && now() - item.createdAt > LONG_WAIT_MS;
+  const post = {
+    ...shared,
+    isQuestion,
+    hidePlace,
+    outingId: outing?.id,
+    seenOn: seenOn ?? undefined,
+    writtenAt: hasWaited ? new Date(item.createdAt).toISOString() : undefined,
+  };
+  return api.sendPost(item.key, post, signal);
+}
+
+async function uploadMissingPhotos(
+  item: WrittenItem,
+  attempt: Attempt,
+): Promise<WrittenItem['uploads']> {
   const { api, signal } = attempt;
-  const { photos } = item.content;
+  const photos = item.content.photos.filter(({ published }) => !published);
   let { uploads } = item;
   for (const [index, { name }] of photos.entries()) {
     if (uploads[name]) continue;
@@ -78,7 +114,7 @@ async function uploadMissingPhotos(item: PostItem, attempt: Attempt): Promise<Po
       attempt.onProgress((index + fraction) / photos.length);
     onProgress(0);
     uploads = { ...uploads, [name]: await api.uploadPhoto(name, { signal, onProgress }) };
-    await attempt.remember({ ...item, uploads });
+    await attempt.remember({ uploads });
     onProgress(1);
   }
   return uploads;

@@ -1,3 +1,4 @@
+export * from './drafts';
 export * from './items';
 export * from './outbox';
 export * from './ports';

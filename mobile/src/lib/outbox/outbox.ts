@@ -1,14 +1,17 @@
 import type { Comment, Post } from '@nature-guide/contract';
 import { toServerTime } from '../api/serverTime';
+import { deliveryOf } from './delivery';
+import { nextEdition } from './edits';
 import {
   isWritten,
   likeKey,
+  unsentStanding,
   type CommentContent,
-  type CommentItem,
   type Delivery,
   type Pending,
   type PostContent,
-  type PostItem,
+  type Refusal,
+  type WrittenItem,
 } from './items';
 import type { Device, OutboxApi } from './ports';
 import { newKey } from './records';
@@ -17,6 +20,13 @@ import { TapCounter } from './taps';
 
 /** Above every edit, so that a discard wins over one made in another tab. */
 const WITHDRAWN_EDITION = Number.MAX_SAFE_INTEGER;
+
+/** An edit was saved after another tab had discarded its item. */
+export class DiscardedError extends Error {
+  constructor() {
+    super('This was discarded in another tab. Copy your words to post them afresh.');
+  }
+}
 
 /**
  * The one way in which posts, comments, likes and taken marks leave the device. The methods that
@@ -29,6 +39,7 @@ export class Outbox {
   private readonly host: SenderHost;
   private sender: Sender | null = null;
   private isOnline = true;
+  private refusal: Refusal | undefined;
   private lastCreatedAt = 0;
 
   constructor(
@@ -73,34 +84,35 @@ export class Outbox {
     this.listeners.add(listener);
   }
 
-  /** Adding one key twice gives one post. */
-  async addPost(content: PostContent, key = newKey()): Promise<void> {
-    const item: PostItem = { kind: 'post', ...this.stamp(key), content, uploads: {} };
-    await this.requireSender().queue.save(key, (present) => (present ? null : item));
+  /** While this is set, what is written waits with this refusal until its author sends it. */
+  setRefusal(refusal: Refusal | undefined): void {
+    this.refusal = refusal;
   }
 
-  /** The edit replaces the first text on the server too, should that have arrived meanwhile. */
-  async editPost(original: PostItem, content: PostContent): Promise<void> {
-    await this.requireSender().queue.save(original.key, (present, edition) => {
-      if (edition > WITHDRAWN_EDITION) return null;
-      const { uploads } = present?.kind === 'post' ? present : original;
-      const stillUsed = Object.entries(uploads).filter(([name]) =>
-        content.photos.some((photo) => photo.name === name),
-      );
-      return { ...revised(original, edition), content, uploads: Object.fromEntries(stillUsed) };
+  /** Adding one key twice gives one post. */
+  addPost(content: PostContent, key = newKey()): Promise<void> {
+    return this.add({ kind: 'post', ...this.stamp(key), ...unsentStanding(key), content });
+  }
+
+  addComment(content: CommentContent, key = newKey()): Promise<void> {
+    return this.add({ kind: 'comment', ...this.stamp(key), ...unsentStanding(key), content });
+  }
+
+  /**
+   * Queues new content for an item, queued or published. `edited` is the item as it was when the
+   * edit began, with that content.
+   */
+  async saveEdit(edited: WrittenItem): Promise<void> {
+    await this.requireSender().queue.save(edited.key, (present, freeEdition) => {
+      if (freeEdition > WITHDRAWN_EDITION) throw new DiscardedError();
+      const queued = present && isWritten(present) ? present : undefined;
+      return { ...nextEdition(edited, queued, freeEdition), refusal: this.refusal };
     });
   }
 
-  async addComment(content: CommentContent): Promise<void> {
-    const item: CommentItem = { kind: 'comment', ...this.stamp(newKey()), content };
-    await this.requireSender().queue.save(item.key, () => item);
-  }
-
-  async editComment(original: CommentItem, changes: Partial<CommentContent>): Promise<void> {
-    const content = { ...original.content, ...changes };
-    await this.requireSender().queue.save(original.key, (_, edition) =>
-      edition > WITHDRAWN_EDITION ? null : { ...revised(original, edition), content },
-    );
+  /** Takes in an edit that has just been opened or closed. */
+  async refresh(): Promise<void> {
+    await this.sender?.queue.refresh();
   }
 
   setLiked(postId: string, liked: boolean): void {
@@ -113,31 +125,42 @@ export class Outbox {
     await this.requireSender().queue.save(stamp.key, () => ({ kind: 'taken', ...stamp, outingId }));
   }
 
-  retry(key: string): void {
-    this.sender?.retry(key);
+  /** After a conflict, this sends the edit over the other device's. */
+  async retry(key: string): Promise<void> {
+    const item = this.sender?.queue.get(key);
+    if (item && isWritten(item) && item.refusal?.edition !== undefined) await this.saveEdit(item);
+    else this.sender?.retry(key);
   }
 
+  /** Also takes the item off the server, should it have arrived. */
   async discard(key: string): Promise<void> {
     const stamp = { ...this.stamp(key), edition: WITHDRAWN_EDITION };
     await this.requireSender().queue.save(key, () => ({ kind: 'withdrawal', ...stamp }));
   }
 
-  /** Settles an item whose reply was lost, when the stream or a page shows that it arrived. */
+  /** Leaves alone whatever the server has. */
+  async discardEdit(key: string): Promise<void> {
+    await this.requireSender().queue.remove(key);
+  }
+
+  /**
+   * Settles a first edition whose reply was lost, when the stream or a page shows that it arrived.
+   * An edit waits for its reply, since another device may have made one with the same number.
+   */
   noteArrived(arrived: Post | Comment): void {
-    const { submissionKey: key, edition, profileId } = arrived;
+    const { submissionKey: key, profileId } = arrived;
     const { sender } = this;
     if (key === null || profileId !== sender?.profileId) return;
     const item = sender.queue.get(key);
     // Announced only once, since a listener may call this again with the same post.
-    if (item && isWritten(item) && item.edition <= edition && !this.announced.has(item)) {
+    if (item?.edition === 0 && !this.announced.has(item)) {
       this.announced.add(item);
-      this.host.onDelivered(
-        'postId' in arrived
-          ? { kind: 'comment', comment: arrived }
-          : { kind: 'post', post: arrived },
-      );
+      this.host.onDelivered(deliveryOf(arrived));
     }
-    sender.queue.settle(key, edition);
+    sender.queue.settle(key, 0);
+    if (item && isWritten(item) && !item.isPublished) {
+      void sender.queue.amend(item, { isPublished: true });
+    }
   }
 
   /** Resolves when every read and write of storage asked for so far has ended. */
@@ -152,6 +175,13 @@ export class Outbox {
     return lastWrite;
   }
 
+  private async add(item: WrittenItem): Promise<void> {
+    const { refusal } = this;
+    await this.requireSender().queue.save(item.key, (present) =>
+      present ? null : { ...item, refusal },
+    );
+  }
+
   private requireSender(): Sender {
     if (!this.sender) throw new Error('Nothing can be queued without an account.');
     return this.sender;
@@ -161,8 +191,4 @@ export class Outbox {
     this.lastCreatedAt = Math.max(toServerTime(this.device.clock.now()), this.lastCreatedAt + 1);
     return { key, edition: 0, createdAt: this.lastCreatedAt };
   }
-}
-
-function revised<Item extends PostItem | CommentItem>(original: Item, freeEdition: number): Item {
-  return { ...original, edition: Math.max(freeEdition, original.edition + 1), refusal: undefined };
 }

@@ -91,7 +91,10 @@ describe('two browser tabs', () => {
     network.fateOf = () => 'hold';
     await app.outbox.addPost(postOf('Herron', [await phone.takePhoto(10)]));
     const second = await phone.launch(me, { isOnline: false });
-    await second.outbox.editPost(second.firstPost, { ...second.firstPost.content, text: 'Heron' });
+    await second.outbox.saveEdit({
+      ...second.firstPost,
+      content: { ...second.firstPost.content, text: 'Heron' },
+    });
     second.kill();
     network.fateOf = () => 'pass';
     await network.held[0].end('pass');
@@ -129,7 +132,7 @@ describe('stored data', () => {
     const [later] = [await phone.takePhoto(10), await phone.takePhoto(11)];
     const prefix = `${accountPrefix(me.id)}queue/`;
     phone.disk.records.set(`${prefix}damaged/0`, '{"version":1,"da');
-    phone.disk.records.set(`${prefix}later/0`, JSON.stringify({ version: 2, file: later.name }));
+    phone.disk.records.set(`${prefix}later/0`, JSON.stringify({ version: 3, file: later.name }));
     await app.outbox.addPost(postOf('Unhindered'));
     await phone.settle();
     phone.clock.time += 2 * 24 * 60 * 60 * 1000;

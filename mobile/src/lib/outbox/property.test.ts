@@ -1,95 +1,121 @@
+import type { Comment, Post } from '@nature-guide/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { isWritten, type AttachedPhoto, type WrittenItem } from './items';
-import { Phone, postOf } from './testing/phone';
+import { changeDraft, closeEdit, discard, openEdit, saveEdit } from '@/runtime/writing';
+import { editDraftName, type ContentDraft } from './drafts';
+import { toEditable } from './edits';
+import { findWritten, isWritten, type Pending, type WrittenItem } from './items';
+import { discardQuestion, signOutQuestion, withdrawnAtSignOut } from './losses';
+import { draftPrefix, eraseAccount } from './records';
+import { commentOf, Phone, postOf } from './testing/phone';
+import { labelOf, Promises, summary } from './testing/promises';
 import { withRealServer } from './testing/server';
+import { scripts, type Step } from './testing/steps';
 
 const RUNS = Number(process.env.OUTBOX_RUNS ?? 25);
 const SEED = Number(process.env.OUTBOX_SEED ?? 1);
+const WARNS_OF_DELETION = 'deleted there too';
 
 const { server, signIn, sweepUploads } = withRealServer();
 
-const pick = fc.nat(99);
-const step = <Type extends string, Fields extends object>(
-  weight: number,
-  type: Type,
-  fields = {} as { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> },
-) => ({ weight, arbitrary: fc.record<Fields>(fields).map((values) => ({ type, ...values })) });
+const choose = <Item>(items: Item[], at: number): Item | undefined => items[at % items.length];
 
-const steps = fc.array(
-  fc.oneof(
-    step(4, 'post', { photos: fc.nat(2) }),
-    step(2, 'comment'),
-    step(3, 'like', { liked: fc.boolean() }),
-    step(3, 'edit', { pick, photos: fc.nat(1) }),
-    step(1, 'discard', { pick }),
-    step(1, 'retry', { pick }),
-    step(12, 'answer', { pick, fate: fc.constant('pass' as const) }),
-    step(8, 'answer', {
-      pick,
-      fate: fc.constantFrom('drop', 'lose reply', 'lose reply', 'error 503', 'login page'),
-    }),
-    step(4, 'wait', { seconds: fc.constantFrom(1, 5, 30, 120) }),
-    step(1, 'connection', { isOnline: fc.boolean() }),
-    step(1, 'restart'),
-    step(1, 'die', { afterWrites: fc.integer({ min: 1, max: 3 }) }),
-    step(1, 'fill disk'),
-    step(1, 'expire token'),
-    step(2, 'sign in', { who: fc.nat(1) }),
-    step(1, 'sweep'),
-    step(1, 'read stream'),
-  ),
-  { minLength: 20, maxLength: 70, size: 'max' },
-);
-type Step = typeof steps extends fc.Arbitrary<(infer Each)[]> ? Each : never;
-
-/**
- * What the server may hold for one post, comment or like in the end: one outcome once the app has
- * confirmed an action, and that or the one before when the app died in the middle of it.
- */
-type Outcomes = Map<string, (string | null)[]>;
-
-const summary = (text: string, photos: { width: number }[] = []) =>
-  [text, ...photos.map(({ width }) => width)].join(' ');
-/** Every text begins with a label that its edits keep. */
-const labelOf = (text: string) => text.split(' ')[0];
+/** Deleted ones too, which the API does not list. */
+async function rowsOf(profileId: string) {
+  const read = (table: 'posts' | 'comments') =>
+    server.context.db.selectFrom(table).selectAll().where('profileId', '=', profileId).execute();
+  return [...(await read('posts')), ...(await read('comments'))];
+}
 
 async function play(script: Step[]) {
   const subs = [crypto.randomUUID(), crypto.randomUUID()];
   const accounts = await Promise.all(subs.map((sub) => signIn(sub)));
+  const tablets = await Promise.all(subs.map((sub) => signIn(sub)));
   const isExpired = [false, false];
   const topic = (await (await signIn()).post('/posts', { text: 'Topic' })).body.id as string;
-  const outcomes: Outcomes[] = accounts.map(() => new Map([['like', [null]]]));
+  /** By label, which is also the item's key. */
+  const promises = new Map<string, Promises>();
+  const likes = [[false], [false]];
+  /** The published items as the phone last saw them, which may be out of date. */
+  const onScreen = accounts.map(() => new Map<string, Post | Comment>());
   const phone = new Phone(server.url);
   const { network, disk } = phone;
-  network.fateOf = () => 'hold';
   let who = 0;
   let serial = 0;
+
+  const storedDraft = ({ label, who: owner }: Promises): ContentDraft | undefined => {
+    const record = disk.records.get(draftPrefix(accounts[owner].id) + editDraftName(label));
+    return record && JSON.parse(record).data;
+  };
+  const sentWhileOpen: unknown[] = [];
+  network.fateOf = ({ body: { text } }) => {
+    if (text && storedDraft(promises.get(labelOf(text))!)) sentWhileOpen.push(text);
+    return 'hold';
+  };
   let app = await phone.launch(accounts[who]);
 
-  const takePhotos = (count: number): Promise<AttachedPhoto[]> =>
+  const takePhotos = (count: number) =>
     Promise.all(Array.from({ length: count }, () => phone.takePhoto((serial += 1))));
-  const shown = () => app.pending.map(({ item }) => item).filter(isWritten);
-  const choose = <Item>(items: Item[], at: number): Item | undefined => items[at % items.length];
+  const cards = () => app.pending.filter(({ item }) => isWritten(item)) as Pending<WrittenItem>[];
+  const mine = () => [...promises.values()].filter((owed) => owed.who === who);
+  const published = async () => [
+    ...(await tablets[who].posts()),
+    ...(await tablets[who].comments(topic)).filter(({ submissionKey }) => submissionKey),
+  ];
 
-  async function expectOf(label: string, outcome: string | null, action: Promise<void>) {
+  /** The outcomes that are allowed once an action has ended, failed, or been cut short. */
+  async function after<Outcome>(action: Promise<unknown>) {
     let isRefused = false;
     action.catch(() => (isRefused = true));
     await phone.settle();
-    const before = outcomes[who].get(label) ?? [null];
-    if (app.process.isDead) outcomes[who].set(label, [...before, outcome]);
-    else if (!isRefused) outcomes[who].set(label, [outcome]);
     disk.isFull = false;
+    const { isDead } = app.process;
+    return (before: Outcome[], outcome: Outcome) =>
+      isDead ? [...before, outcome] : isRefused ? before : [outcome];
   }
 
-  async function edit(item: WrittenItem, newPhotos: number) {
-    const text = `${labelOf(item.content.text)} edit${(serial += 1)}`;
-    if (item.kind === 'comment') {
-      return expectOf(labelOf(text), text, app.outbox.editComment(item, { text }));
-    }
-    const photos = [...item.content.photos.slice(1), ...(await takePhotos(newPhotos))];
-    const saving = app.outbox.editPost(item, postOf(text, photos));
-    return expectOf(labelOf(text), summary(text, photos), saving);
+  function noteConflictShown(owed: Promises) {
+    if (findWritten(app.pending, owed.label)?.item.refusal?.edition)
+      owed.noteShown(`- - ${serial}`);
+  }
+
+  async function save(owed: Promises) {
+    const text = summary(storedDraft(owed)!.content);
+    const isChanged = text !== summary(storedDraft(owed)!.original!.content);
+    if (isChanged) owed.everSaved.add(text);
+    noteConflictShown(owed);
+    const loading = app.drafts.load(editDraftName(owed.label));
+    const allowed = await after(loading.then(() => saveEdit(app, owed.label)));
+    if (isChanged) owed.saved = allowed(owed.saved, text);
+    owed.typed = allowed(owed.typed, null);
+  }
+
+  async function edit({ of, pick, photos: count, upTo }: Extract<Step, { type: 'edit' }>) {
+    const copy = of === 'published' ? choose([...onScreen[who].values()], pick) : undefined;
+    const card = copy ? findWritten(app.pending, copy.submissionKey) : choose(cards(), pick);
+    const item = card?.item ?? (copy && toEditable(copy));
+    if (!item) return;
+    const owed = promises.get(item.key)!;
+    if (!card) owed.noteShown(copy!.text);
+    const opened = summary((storedDraft(owed) ?? item).content);
+    owed.typed = (await after(openEdit(app, item)))(owed.typed, opened);
+    if (upTo === 'opening' || app.process.isDead || !storedDraft(owed)) return;
+
+    const photos = [...storedDraft(owed)!.content.photos.slice(-1), ...(await takePhotos(count))];
+    const changes = { text: `${item.key} here ${(serial += 1)}`, photos };
+    const typing = changeDraft(app, { name: editDraftName(item.key), blank: null }, () => changes);
+    owed.typed = (await after(typing))(owed.typed, summary(changes));
+    if (upTo === 'saving' && !app.process.isDead) await save(owed);
+  }
+
+  async function discardCard(card: Pending<WrittenItem>) {
+    const owed = promises.get(card.item.key)!;
+    const { title, message } = discardQuestion(card);
+    owed.mayBeDeleted ||= message.includes(WARNS_OF_DELETION);
+    const allowed = await after(discard(app, card.item));
+    owed.saved = allowed(owed.saved, null);
+    owed.typed = allowed(owed.typed, null);
+    owed.mustBeGone ||= !allowed([false], !title.includes('changes')).includes(false);
   }
 
   async function become(next: number) {
@@ -97,32 +123,76 @@ async function play(script: Step[]) {
     if (isExpired[who]) accounts[who] = await signIn(subs[who]);
     isExpired[who] = false;
     app.signIn(accounts[who]);
+    await phone.settle();
+  }
+
+  async function signOut() {
+    app.process.writesLeft = Infinity;
+    const question = signOutQuestion(app.pending, await app.drafts.all());
+    for (const { key } of withdrawnAtSignOut(app.pending)) {
+      promises.get(key)!.mayBeDeleted ||= Boolean(question?.message.includes(WARNS_OF_DELETION));
+      promises.get(key)!.mustBeGone = true;
+      await tablets[who].delete(`/submissions/${key}`);
+    }
+    // With no question asked, all that was saved is still owed.
+    for (const owed of mine())
+      Object.assign(owed, { typed: [null] }, question && { saved: [null] });
+    if (question) likes[who] = [true, false];
+    await app.outbox.close();
+    await eraseAccount(app.process, accounts[who].id);
+    await accounts[who].post('/auth/sign-out');
+    isExpired[who] = true;
+    await become(who);
   }
 
   async function take(next: Step) {
-    const text = `${who}-${(serial += 1)}`;
-    const item = 'pick' in next ? choose(shown(), next.pick) : undefined;
+    const card = 'pick' in next ? choose(cards(), next.pick) : undefined;
+    const open = 'pick' in next ? choose(mine().filter(storedDraft), next.pick) : undefined;
     switch (next.type) {
-      case 'post': {
-        const label = `post${text}`;
-        const photos = await takePhotos(next.photos);
-        return expectOf(label, summary(label, photos), app.outbox.addPost(postOf(label, photos)));
-      }
+      case 'post':
       case 'comment': {
-        const comment = { postId: topic, text: `comment${text}`, isAnswer: false, species: null };
-        return expectOf(comment.text, comment.text, app.outbox.addComment(comment));
+        const owed = new Promises(`${next.type}${who}-${(serial += 1)}`, who);
+        const [text, photos] = [`${owed.label} here ${serial}`, await takePhotos(next.photos)];
+        promises.set(owed.label, owed);
+        owed.everSaved.add(summary({ text, photos }));
+        const adding =
+          next.type === 'post'
+            ? app.outbox.addPost(postOf(text, photos), owed.label)
+            : app.outbox.addComment(commentOf(topic, text, photos), owed.label);
+        return (owed.saved = (await after(adding))(owed.saved, summary({ text, photos })));
       }
       case 'like':
         // A tap that cannot be stored is promised only for as long as the app lives.
         disk.isFull = false;
         app.outbox.setLiked(topic, next.liked);
-        return expectOf('like', next.liked ? 'like' : null, Promise.resolve());
+        return (likes[who] = (await after(Promise.resolve()))(likes[who], next.liked));
       case 'edit':
-        return item && edit(item, next.photos);
+        return edit(next);
+      case 'save edit':
+        return open && save(open);
+      case 'abandon edit':
+        return open && (open.typed = (await after(closeEdit(app, open.label)))(open.typed, null));
       case 'discard':
-        return item && expectOf(labelOf(item.content.text), null, app.outbox.discard(item.key));
+        return card && discardCard(card);
       case 'retry':
-        return item && app.outbox.retry(item.key);
+        if (card) noteConflictShown(promises.get(card.item.key)!);
+        return card && after(app.outbox.retry(card.item.key));
+      case 'edit elsewhere': {
+        const copy = choose(await published(), next.pick);
+        if (!copy) return;
+        const [item, tablet] = [toEditable(copy), new Phone(server.url)];
+        const text = `${item.key} elsewhere ${(serial += 1)}`;
+        const content = { ...item.content, text, photos: item.content.photos.slice(next.pick % 2) };
+        await (await tablet.launch(tablets[who])).outbox.saveEdit({ ...item, content });
+        return tablet.settle();
+      }
+      case 'delete elsewhere': {
+        const copy = choose(await published(), next.pick);
+        if (copy) promises.get(copy.submissionKey!)!.mayBeDeleted = true;
+        return (
+          copy && tablets[who].delete(`/${'postId' in copy ? 'comments' : 'posts'}/${copy.id}`)
+        );
+      }
       case 'answer':
         return choose(network.held.slice(-3), next.pick)?.end(next.fate);
       case 'wait':
@@ -140,6 +210,8 @@ async function play(script: Step[]) {
         return accounts[who].post('/auth/sign-out');
       case 'sign in':
         return become(next.who);
+      case 'sign out':
+        return signOut();
       case 'sweep':
         // The sweep is a day later, and also forgets taps. No request is on its way for that long.
         for (const request of network.held.filter(({ route }) => route.endsWith('/like'))) {
@@ -147,49 +219,75 @@ async function play(script: Step[]) {
         }
         return sweepUploads();
       case 'read stream':
-        if (isExpired[who]) return;
-        return (await accounts[who].posts()).forEach((post) => app.outbox.noteArrived(post));
+        for (const copy of await published()) {
+          onScreen[who].set(copy.id, copy);
+          app.outbox.noteArrived(copy);
+        }
     }
+  }
+
+  async function check() {
+    for (const { post, comment } of app.deliveries.splice(0)) {
+      const copy = post ?? comment;
+      if (copy?.status === 'visible')
+        onScreen[promises.get(copy.submissionKey)!.who].set(copy.id, copy);
+    }
+    for (const [index, { id }] of accounts.entries()) {
+      for (const { submissionKey, status, text, photos } of await rowsOf(id)) {
+        const owed = promises.get(submissionKey)!;
+        expect(owed.who, 'its author').toBe(index);
+        owed.checkServer(
+          status === 'deleted' ? status : summary({ text, photos: JSON.parse(photos) }),
+        );
+      }
+    }
+    for (const owed of mine()) {
+      const [queued, draft] = [findWritten(app.pending, owed.label)?.item, storedDraft(owed)];
+      owed.checkDevice(queued && summary(queued.content), draft && summary(draft.content));
+    }
+    for (const { item } of cards()) expect(promises.get(item.key)!.who).toBe(who);
+    expect(sentWhileOpen).toEqual([]);
   }
 
   for (const next of script) {
     await take(next);
     await phone.settle();
     if (app.process.isDead) app = await phone.launch(accounts[who]);
-    for (const { content } of shown()) expect(content.text).toMatch(new RegExp(`^[a-z]+${who}-`));
+    await check();
   }
 
-  // The signal comes back for good, and each account signs in once more.
+  // The signal comes back for good, and each account signs in once more and ends its edits.
   app.process.writesLeft = Infinity;
   disk.isFull = false;
   network.fateOf = () => 'pass';
   app.outbox.setOnline(true);
   for (const next of [0, 1]) {
     await become(next);
+    for (const owed of mine().filter(storedDraft)) await save(owed);
     await phone.wait(60);
-    expect(app.pending).toEqual([]);
+    await check();
+    // Only an edit can be left, with the reason why.
+    for (const { item } of app.pending) {
+      expect(item.edition).toBeGreaterThan(0);
+      expect(item.refusal?.code).toMatch(/edit_conflict|not_found|withdrawn|photo_lost/);
+    }
+    const stored = [...disk.records.keys()].filter((key) => key.includes(accounts[who].id));
+    expect(stored).toHaveLength(app.pending.length);
   }
   // Last of all, every request that was still on its way arrives, the oldest last.
-  for (const request of [...network.held].reverse()) await request.end('pass');
+  for (const request of [...network.held].reverse()) await request.end('pass').then(check);
 
   for (const [index, account] of accounts.entries()) {
-    const comments = (await account.comments(topic)).filter((it) => it.profileId === account.id);
-    const onServer = [
-      ...(await account.posts()).map(({ text, photos }) => summary(text, photos)),
-      ...comments.map(({ text }) => text),
-      ...((await account.get(`/posts/${topic}`)).body.liked ? ['like'] : []),
-    ];
-    for (const label of new Set([...outcomes[index].keys(), ...onServer.map(labelOf)])) {
-      const copies = onServer.filter((text) => labelOf(text) === label);
-      expect(copies.length, `copies of ${label}`).toBeLessThan(2);
-      expect(outcomes[index].get(label) ?? [null], label).toContain(copies[0] ?? null);
-    }
+    const shown = (await rowsOf(account.id)).filter(({ status }) => status !== 'deleted');
+    const labels = shown.map(({ text }) => labelOf(text));
+    expect(labels, 'no doubles').toEqual([...new Set(labels)]);
+    expect(labels.filter((label) => promises.get(label)!.mustBeGone)).toEqual([]);
+    expect(likes[index]).toContain((await account.get(`/posts/${topic}`)).body.liked);
   }
-  expect([...disk.records.keys()].filter((key) => key.includes('/queue/'))).toEqual([]);
 }
 
 it(
-  'loses nothing, doubles nothing and sends nothing as the wrong person, whatever fails',
+  'loses no text, doubles nothing, publishes nothing unsaved and deletes nothing unasked, whatever fails',
   { timeout: 120_000 + RUNS * 5_000 },
-  () => fc.assert(fc.asyncProperty(steps, play), { seed: SEED, numRuns: RUNS }),
+  () => fc.assert(fc.asyncProperty(scripts, play), { seed: SEED, numRuns: RUNS }),
 );

@@ -1,7 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
 import type { Device, KeyValueStorage } from './ports';
+import { upgradeRecord } from './upgrade';
 
-const VERSION = 1;
+const VERSION = 2;
 const ROOT = 'unsent/';
 /** A photo that was just picked may not be in a saved draft yet. */
 const STRAY_PHOTO_AGE_MS = 24 * 60 * 60 * 1000;
@@ -10,6 +11,9 @@ const STRAY_PHOTO_AGE_MS = 24 * 60 * 60 * 1000;
 export function accountPrefix(profileId: string): string {
   return `${ROOT}${profileId}/`;
 }
+
+export const queuePrefix = (profileId: string): string => `${accountPrefix(profileId)}queue/`;
+export const draftPrefix = (profileId: string): string => `${accountPrefix(profileId)}draft/`;
 
 export function newKey(): string {
   return nanoid();
@@ -31,6 +35,7 @@ export async function readRecord<Data>(
   const text = await storage.getItem(key);
   try {
     const record = JSON.parse(text ?? 'null') as { version: number; data: Data } | null;
+    if (record?.version === 1) return upgradeRecord(key, record.data) as Data;
     return record?.version === VERSION ? record.data : null;
   } catch {
     return null;
@@ -39,6 +44,20 @@ export async function readRecord<Data>(
 
 export async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** The readable records under a prefix, by the rest of their keys. */
+export async function recordsUnder<Data>(
+  storage: KeyValueStorage,
+  prefix: string,
+): Promise<Map<string, Data>> {
+  const records = new Map<string, Data>();
+  const read = async (key: string): Promise<void> => {
+    const data = await readRecord<Data>(storage, key);
+    if (data !== null) records.set(key.slice(prefix.length), data);
+  };
+  await Promise.all((await keysUnder(storage, prefix)).map(read));
+  return records;
 }
 
 /** Photos are looked for in the records' plain text, so that one of any version keeps its own. */
@@ -65,9 +84,10 @@ export async function sweepStrayPhotos(device: Device): Promise<void> {
   );
 }
 
-/** For each queued item and draft on the device, the id of its account. */
+/** The ids of the accounts that have a queued item or a draft on the device. */
 export async function ownersOfRecords(storage: KeyValueStorage): Promise<string[]> {
-  return (await keysUnder(storage, ROOT)).flatMap((key) => key.split('/')[1] ?? []);
+  const keys = await keysUnder(storage, ROOT);
+  return [...new Set(keys.flatMap((key) => key.split('/')[1] ?? []))];
 }
 
 /** Removes an account's queue and drafts, and every photo that no other account's record uses. */

@@ -8,13 +8,13 @@ const BACKOFF_MS = [1_000, 3_000, 9_000];
 export const SWEEP_MS = 20_000;
 /** How long an item may make no progress before later ones go ahead of it. */
 export const STALLED_AFTER_MS = 8_000;
-/** The device's clock may be wrong, so the time that a 429 names is kept within these waits. */
+/** The time that a 429 names is kept within these waits, since a clock may jump. */
 const LIMIT_WAIT_MS = { least: 10_000, most: 60 * 60 * 1000 };
 const TEMPORARY_STATUSES: (number | null)[] = [401, 408, 429];
 
 /** How sending one edition of an item is going. It is not stored, so a restart begins afresh. */
 export interface RetryState {
-  edition: number;
+  editionId: string | undefined;
   failures: number;
   notBefore: number;
   /** When the first attempt began, or some bytes were last uploaded. */
@@ -25,9 +25,9 @@ export interface RetryState {
   limit: { message: string; until: number } | null;
 }
 
-export function newRetryState(edition: number, notBefore = 0): RetryState {
+export function newRetryState(editionId: RetryState['editionId'], notBefore = 0): RetryState {
   return {
-    edition,
+    editionId,
     failures: 0,
     notBefore,
     lastProgressAt: null,
@@ -63,7 +63,7 @@ export function waitForRateLimit(
     Math.max(until - toServerTime(now), LIMIT_WAIT_MS.least),
     LIMIT_WAIT_MS.most,
   );
-  Object.assign(retryState, newRetryState(retryState.edition, now + wait), {
+  Object.assign(retryState, newRetryState(retryState.editionId, now + wait), {
     limit: { message, until },
   });
 }
@@ -81,7 +81,7 @@ export function sendStateOf(
   retryState: RetryState,
   { isOnline, isSignedIn }: { isOnline: boolean; isSignedIn: boolean },
 ): SendState {
-  if (item.refusal !== undefined) return { state: 'refused', message: item.refusal };
+  if (item.refusal !== undefined) return { state: 'refused', ...item.refusal };
   if (!isSignedIn) return { state: 'signed_out' };
   if (hasGivenUp(item, retryState)) return { state: 'failed' };
   if (!isOnline) return { state: 'queued', reason: 'offline' };

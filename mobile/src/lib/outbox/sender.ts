@@ -1,7 +1,14 @@
 import { ApiError, hasStatus } from '../api/client';
 import { toServerTime } from '../api/serverTime';
 import { deliver } from './delivery';
-import { isWritten, type Delivery, type OutboxItem, type Pending } from './items';
+import {
+  editionId,
+  isWritten,
+  seriesOf,
+  type Delivery,
+  type OutboxItem,
+  type Pending,
+} from './items';
 import type { Device, OutboxApi } from './ports';
 import {
   STALLED_AFTER_MS,
@@ -44,9 +51,12 @@ export class Sender {
 
   pending(): Pending[] {
     const conditions = { isOnline: this.host.isOnline(), isSignedIn: this.api !== null };
-    return this.queue
-      .oldestFirst()
-      .map((item) => ({ item, status: sendStateOf(item, this.retryStateOf(item), conditions) }));
+    return [...this.queue.editedOnServer(), ...this.queue.oldestFirst()].map((item) => ({
+      item,
+      status: this.queue.isBeingEdited(item)
+        ? { state: 'editing' }
+        : sendStateOf(item, this.retryStateOf(item), conditions),
+    }));
   }
 
   setApi(api: OutboxApi | null): void {
@@ -76,7 +86,7 @@ export class Sender {
     const item = this.queue.get(key);
     if (!item || this.retryStates.get(key)?.request) return;
     this.resetRetries(key);
-    void this.queue.amend({ ...item, refusal: undefined });
+    void this.queue.amend(item, { refusal: undefined });
   }
 
   close(): void {
@@ -96,7 +106,7 @@ export class Sender {
     let nextDue = Infinity;
     for (const item of this.queue.oldestFirst()) {
       const retryState = this.retryStateOf(item);
-      if (!this.api || hasGivenUp(item, retryState)) continue;
+      if (!this.api || hasGivenUp(item, retryState) || this.queue.isBeingEdited(item)) continue;
       const lane = laneOf(item);
       const freeAt = laneFreeAt.get(lane) ?? 0;
       const dueAt = Math.max(retryState.notBefore, freeAt);
@@ -117,11 +127,11 @@ export class Sender {
     this.queue.refresh().catch(() => this.dispatch());
   }
 
-  private retryStateOf({ key, edition }: OutboxItem): RetryState {
+  private retryStateOf(item: OutboxItem): RetryState {
     // The device can be wrong about being offline, so an item is still tried now and then.
     const wait = this.host.isOnline() ? 0 : this.host.device.clock.now() + SWEEP_MS;
-    const retryState = this.retryStates.get(key) ?? newRetryState(edition, wait);
-    this.retryStates.set(key, retryState);
+    const retryState = this.retryStates.get(item.key) ?? newRetryState(editionId(item), wait);
+    this.retryStates.set(item.key, retryState);
     return retryState;
   }
 
@@ -130,7 +140,8 @@ export class Sender {
       const item = this.queue.get(key);
       // A burst of taps waits for the request under way, and then sends only the last.
       const isWorthWaiting = item?.kind === 'like' && retryState.request !== null;
-      if (item?.edition !== retryState.edition && !isWorthWaiting) this.resetRetries(key);
+      const isReplaced = editionId(item) !== retryState.editionId && !isWorthWaiting;
+      if (isReplaced || (item && this.queue.isBeingEdited(item))) this.resetRetries(key);
     }
   }
 
@@ -160,7 +171,7 @@ export class Sender {
         onProgress,
         now: () => toServerTime(clock.now()),
         deviceId: this.host.deviceId,
-        remember: (advanced) => this.queue.amend(advanced),
+        remember: (progress) => this.queue.amend(item, progress),
       });
       if (!signal.aborted) this.finish(item, delivery);
     } catch (error) {
@@ -172,7 +183,7 @@ export class Sender {
 
   private finish(item: OutboxItem, delivery: Delivery): void {
     this.host.onDelivered(delivery);
-    this.queue.settle(item.key, item.edition);
+    this.queue.settle(item.key, item.edition, seriesOf(item));
   }
 
   private handleFailure(item: OutboxItem, retryState: RetryState, error: unknown): void {
@@ -181,8 +192,13 @@ export class Sender {
       const { message } = error;
       const code = error.body?.code ?? 'refused';
       if (!isWritten(item)) this.finish(item, { kind: 'refusal', item, code, message });
-      else if (code === 'withdrawn') this.finish(item, { kind: 'withdrawal', key: item.key });
-      else void this.queue.amend({ ...(this.queue.get(item.key) ?? item), refusal: message });
+      else if (code === 'withdrawn' && item.edition === 0) {
+        this.finish(item, { kind: 'withdrawal', key: item.key });
+      } else {
+        // This attempt is known not to have arrived, so only earlier ones still count as sent.
+        const refusal = { code, message, edition: error.body?.edition };
+        void this.queue.amend(item, { refusal, sentEdition: item.sentEdition });
+      }
     } else if (hasStatus(error, 401)) {
       this.setApi(null);
     } else if (error instanceof ApiError && error.status === 429) {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { postOf } from './testing/phone';
+import { commentOf, postOf } from './testing/phone';
 import { withRealServer } from './testing/server';
 
 const { start, sweepUploads, postByAnother } = withRealServer();
@@ -246,7 +246,7 @@ describe('order', () => {
     network.fateOf = ({ route }) => (route === 'POST /media' ? 'hold' : 'pass');
     await app.outbox.addPost(postOf('Stuck', [await phone.takePhoto(10)]));
     await app.outbox.addPost(postOf('Free'));
-    await app.outbox.addComment({ postId, text: 'A raccoon', isAnswer: false, species: null });
+    await app.outbox.addComment(commentOf(postId, 'A raccoon'));
     await phone.settle();
     expect(await me.comments(postId)).toMatchObject([{ text: 'A raccoon' }]);
     await phone.wait(10);
@@ -272,7 +272,10 @@ describe('refusals', () => {
     expect(network.count('POST /posts')).toBe(1);
 
     const { firstPost } = restarted;
-    await restarted.outbox.editPost(firstPost, { ...firstPost.content, outing: null });
+    await restarted.outbox.saveEdit({
+      ...firstPost,
+      content: { ...firstPost.content, outing: null },
+    });
     await phone.settle();
     expect(await me.posts()).toMatchObject([{ text: 'Kept', photos: [{ width: 10 }] }]);
   });
@@ -285,6 +288,7 @@ describe('refusals', () => {
     await phone.wait(60);
     expect(app.pending[0].status).toEqual({
       state: 'refused',
+      code: 'photo_lost',
       message: expect.stringContaining('no longer on this device'),
     });
     expect(await me.posts()).toEqual([]);

@@ -1,6 +1,18 @@
-import { photoNames, type OutboxItem } from './items';
+import { readEditedItems } from './drafts';
+import {
+  editionId,
+  isWritten,
+  photoNames,
+  seriesOf,
+  type OutboxItem,
+  type WrittenItem,
+} from './items';
 import type { Device } from './ports';
-import { accountPrefix, keysUnder, readRecord, releasePhotos, writeRecord } from './records';
+import { queuePrefix, recordsUnder, releasePhotos, writeRecord } from './records';
+
+export type Progress = Partial<
+  Pick<WrittenItem, 'uploads' | 'sentEdition' | 'isPublished' | 'refusal'>
+>;
 
 /**
  * One account's queued items, in memory and in storage. Every edition of every item has a storage
@@ -11,6 +23,9 @@ export class StoredQueue {
   private readonly items = new Map<string, OutboxItem>();
   /** Keys of the items in memory that storage does not hold yet. */
   private readonly unsaved = new Set<string>();
+  /** By key, each item that has an unfinished edit, as it was when that began. */
+  private edited = new Map<string, WrittenItem>();
+  /** By series. */
   private readonly settledEditions = new Map<string, number>();
   private readonly seenEditions = new Map<string, number>();
   private readonly prefix: string;
@@ -18,10 +33,10 @@ export class StoredQueue {
 
   constructor(
     private readonly device: Device,
-    profileId: string,
+    private readonly profileId: string,
     private readonly onChange: () => void,
   ) {
-    this.prefix = `${accountPrefix(profileId)}queue/`;
+    this.prefix = queuePrefix(profileId);
   }
 
   get(key: string): OutboxItem | undefined {
@@ -30,6 +45,15 @@ export class StoredQueue {
 
   oldestFirst(): OutboxItem[] {
     return [...this.items.values()].sort((a, b) => a.createdAt - b.createdAt);
+  }
+
+  isBeingEdited(item: OutboxItem): boolean {
+    return isWritten(item) && this.edited.has(item.key);
+  }
+
+  /** The items that have an unfinished edit, and nothing in the queue. */
+  editedOnServer(): WrittenItem[] {
+    return [...this.edited.values()].filter(({ key }) => !this.items.has(key));
   }
 
   /** Resolves when every write asked for so far has ended. */
@@ -75,23 +99,43 @@ export class StoredQueue {
     });
   }
 
-  /** Records how far an item has come, unless it has been replaced or settled meanwhile. */
-  async amend(item: OutboxItem): Promise<void> {
-    if (this.items.get(item.key)?.edition !== item.edition) return;
-    this.items.set(item.key, item);
+  /**
+   * Records how far an item has come, unless it has been replaced or settled meanwhile. It also
+   * takes in what other tabs have stored, so an edit that one has opened is known on return.
+   */
+  async amend(item: OutboxItem, progress: Progress): Promise<void> {
+    const current = (): OutboxItem | undefined => {
+      const present = this.items.get(item.key);
+      return editionId(present) === editionId(item) ? present : undefined;
+    };
+    const before = current();
+    if (!before) return;
+    this.items.set(item.key, { ...before, ...progress });
     this.onChange();
     await this.afterLastTask(async () => {
-      const isStillStored = (await this.device.storage.getItem(this.storageKey(item))) !== null;
-      await (isStillStored ? this.write(item) : this.read());
+      await this.read();
+      const amended = current();
+      if (amended) await this.write(amended);
     }).catch(() => undefined); // Unrecorded progress costs a repeated request, and nothing more.
   }
 
-  /** Notes that the server holds this edition of the key, which ends it and all before it. */
-  settle(key: string, edition: number): void {
-    raise(this.settledEditions, key, edition);
+  /** Takes an item out with no word to the server. */
+  remove(key: string): Promise<void> {
+    return this.afterLastTask(async () => {
+      await this.read();
+      const item = this.items.get(key);
+      if (!item || !isWritten(item)) return;
+      await this.erase(item);
+      await this.read();
+    });
+  }
+
+  /** Notes that the server holds this edition, which ends it and all before it in its series. */
+  settle(key: string, edition: number, series = key): void {
+    raise(this.settledEditions, series, edition);
     raise(this.seenEditions, key, edition);
     const item = this.items.get(key);
-    if (!item || item.edition > edition) return;
+    if (!item || !this.isSettled(item)) return;
     this.items.delete(key);
     this.unsaved.delete(key);
     this.onChange();
@@ -100,12 +144,13 @@ export class StoredQueue {
 
   private async read(): Promise<void> {
     const { storage } = this.device;
-    const keys = await keysUnder(storage, this.prefix);
-    const records = await Promise.all(keys.map((key) => readRecord<OutboxItem>(storage, key)));
-    const stored = records.filter((item) => item !== null);
-    const storedKeys = new Set(keys);
+    // The edits are read first: one that another tab saves is queued before its draft goes.
+    const edited = await readEditedItems(storage, this.profileId);
+    const stored = [...(await recordsUnder<OutboxItem>(storage, this.prefix)).values()];
+    this.edited = edited;
+    const storedIds = new Set(stored.map(editionId));
     for (const [key, item] of this.items) {
-      if (!this.unsaved.has(key) && !storedKeys.has(this.storageKey(item))) this.items.delete(key);
+      if (!this.unsaved.has(key) && !storedIds.has(editionId(item))) this.items.delete(key);
     }
     for (const item of stored) {
       if (item.edition > (this.items.get(item.key)?.edition ?? -1)) this.admit(item);
@@ -117,10 +162,13 @@ export class StoredQueue {
     for (const item of outdated) await this.erase(item);
   }
 
+  private isSettled(item: OutboxItem): boolean {
+    return item.edition <= (this.settledEditions.get(seriesOf(item)) ?? -1);
+  }
+
   private admit(item: OutboxItem): void {
     raise(this.seenEditions, item.key, item.edition);
-    if (item.edition <= (this.settledEditions.get(item.key) ?? -1)) return;
-    this.items.set(item.key, item);
+    if (!this.isSettled(item)) this.items.set(item.key, item);
   }
 
   private write(item: OutboxItem): Promise<void> {
@@ -130,7 +178,7 @@ export class StoredQueue {
   /** A record that cannot be removed now is outdated, so the next read tries again. */
   private async erase(item: OutboxItem): Promise<void> {
     await this.device.storage.removeItem(this.storageKey(item)).catch(() => undefined);
-    await releasePhotos(this.device, photoNames(item));
+    if (isWritten(item)) await releasePhotos(this.device, photoNames(item.content.photos));
   }
 
   private storageKey({ key, edition }: OutboxItem): string {

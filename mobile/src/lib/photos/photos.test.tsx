@@ -1,10 +1,11 @@
+import { Image } from 'expo-image';
 import { createClient } from '../api/client';
 import { Api } from '../api/endpoints';
 import { systemClock } from '../outbox/ports';
 import { photoFiles } from './files';
 import { photoPicker } from './picker';
 import { reduceAndKeep } from './reduce';
-import { offer, resetSystem, system, type FakeFile } from './testing/system';
+import { loadReduced, offer, resetSystem, system, type FakeFile } from './testing/system';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/system').fileSystemModule);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./testing/system').manipulatorModule);
@@ -15,6 +16,7 @@ const HEIC = '\0\0\0\x18ftypheic';
 const uploadPhoto = (client, name) =>
   new Api(client, { photos: photoFiles, clock: systemClock }).uploadPhoto(name);
 
+jest.spyOn(Image, 'loadAsync').mockImplementation(loadReduced);
 beforeEach(() => void resetSystem());
 afterEach(() => expect(system.unreleased).toBe(0));
 
@@ -36,6 +38,29 @@ it.each([
   expect(kept.picture).toEqual({ width, height });
 });
 
+it('decodes a large photo only at the size needed, and one that is too large not at all', async () => {
+  await expect(pick({ picture: { width: 20000, height: 20000 } })).rejects.toThrow('megapixels');
+  expect(system.mostPixelsDecoded).toBe(0);
+  await pick({ picture: { width: 16320, height: 12240 } });
+  expect(system.mostPixelsDecoded).toBe(2048 * 1536);
+});
+
+it.each([
+  ['2026:05:02 23:59:00', '2026-05-02'],
+  ['0000:00:00 00:00:00', undefined],
+  ['2026:02:30 10:00:00', undefined],
+  [undefined, undefined],
+])('reads the capture time %s as the day %s', async (DateTimeOriginal, day) => {
+  expect((await pick({ exif: { DateTimeOriginal } })).photo.takenOn).toBe(day);
+});
+
+it('takes a JPEG that lacks only its end marker, and not one that is cut off', async () => {
+  const head = '\xff\xd8\xff\xe1\0\x04\xff\xd9\xff\xda\0\0';
+  await pick({ head });
+  const drawsWhatIsAdded = (_quality, bytes) => bytes.length;
+  await expect(pick({ head, encodedSize: drawsWhatIsAdded })).rejects.toThrow('is cut off');
+});
+
 it('converts HEIC to JPEG', async () => {
   const { kept } = await pick({ head: HEIC }, 'IMG_1.HEIC');
   expect(kept.savedAs?.format).toBe('jpeg');
@@ -55,7 +80,6 @@ it.each([
   [{ head: HEIC, picture: undefined }, /“IMG_1.jpg” is a HEIC photo.*Save it as a JPEG/],
   [{ head: 'Dear diary', picture: undefined }, /is not a photo/],
   [{ size: 60e6 }, /too large.*50 MB/],
-  [{ picture: { width: 20000, height: 20000 } }, /too large.*megapixels/],
 ])('says why it leaves a file out: %j', async (file, message) => {
   await expect(pick(file)).rejects.toThrow(message);
   expect(await photoFiles.names()).toEqual([]);

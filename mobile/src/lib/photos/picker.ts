@@ -1,8 +1,7 @@
-import { File, FileMode } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
-  getCameraPermissionsAsync,
-  getMediaLibraryPermissionsAsync,
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -10,17 +9,12 @@ import {
   requestMediaLibraryPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { newKey } from '../outbox/records';
 import { keepFile } from './files';
 import type { Original, PhotoPicker, Picture, Size } from './types';
 
 export const photoPicker: PhotoPicker = {
-  async access(source) {
-    const { granted, canAskAgain } = await (source === 'camera'
-      ? getCameraPermissionsAsync()
-      : getMediaLibraryPermissionsAsync());
-    if (granted) return 'granted';
-    return canAskAgain ? 'askable' : 'blocked';
-  },
+  prefetch: () => undefined,
 
   async open(source, limit) {
     const { granted } = await (source === 'camera'
@@ -28,7 +22,7 @@ export const photoPicker: PhotoPicker = {
       : requestMediaLibraryPermissionsAsync());
     if (!granted) return null;
     // At full quality the picker copies the file as it is, so that it is compressed only once.
-    const options = { mediaTypes: ['images' as const], quality: 1 };
+    const options = { mediaTypes: ['images' as const], quality: 1, exif: true };
     const { assets } = await (source === 'camera'
       ? launchCameraAsync(options)
       : launchImageLibraryAsync({
@@ -46,25 +40,35 @@ export const photoPicker: PhotoPicker = {
   },
 };
 
-function toOriginal({ uri, fileName }: ImagePickerAsset): Original {
+function toOriginal(asset: ImagePickerAsset): Original {
+  const { uri, fileName, width, height, exif } = asset;
   const file = new File(uri);
   return {
     fileName: fileName ?? null,
     byteCount: file.size,
-    async readHead(length) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
+    read: () => file.arrayBuffer(),
+    measure: async () => ({ width, height }),
+    captureTime: async () => exif?.DateTimeOriginal,
+    async withEnding(bytes) {
+      const copy = new File(Paths.cache, `${newKey()}.jpg`);
+      await file.copy(copy);
+      copy.write(bytes, { append: true });
+      return toOriginal({ ...asset, uri: copy.uri });
     },
     // The system's decoder reads HEIC, and turns the picture upright.
-    decode: async () => toPicture(await render(uri)),
+    async decode(edge) {
+      if (edge === null) return toPicture(await render(uri));
+      // The manipulator decodes a file whole, which takes 800 MB for 200 megapixels.
+      const reduced = await Image.loadAsync(uri, { maxWidth: edge, maxHeight: edge });
+      return toPicture(await render(reduced).finally(() => reduced.release()));
+    },
   };
 }
 
-async function render(source: string | ImageRef, size?: Size): Promise<ImageRef> {
+async function render(
+  source: Parameters<typeof ImageManipulator.manipulate>[0],
+  size?: Size,
+): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     if (size) context.resize(size);

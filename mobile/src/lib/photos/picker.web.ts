@@ -1,9 +1,12 @@
 import { keepBlob } from './files.web';
 import type { Original, PhotoPicker, Picture } from './types';
 
+const loadExifReader = (): Promise<Pick<typeof import('exifr'), 'parse'>> =>
+  import('exifr/dist/lite.esm.js');
+
 // In a browser, expo-image-picker judges files by name, and fails them all when one is no image.
 export const photoPicker: PhotoPicker = {
-  access: async () => 'granted',
+  prefetch: () => void loadExifReader().catch(() => undefined),
   recover: async () => [],
 
   open(source, limit) {
@@ -23,23 +26,38 @@ export const photoPicker: PhotoPicker = {
   },
 };
 
-function toOriginal(file: File): Original {
+export function toOriginal(file: File): Original {
   return {
     fileName: file.name,
     byteCount: file.size,
-    readHead: async (length) => new Uint8Array(await file.slice(0, length).arrayBuffer()),
-    decode: () =>
-      new Promise((resolve, reject) => {
-        const image = new Image();
-        image.onload = () => resolve(toPicture(image));
-        image.onerror = () => {
-          URL.revokeObjectURL(image.src);
-          reject(new Error('The browser cannot decode this file.'));
-        };
-        // A slice has no type, so the browser goes by the bytes.
-        image.src = URL.createObjectURL(file.slice());
-      }),
+    read: () => file.arrayBuffer(),
+    async measure() {
+      const { width, height, release } = await load(file);
+      release();
+      return { width, height };
+    },
+    async captureTime() {
+      const { parse } = await loadExifReader();
+      const options = { gps: false, reviveValues: false };
+      return (await parse(await file.arrayBuffer(), options))?.DateTimeOriginal;
+    },
+    withEnding: async (bytes) => toOriginal(new File([file, bytes], file.name)),
+    decode: () => load(file),
   };
+}
+
+/** A browser reads only the header here, and decodes the pixels when they are drawn. */
+function load(file: File): Promise<Picture> {
+  return new Promise((resolve, reject) => {
+    const image = new Image();
+    image.onload = () => resolve(toPicture(image));
+    image.onerror = () => {
+      URL.revokeObjectURL(image.src);
+      reject(new Error('The browser cannot decode this file.'));
+    };
+    // A slice has no type, so the browser goes by the bytes.
+    image.src = URL.createObjectURL(file.slice());
+  });
 }
 
 /** Drawing turns the picture upright and converts it to sRGB. */

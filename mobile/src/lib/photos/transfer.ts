@@ -18,7 +18,7 @@ export async function transferPhoto(
   clock: Clock,
 ): Promise<string> {
   if (!part) {
-    const message = 'One of its photos is no longer on this device. Edit the post to replace it.';
+    const message = 'One of its photos is no longer on this device. Tap Edit to replace it.';
     throw new ApiError('refused', null, { code: 'photo_lost', message });
   }
   const request = new AbortController();

@@ -3,11 +3,9 @@ import type { PhotoPart } from './transfer';
 
 export type PhotoSource = 'camera' | 'library';
 
-/** `blocked`: refused, and the system will not ask again. */
-export type Access = 'granted' | 'askable' | 'blocked';
-
 export interface PhotoPicker {
-  access(source: PhotoSource): Promise<Access>;
+  /** Fetches the code that picking needs, while there is a signal. */
+  prefetch(): void;
   /** Asks for access if need be, and gives null when that is refused. May pass the limit. */
   open(source: PhotoSource, limit: number): Promise<Original[] | null>;
   /** What was picked while Android had the app killed. */
@@ -29,8 +27,15 @@ export interface Size {
 export interface Original {
   fileName: string | null;
   byteCount: number;
-  readHead(length: number): Promise<Uint8Array>;
-  decode(): Promise<Picture>;
+  read(): Promise<ArrayBuffer>;
+  /** Decodes no pixels. */
+  measure(): Promise<Size>;
+  /** EXIF's DateTimeOriginal, such as "2026:05:04 10:11:12". */
+  captureTime(): Promise<unknown>;
+  /** A copy with these bytes added. */
+  withEnding(bytes: Uint8Array<ArrayBuffer>): Promise<Original>;
+  /** With an edge, the picture may be decoded at that size rather than whole. */
+  decode(edgePixels: number | null): Promise<Picture>;
 }
 
 /** An upright picture in memory. */

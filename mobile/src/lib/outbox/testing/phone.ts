@@ -1,7 +1,15 @@
 import sharp from 'sharp';
+import { Drafts } from '@/runtime/drafts';
 import { createClient } from '../../api/client';
 import { Api } from '../../api/endpoints';
-import type { AttachedPhoto, Delivery, Pending, PostContent, PostItem } from '../items';
+import type {
+  AttachedPhoto,
+  CommentContent,
+  Delivery,
+  Pending,
+  PostContent,
+  PostItem,
+} from '../items';
 import { Outbox } from '../outbox';
 import { newPhotoName } from '../records';
 import { Disk, ManualClock, Process } from './hardware';
@@ -13,7 +21,23 @@ export interface Account {
 }
 
 export function postOf(text: string, photos: AttachedPhoto[] = []): PostContent {
-  return { text, photos, isQuestion: false, outing: null, species: null };
+  return {
+    text,
+    photos,
+    isQuestion: false,
+    outing: null,
+    species: null,
+    seenOn: null,
+    hidePlace: false,
+  };
+}
+
+export function commentOf(
+  postId: string,
+  text: string,
+  photos: AttachedPhoto[] = [],
+): CommentContent {
+  return { postId, text, photos, isAnswer: false, species: null };
 }
 
 /** A device on which the real outbox runs against a real server. */
@@ -52,11 +76,16 @@ class RunningApp {
   readonly outbox: Outbox;
   readonly deliveries: Delivery[] = [];
   pending: Pending[] = [];
+  drafts!: Drafts;
 
   constructor(private readonly phone: Phone) {
     this.process = new Process(phone.disk, phone.clock);
     this.outbox = new Outbox(this.process, (pending) => (this.pending = pending));
     this.outbox.onDelivered((delivery) => this.deliveries.push(delivery));
+  }
+
+  get device() {
+    return this.process;
   }
 
   get states() {
@@ -73,6 +102,7 @@ class RunningApp {
     client.defaults.adapter = (config) => this.process.call(() => network.adapter(config));
     const photos = { part: async (name: string) => disk.photos.get(name) ?? null };
     const api = new Api(client, { photos, clock: this.process.clock });
+    this.drafts = new Drafts(this.process.storage, id);
     this.outbox.setAccount(id, token ? api : null);
   }
 

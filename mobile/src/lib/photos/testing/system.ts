@@ -1,28 +1,26 @@
-// Stand-ins for the three Expo modules that need a phone, after their type declarations.
+// Stand-ins for the Expo modules that need a phone, after their type declarations.
 
 export interface FakeFile {
   head: string;
+  exif?: object;
   size: number;
   /** Left out for a file that the system cannot decode. */
   picture?: { width: number; height: number };
   /** The size of its encoding at a quality. */
-  encodedSize?: (quality: number) => number;
+  encodedSize?: (quality: number, head: string) => number;
   savedAs?: { format: string; compress: number };
 }
-
-type Permission = { granted: boolean; canAskAgain: boolean };
-const UNASKED: Permission = { granted: false, canAskAgain: true };
 
 const fresh = () => ({
   files: new Map<string, FakeFile>(),
   folders: new Set<string>(),
   documents: 'file:///container-1/Documents',
   isFull: false,
-  permissions: { camera: UNASKED, library: UNASKED },
   allows: true,
   picked: [] as string[],
   pickedWhileDead: null as string[] | null,
   unreleased: 0,
+  mostPixelsDecoded: 0,
 });
 
 export const system = fresh();
@@ -32,7 +30,7 @@ export const resetSystem = () => Object.assign(system, fresh());
 export function offer(name: string, file: Partial<FakeFile> = {}) {
   const picture = { width: 4032, height: 3024 };
   system.files.set(`file:///cache/${name}`, {
-    head: '\xff\xd8\xff\xe1',
+    head: '\xff\xd8\xff\xda\xff\xd9',
     size: 3e6,
     picture,
     ...file,
@@ -60,13 +58,17 @@ class File extends Entry {
   async text() {
     return system.files.get(this.uri)!.head;
   }
-  write(text: string) {
+  write(content: string | Uint8Array, { append = false } = {}) {
+    const text = typeof content === 'string' ? content : String.fromCharCode(...content);
+    if (append) return void (system.files.get(this.uri)!.head += text);
     system.files.set(this.uri, { head: text, size: text.length });
   }
-  open() {
+  async copy({ uri }: File) {
+    system.files.set(uri, { ...system.files.get(this.uri)! });
+  }
+  async arrayBuffer() {
     const { head } = system.files.get(this.uri)!;
-    const bytes = Uint8Array.from(head, (character) => character.charCodeAt(0));
-    return { readBytes: (length: number) => bytes.slice(0, length), close() {} };
+    return Uint8Array.from(head, (character) => character.charCodeAt(0)).buffer;
   }
   delete() {
     if (!system.files.delete(this.uri)) throw new Error('No such file');
@@ -102,7 +104,6 @@ class Directory extends Entry {
 export const fileSystemModule = {
   File,
   Directory,
-  FileMode: { ReadOnly: 'r' },
   Paths: {
     cache: new Directory('file:///cache'),
     get document() {
@@ -116,6 +117,15 @@ function releasable<Parts>(parts: Parts) {
   return { ...parts, release: () => void (system.unreleased -= 1) };
 }
 
+/** For expo-image's `Image.loadAsync`. */
+export async function loadReduced(uri: string, { maxWidth }: { maxWidth: number }) {
+  const { picture, ...file } = system.files.get(uri)!;
+  if (!picture) throw new Error('Failed to load an image');
+  const scale = Math.min(1, maxWidth / Math.max(picture.width, picture.height));
+  const [width, height] = [picture.width, picture.height].map((edge) => Math.round(edge * scale));
+  return releasable({ file: { ...file, picture: { width, height } } });
+}
+
 export const manipulatorModule = {
   SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
@@ -126,9 +136,11 @@ export const manipulatorModule = {
         resize: (size: FakeFile['picture']) => (picture = size),
         async renderAsync() {
           if (!picture) throw new Error('Could not load the image');
+          const pixels = picture.width * picture.height;
+          system.mostPixelsDecoded = Math.max(system.mostPixelsDecoded, pixels);
           async function saveAsync(savedAs: { format: string; compress: number }) {
             const uri = `file:///cache/ImageManipulator/${system.files.size}-${savedAs.compress}`;
-            const size = file.encodedSize?.(savedAs.compress) ?? 6e5;
+            const size = file.encodedSize?.(savedAs.compress, file.head) ?? 6e5;
             system.files.set(uri, { head: '', size, picture, savedAs });
             return { uri, ...picture };
           }
@@ -144,17 +156,18 @@ const resultOf = (names: string[]) =>
     ? { canceled: true, assets: null }
     : {
         canceled: false,
-        assets: names.map((fileName) => ({ fileName, uri: `file:///cache/${fileName}` })),
+        assets: names.map((fileName) => {
+          const uri = `file:///cache/${fileName}`;
+          const { picture, exif } = system.files.get(uri)!;
+          return { fileName, uri, width: 0, height: 0, ...picture, exif };
+        }),
       };
 
-const ask = (source: 'camera' | 'library') => async () =>
-  (system.permissions[source] = { granted: system.allows, canAskAgain: system.allows });
+const ask = async () => ({ granted: system.allows });
 
 export const pickerModule = {
-  getCameraPermissionsAsync: async () => system.permissions.camera,
-  getMediaLibraryPermissionsAsync: async () => system.permissions.library,
-  requestCameraPermissionsAsync: ask('camera'),
-  requestMediaLibraryPermissionsAsync: ask('library'),
+  requestCameraPermissionsAsync: ask,
+  requestMediaLibraryPermissionsAsync: ask,
   launchCameraAsync: jest.fn(async () => resultOf(system.picked.splice(0))),
   launchImageLibraryAsync: jest.fn(async () => resultOf(system.picked.splice(0))),
   async getPendingResultAsync() {
