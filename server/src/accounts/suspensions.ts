@@ -22,6 +22,17 @@ async function hashSubject(tx: Db, subject: string): Promise<string> {
   return createHmac('sha256', key).update(subject).digest('base64url');
 }
 
+/** For a sign-in that has no account, or is about to have none. */
+export async function keepSuspensionOf(tx: Db, subject: string): Promise<void> {
+  const subHash = await hashSubject(tx, subject);
+  const expiresAt = Date.now() + OUTLASTS_ACCOUNT_MS;
+  await tx
+    .insertInto('suspensions')
+    .values({ subHash, expiresAt })
+    .onConflict((conflict) => conflict.column('subHash').doUpdateSet({ expiresAt }))
+    .execute();
+}
+
 /** For an account that is being deleted, while it still has its `authUid`. */
 export async function keepSuspension(tx: Db, profileId: string): Promise<void> {
   const profile = await tx
@@ -30,14 +41,7 @@ export async function keepSuspension(tx: Db, profileId: string): Promise<void> {
     .where('id', '=', profileId)
     .where('suspendedAt', 'is not', null)
     .executeTakeFirst();
-  if (!profile?.authUid) return;
-  const subHash = await hashSubject(tx, profile.authUid);
-  const expiresAt = Date.now() + OUTLASTS_ACCOUNT_MS;
-  await tx
-    .insertInto('suspensions')
-    .values({ subHash, expiresAt })
-    .onConflict((conflict) => conflict.column('subHash').doUpdateSet({ expiresAt }))
-    .execute();
+  if (profile?.authUid) await keepSuspensionOf(tx, profile.authUid);
 }
 
 /** True when one was kept for this sign-in. The new account carries it from here, until it is lifted. */

@@ -19,7 +19,10 @@ describe.each(ENGINES)('a backup of %s', (engine) => {
     const file = join(folder, `${engine}-busy.tar`);
     const original = await deploy(engine);
     await original.run(['import', 'catalog']);
-    const crowd = startCrowd(await original.serve());
+    const busy = await original.serve();
+    const people = [];
+    const signIn = () => (people[people.length] = busy.signIn(`person-${people.length}`));
+    const crowd = startCrowd({ ...busy, signIn });
     await crowd.progress(60);
     const before = crowd.attempts
       .filter(({ id }) => id)
@@ -35,8 +38,15 @@ describe.each(ENGINES)('a backup of %s', (engine) => {
     expect(statSync(file).mode & 0o077).toBe(0);
 
     const fresh = await deploy(engine);
-    expect(await fresh.run(['restore', file])).toMatchObject({ status: 0 });
+    expect(await fresh.run(['restore', file])).toMatchObject({
+      status: 0,
+      output: expect.stringMatching(/has come back.*deleted accounts.*hidden posts.*suspensions/s),
+    });
     const server = await fresh.serve();
+    for (const [index, person] of (await Promise.all(people)).entries()) {
+      expect((await createClient(server.url, person.token).get('/me')).status).toBe(401);
+      person.token = (await server.signIn(`person-${index}`)).token;
+    }
     await expectNothingLost(server, before);
     await expectWholeStream(server, crowd.attempts);
 

@@ -8,6 +8,7 @@ export async function runPostgresTool(
   tool: 'pg_dump' | 'pg_restore',
   databaseUrl: string,
   options: string[],
+  signal?: AbortSignal,
 ): Promise<void> {
   // Other users of the machine can read a command line, so the password goes by the environment.
   const [, start, password, rest] = /^(\w+:\/\/[^:/]*):([^/]*)(@.*)$/.exec(databaseUrl) ?? [];
@@ -15,7 +16,7 @@ export async function runPostgresTool(
   const env = password ? { ...process.env, PGPASSWORD: unescape(password) } : process.env;
   const common = ['--no-password', '--no-owner', '--no-privileges', `--dbname=${address}`];
   try {
-    await promisify(execFile)(tool, [...common, ...options], { env });
+    await promisify(execFile)(tool, [...common, ...options], { env, signal });
   } catch (error) {
     throw new SetupError(
       errorCode(error) === 'ENOENT'

@@ -27,7 +27,12 @@ async function snapshotSqlite(db: Db, folder: string): Promise<Snapshot> {
   }
 }
 
-function snapshotPostgres(db: Db, databaseUrl: string, folder: string): Promise<Snapshot> {
+function snapshotPostgres(
+  db: Db,
+  databaseUrl: string,
+  folder: string,
+  signal?: AbortSignal,
+): Promise<Snapshot> {
   const file = join(folder, POSTGRES_DUMP_FILE);
   return db
     .transaction()
@@ -40,13 +45,19 @@ function snapshotPostgres(db: Db, databaseUrl: string, folder: string): Promise<
         .executeTakeFirstOrThrow();
       const photos = await tx.selectFrom('photos').select('id').execute();
       const options = ['--format=custom', `--snapshot=${name}`, `--file=${file}`];
-      await runPostgresTool('pg_dump', databaseUrl, options);
+      await runPostgresTool('pg_dump', databaseUrl, options, signal);
       return { file, photoIds: photos.map(({ id }) => id) };
     });
 }
 
 /** Copies the database into the folder as it is at one moment, holding up no writer. */
-export function snapshotDatabase({ db, settings }: Storage, folder: string): Promise<Snapshot> {
+export function snapshotDatabase(
+  { db, settings }: Storage,
+  folder: string,
+  signal?: AbortSignal,
+): Promise<Snapshot> {
   const { databaseUrl } = settings;
-  return databaseUrl ? snapshotPostgres(db, databaseUrl, folder) : snapshotSqlite(db, folder);
+  return databaseUrl
+    ? snapshotPostgres(db, databaseUrl, folder, signal)
+    : snapshotSqlite(db, folder);
 }

@@ -1,39 +1,12 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { join, resolve } from 'node:path';
 import { idSchema } from '@nature-guide/contract/schemas';
 import { findProfile, setRole } from '../accounts/profiles';
-import { createBackup } from '../backup/create';
-import { restoreBackup } from '../backup/restore';
 import { importCatalog, type ImportSummary } from '../catalog/import';
 import { PACKAGED } from '../config/paths';
 import { readStorageSettings, type Environment } from '../config/settings';
 import { SetupError } from '../config/setup-error';
 import { sqliteFile } from '../db/sqlite';
-import { mediaFolder, openStorage, type Storage } from '../db/storage';
-import { isDemoFolder } from '../demo/folder';
-
-async function withStorage(
-  environment: Environment,
-  work: (storage: Storage) => Promise<void>,
-): Promise<void> {
-  const storage = await openStorage(readStorageSettings(environment));
-  try {
-    await work(storage);
-  } finally {
-    await storage.close();
-  }
-}
-
-/** Opening a mistyped DATA_DIR would make a new one, and then import into that, or back up nothing. */
-function requireExistingData(environment: Environment): void {
-  const { dataDir, databaseUrl } = readStorageSettings(environment);
-  if (existsSync(databaseUrl ? mediaFolder(dataDir) : sqliteFile(dataDir))) return;
-  const demoDir = join(dataDir, 'demo');
-  const advice = isDemoFolder(demoDir)
-    ? `For the demo, set DATA_DIR to ${demoDir}.`
-    : 'Use the same DATA_DIR and DATABASE_URL as the server, and start a new server once first.';
-  throw new SetupError(`No server's data is in ${dataDir}. ${advice}`);
-}
+import { requireExistingData, requireServerUser, withStorage } from './data-folder';
 
 const tally = ({ added, updated, unchanged }: ImportSummary['outings']): string =>
   `${added} added, ${updated} updated, ${unchanged} unchanged`;
@@ -45,6 +18,7 @@ export function publishCatalog(environment: Environment, directory: string): Pro
   const isEmpty = existsSync(dataDir) && readdirSync(dataDir).length === 0;
   if (isEmpty) console.log(`${dataDir} is empty, so this starts a new server's data there.`);
   else requireExistingData(environment);
+  requireServerUser(dataDir);
   return withStorage(environment, async (storage) => {
     const { outings, species, skippedFiles } = await importCatalog(
       storage,
@@ -84,23 +58,4 @@ export function setModerator(
       `${JSON.stringify(profile.displayName)} ${isChange ? change : asBefore} a moderator.`,
     );
   });
-}
-
-export function backUp(environment: Environment, file: string): Promise<void> {
-  requireExistingData(environment);
-  return withStorage(environment, async (storage) => {
-    const { photoCount, missingFiles } = await createBackup(storage, resolve(file));
-    console.log(`Saved the database and ${photoCount} photos in ${resolve(file)}.`);
-    if (missingFiles.length > 0) {
-      throw new SetupError(
-        `But ${missingFiles.length} photo files were missing from DATA_DIR, such as ${missingFiles[0]}.`,
-      );
-    }
-  });
-}
-
-export async function restore(environment: Environment, file: string): Promise<void> {
-  const settings = readStorageSettings(environment);
-  const { createdAt } = await restoreBackup(settings, resolve(file));
-  console.log(`Restored the backup of ${createdAt} into ${settings.dataDir}. Start the server.`);
 }

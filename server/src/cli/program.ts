@@ -3,7 +3,8 @@ import { parseEnv } from 'node:util';
 import { Command } from 'commander';
 import { description, version } from '../../../package.json';
 import { DEFAULT_PORT, type Environment } from '../config/settings';
-import { backUp, publishCatalog, restore, setModerator } from './maintain';
+import { backUp, restore } from './backups';
+import { publishCatalog, setModerator } from './maintain';
 import { runDemo, serve } from './run';
 
 const SETTINGS_HELP = `
@@ -73,5 +74,14 @@ program
 program
   .command('restore')
   .argument('<file>', 'a file that "backup" made')
-  .description('Unpack a backup into an empty DATA_DIR and, with DATABASE_URL, an empty database.')
-  .action((file: string) => restore(environment(), file));
+  .option(
+    '--carry-over <from>',
+    'the folder or PostgreSQL address of the data that this replaces, whose later deletions, hidings and suspensions stay in force (default: DATA_DIR.old)',
+  )
+  .option('--no-carry-over', 'bring back all that the backup holds')
+  .description(
+    'Unpack a backup into an empty DATA_DIR and, with DATABASE_URL, an empty database. Everyone is signed out.',
+  )
+  .action((file: string, { carryOver }: { carryOver?: string | false }) =>
+    restore(environment(), file, carryOver),
+  );

@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { APP_NAME } from '@nature-guide/contract';
 import { buildApp } from '../app';
+import { unfinishedRestoreFolder } from '../backup/restore';
 import { readSettings, type Environment } from '../config/settings';
 import { SetupError } from '../config/setup-error';
 import { isDemoFolder } from '../demo/folder';
@@ -24,6 +26,11 @@ export async function serve(environment: Environment): Promise<void> {
   if (isDemoFolder(dataDir)) {
     throw new SetupError(
       `${dataDir} holds the demo's data. Give the real server its own DATA_DIR.`,
+    );
+  }
+  if (existsSync(unfinishedRestoreFolder(dataDir))) {
+    throw new SetupError(
+      `A restore into ${dataDir} has not finished. Run it again (with PostgreSQL, into an empty database).`,
     );
   }
   const { app, context } = await buildApp(settings);

@@ -1,4 +1,4 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Photo } from '@nature-guide/contract';
 
@@ -63,4 +63,18 @@ export async function writePhotoFiles(
 
 export async function removePhotoFiles(mediaDir: string, id: string): Promise<void> {
   await Promise.all(photoFiles(mediaDir, id).map((file) => rm(file, { force: true })));
+}
+
+/** Removes the working folders in `parent` that have not changed since a time. */
+export async function removeStaleFolders(
+  parent: string,
+  before: number,
+  prefix = '',
+): Promise<void> {
+  const names: string[] = await readdir(parent).catch(() => []);
+  for (const name of names.filter((found) => found.startsWith(prefix))) {
+    const folder = join(parent, name);
+    const changedAt = (await stat(folder).catch(() => undefined))?.mtimeMs ?? Infinity;
+    if (changedAt < before) await rm(folder, { recursive: true, force: true });
+  }
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@nature-guide/contract';
 import type { FastifyRequest } from 'fastify';
 import { errorCode } from '../db/errors';
 import { ApiError } from '../http/errors';
+import { removeStaleFolders } from './files';
 
 const MEGABYTES = LIMITS.photoBytes / 1024 / 1024;
 
@@ -69,11 +70,5 @@ export async function receivePhotos<Result>(
 }
 
 /** Removes the uploads that a crash left behind. */
-export async function removeStaleUploads(dataDir: string, before: number): Promise<void> {
-  const incoming = incomingFolder(dataDir);
-  for (const name of await readdir(incoming).catch(() => [])) {
-    const folder = join(incoming, name);
-    const changedAt = (await stat(folder).catch(() => undefined))?.mtimeMs ?? Infinity;
-    if (changedAt < before) await rm(folder, { recursive: true, force: true });
-  }
-}
+export const removeStaleUploads = (dataDir: string, before: number): Promise<void> =>
+  removeStaleFolders(incomingFolder(dataDir), before);

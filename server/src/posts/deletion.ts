@@ -29,7 +29,7 @@ async function closeCases(tx: Db, removerId: string, comments: CommentIds): Prom
     .execute();
 }
 
-async function emptyPost(
+export async function emptyPost(
   tx: Db,
   announce: Announce,
   postId: string,
@@ -55,7 +55,7 @@ async function emptyPost(
   announce({ kind: 'queue' });
 }
 
-async function emptyComment(
+export async function emptyComment(
   tx: Db,
   announce: Announce,
   id: string,

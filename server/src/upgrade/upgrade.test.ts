@@ -108,7 +108,10 @@ describe.each(ENGINES)('the data of release 0.1.0 on %s', (engine) => {
     await restoreBackup(readStorageSettings(env), releaseFile(`${engine}/backup.tar.gz`));
     const restored = await startServer({ env });
     onTestFinished(() => restored.close());
-    await expectWhole(restored.url, recording);
+    const tokens = {};
+    for (const name of Object.keys(recording.tokens))
+      tokens[name] = (await restored.signIn({ sub: `sample-${name}` })).token;
+    await expectWhole(restored.url, { ...recording, tokens });
   });
 
   it("dates each sighting by the region's day on which it was written", async () => {

@@ -108,11 +108,8 @@ export async function readWholeFeed({ guest }: ServerProcess): Promise<Post[]> {
 export async function expectWholeStream(server: ServerProcess, attempts: Attempt[]): Promise<void> {
   const likes: string[] = [];
   for (const { token } of new Set(attempts.map(({ author }) => author))) {
-    const { status, body } = await createClient(server.url, token).get(
-      '/posts?filter=liked&limit=50',
-    );
-    // An account that signed in after a backup's moment is unknown to the restored server.
-    if (status !== 401) likes.push(...(body as FeedPage).posts.map(({ id }) => id));
+    const { body } = await createClient(server.url, token).get('/posts?filter=liked&limit=50');
+    likes.push(...(body as FeedPage).posts.map(({ id }) => id));
   }
   for (const { id, photos, likeCount, commentCount } of await readWholeFeed(server)) {
     expect(photos).toHaveLength(2);

@@ -1,0 +1,56 @@
+// Files go in and out one at a time. Given them all at once, tar would hold them all in memory.
+import { createReadStream, createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { PassThrough } from 'node:stream';
+import { createGzip } from 'node:zlib';
+import * as tar from 'tar';
+
+const END_OF_ARCHIVE = Buffer.alloc(1024);
+const CHUNK_BYTES = 256 * 1024;
+
+export interface ArchivedFile {
+  /** Its path in the archive. */
+  name: string;
+  source: string;
+}
+
+export async function writeArchive(
+  file: string,
+  files: Iterable<ArchivedFile>,
+  { gzip, signal }: { gzip: boolean; signal: AbortSignal | undefined },
+): Promise<void> {
+  async function* blocks(): AsyncGenerator<Buffer> {
+    const options = { portable: true, strict: true, maxReadSize: CHUNK_BYTES };
+    for (const { name, source } of files) {
+      yield* new tar.WriteEntry(name, { ...options, absolute: source });
+    }
+    yield END_OF_ARCHIVE;
+  }
+  await pipeline(
+    blocks,
+    gzip ? createGzip() : new PassThrough(),
+    createWriteStream(file, { mode: 0o600, flush: true, highWaterMark: CHUNK_BYTES }),
+    { signal },
+  );
+}
+
+/** Unpacks plain files and nothing else. As it goes, it yields how many it has met. */
+export async function* unpackArchive(file: string, folder: string): AsyncGenerator<number> {
+  let fileCount = 0;
+  let failure: unknown;
+  const unpacker = new tar.UnpackSync({
+    cwd: folder,
+    strict: true,
+    preserveOwner: false,
+    filter: (_path, entry) => 'type' in entry && entry.type === 'File',
+    onReadEntry: () => fileCount++,
+  }).on('error', (error) => (failure ??= error));
+  for await (const chunk of createReadStream(file, { highWaterMark: CHUNK_BYTES })) {
+    unpacker.write(chunk as Buffer);
+    if (failure) throw failure;
+    yield fileCount;
+  }
+  unpacker.end();
+  if (failure) throw failure;
+  yield fileCount;
+}
