@@ -74,7 +74,8 @@ const latestThreads = (
   with threads as materialized (
     select "postId", "joinedAfter", "leftAfter", "readThrough",
       (select reply.sequence ${replies} order by reply.sequence desc limit 1) as latest
-    from "readMarks" where ${isOpenThreadOf(profileId)})
+    from "readMarks"
+    where (${HAS_UNREAD} or "readThrough" > "joinedAfter") and ${isOpenThreadOf(profileId)})
   select * from threads where latest < ${before} order by latest desc limit ${limit}) as "readMarks"`;
 
 /** A page's replies all lie in the threads with the latest replies, so only those are read. */
