@@ -27,10 +27,6 @@ const TWO_OUTINGS = {
       durationMinutes: 400,
       area: 'North',
       species: ['Mallard', 'Bushtit', 'Osprey'],
-      route: [
-        [45.6, -122.7],
-        [45.61, -122.7],
-      ],
     },
   },
 };
@@ -129,7 +125,7 @@ test('an empty catalog invites authors, and follows imports as they happen', asy
   await expect(outingCards(page)).toHaveText([/Island paddle/]);
 });
 
-test("a pin on the map floats its outing's preview", async ({ product, openPhone }) => {
+test("each of the pins at one spot floats its outing's preview", async ({ product, openPhone }) => {
   const { page, outingIds } = await openExplore(product, openPhone);
   await button(page, 'Show map').click();
   await button(page, 'Pin: Island paddle').click();
@@ -137,8 +133,24 @@ test("a pin on the map floats its outing's preview", async ({ product, openPhone
   await page.locator('canvas').click({ position: { x: 20, y: 300 } });
   await expect(outingCards(page)).toHaveCount(0);
   await button(page, 'Pin: Café walk').click();
+  const spot = await button(page, /^Pin: /)
+    .first()
+    .boundingBox();
   await outingCards(page).click();
   await expect(page).toHaveURL(`/outing/${outingIds.get('walk')}`);
+  await expect(page.getByText('0.4 mi')).toBeVisible();
+
+  // A larger catalog's pins are dots, which lie on one another.
+  await page.goBack();
+  const more = Array.from({ length: 29 }, (_, index) => [`walk-${index}`, {}]);
+  await importFixture(product.context, { outings: Object.fromEntries(more) });
+  await expect(page.getByText('31 outings')).toBeVisible();
+  await page.locator('canvas').click({ position: { x: 20, y: 300 } });
+  await expect(outingCards(page)).toHaveCount(0);
+  await page.mouse.click(spot.x + spot.width / 2, spot.y + spot.height / 2);
+  const first = await outingCards(page).textContent();
+  await button(page, 'Next of 31 here').click();
+  await expect(outingCards(page)).not.toHaveText(first);
 });
 
 test('an outing has a stream of its own, and a link to share', async ({ product, openPhone }) => {

@@ -8,6 +8,7 @@ import {
   routePasses,
   sliceRoute,
 } from './geometry';
+import { durationText } from './wording';
 
 const at = (north, east = 0) => ({ lat: 45.5 + north / 111_142, lng: -122.6 + east / 78_158 });
 const line = (...places) => places.map(({ lat, lng }) => [lat, lng]);
@@ -48,4 +49,8 @@ it("words a distance in the region's unit", () => {
   const worded = (unit) => [76, 300, 304, 996, 2340].map((meters) => distanceText(meters, unit));
   expect(worded('miles')).toEqual(['250 ft', '980 ft', '0.2 mi', '0.6 mi', '1.5 mi']);
   expect(worded('kilometers')).toEqual(['80 m', '300 m', '300 m', '1.0 km', '2.3 km']);
+});
+
+it('words the time that a route takes', () => {
+  expect([45, 60, 210].map(durationText)).toEqual(['45 min', '1 h', '3 h 30 min']);
 });

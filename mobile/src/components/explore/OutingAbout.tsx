@@ -1,4 +1,4 @@
-import { distanceText, type Outing, type TakenOuting } from '@nature-guide/contract';
+import { distanceText, durationText, type Outing, type TakenOuting } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -12,7 +12,6 @@ import { outingPlaces } from '@/components/map/scene';
 import { Badge, Card, Chip, Icon, AppText, type Glyph } from '@/components/ui';
 import { useDistanceUnit } from '@/hooks/useAppConfig';
 import { useNow } from '@/hooks/useNow';
-import { durationText } from '@/utils/measures';
 import { counted } from '@/utils/wording';
 import { openWaypoint } from './actions';
 import { Cover } from './Cover';

@@ -1,4 +1,4 @@
-import { outingPath, type Outing, type OutingFilter } from '@nature-guide/contract';
+import { durationText, outingPath, type Outing, type OutingFilter } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { Badge, SkeletonShape, Skeleton, Card, Icon, Touchable, AppText } from '
 import { useSpecies } from '@/hooks/useCatalog';
 import { tagsInOrder } from '@/lib/catalog/tags';
 import { SHADOWS } from '@/theme';
-import { durationText } from '@/utils/measures';
 import { Cover } from './Cover';
 import { ACTIVITY_LOOKS } from './labels';
 
