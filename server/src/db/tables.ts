@@ -54,7 +54,7 @@ export interface Tables {
     suspendedAt: Time | null;
     /** The suspension hides its posts, comments, page and avatar photo. */
     hideAll: Flag;
-    /** Its posts and comments are still being brought into line with `hideAll`. */
+    /** Its posts, comments and namings are still being brought into line with those two. */
     hidingUnfinished: Flag;
     createdAt: Time;
   };

@@ -87,6 +87,7 @@ const COUNTS: Trigger[] = [
   },
 ];
 
+// A suspension can bear on thousands of posts, so moderation/suspension.ts settles those in rounds.
 const ANSWERS: Trigger[] = [
   {
     name: 'taggedPostAdded',
@@ -116,13 +117,6 @@ const ANSWERS: Trigger[] = [
     event: 'delete on comments',
     when: answersOrNames('old'),
     statements: settlePosts(sql`id = old."postId"`),
-  },
-  {
-    name: 'suspensionChanged',
-    event: 'update of "suspendedAt" on profiles',
-    statements: settlePosts(
-      sql`id in (select "postId" from comments where "profileId" = new.id and "speciesTagId" is not null)`,
-    ),
   },
   {
     name: 'speciesMarkedSensitive',

@@ -38,20 +38,14 @@ describe.each(ENGINES)('suspension on %s', (engine) => {
   const shownPosts = ({ id }) => feedIds(server.guest, `limit=50&profileId=${id}`);
   const MANY = 2 * ITEMS_PER_ROUND + 1;
 
+  function rowOf({ id: profileId }) {
+    const id = randomUUID();
+    return { id, submissionKey: id, profileId, text: 'Buy', photos: '[]', createdAt: 1 };
+  }
+
   /** Over two rounds each of posts, and of comments on the thread. */
-  async function flood({ id: profileId }, thread) {
-    const rows = (more) =>
-      Array.from({ length: MANY }, () => randomUUID()).map((id) => {
-        return {
-          id,
-          submissionKey: id,
-          profileId,
-          text: 'Buy',
-          photos: '[]',
-          createdAt: 1,
-          ...more,
-        };
-      });
+  async function flood(person, thread) {
+    const rows = (more) => Array.from({ length: MANY }, () => ({ ...rowOf(person), ...more }));
     await server.context.write(async (tx) => {
       await tx
         .insertInto('posts')
@@ -112,6 +106,24 @@ describe.each(ENGINES)('suspension on %s', (engine) => {
     expect((await reread(rin, question)).speciesTagId).toBeNull();
     await lift(moderator, naturalist);
     expect((await reread(rin, question)).speciesTagId).toBe(heronId);
+  });
+
+  it('counts out more namings than one write takes, and in again', async () => {
+    const { moderator, spammer, rin } = await cast();
+    const { egretId } = await publishCatalog(server);
+    await flood(rin, await post(moderator));
+    const namings = (await shownPosts(rin)).map((postId) => ({
+      ...rowOf(spammer),
+      postId,
+      speciesTagId: egretId,
+    }));
+    await server.context.write((tx) => tx.insertInto('comments').values(namings).execute());
+    const sightings = () => feedIds(server.guest, `limit=50&speciesTagId=${egretId}`);
+
+    await suspend(moderator, spammer);
+    expect(await sightings()).toEqual([]);
+    await lift(moderator, spammer);
+    expect(await sightings()).toHaveLength(MANY);
   });
 
   it('hides all that they wrote, and brings back only what nothing else hid', async () => {

@@ -1,5 +1,6 @@
 import type { ModeratedProfile, Post, SuspensionChange } from '@nature-guide/contract';
 import { sql } from 'kysely';
+import { settlePosts } from '../db/answer-rules';
 import { unlessOutage } from '../db/errors';
 import type { Announce } from '../db/notices';
 import type { Storage } from '../db/storage';
@@ -8,7 +9,7 @@ import { ApiError } from '../http/errors';
 import { requirePerson } from './people';
 
 // Triggers settle a post for each row. Changing a few to a write lets other requests in between.
-export const ITEMS_PER_ROUND = 100;
+export const ITEMS_PER_ROUND = 50;
 
 const BY_SUSPENSION = JSON.stringify({ by: 'suspension', reasons: [] } satisfies Post['hidden']);
 
@@ -46,17 +47,54 @@ async function changeSome(
   return changed.length === ITEMS_PER_ROUND;
 }
 
-/** Reads `hideAll` afresh, so a moderator may change their mind in the middle. True once done. */
-async function hidingRound(tx: Db, announce: Announce, profileId: string): Promise<boolean> {
+function selectNamedPosts(tx: Db, profileId: string, afterId = ''): Promise<{ postId: string }[]> {
+  return tx
+    .selectFrom('comments')
+    .select('postId')
+    .where('profileId', '=', profileId)
+    .where('postId', '>', afterId)
+    .where('speciesTagId', 'is not', null)
+    .where('status', '=', 'visible')
+    .orderBy('postId')
+    .limit(ITEMS_PER_ROUND)
+    .execute();
+}
+
+/** How far the posts that the person named have been settled, for which state of their suspension. */
+interface Progress {
+  suspendedAt?: number | null;
+  lastPostId?: string | undefined;
+}
+
+/** Counts their namings out of some posts, or in again. True if more remain. */
+async function settleSome(tx: Db, profileId: string, progress: Progress): Promise<boolean> {
+  const named = await selectNamedPosts(tx, profileId, progress.lastPostId);
+  if (named.length === 0) return false;
+  const ids = named.map(({ postId }) => postId);
+  for (const statement of settlePosts(sql`id in (${sql.join(ids)})`)) await statement.execute(tx);
+  progress.lastPostId = ids.at(-1);
+  return ids.length === ITEMS_PER_ROUND;
+}
+
+/** Reads the profile afresh, so a moderator may change their mind in the middle. True once done. */
+async function hidingRound(
+  tx: Db,
+  announce: Announce,
+  profileId: string,
+  progress: Progress,
+): Promise<boolean> {
   const profile = await tx
     .selectFrom('profiles')
-    .select(['hideAll', 'hidingUnfinished'])
+    .select(['suspendedAt', 'hideAll', 'hidingUnfinished'])
     .where('id', '=', profileId)
     .executeTakeFirst();
   if (!profile?.hidingUnfinished) return true;
+  if (profile.suspendedAt !== progress.suspendedAt) progress.lastPostId = undefined;
+  progress.suspendedAt = profile.suspendedAt;
   const hideAll = Boolean(profile.hideAll);
   if (await changeSome(tx, 'posts', profileId, hideAll)) return false;
   if (await changeSome(tx, 'comments', profileId, hideAll)) return false;
+  if (await settleSome(tx, profileId, progress)) return false;
 
   await tx
     .updateTable('profiles')
@@ -71,13 +109,8 @@ async function hidingRound(tx: Db, announce: Announce, profileId: string): Promi
 }
 
 async function finishHiding({ write }: Storage, profileId: string): Promise<void> {
-  while (!(await write((tx, announce) => hidingRound(tx, announce, profileId))));
-}
-
-async function hasNamings(tx: Db, profileId: string): Promise<boolean> {
-  const own = tx.selectFrom('comments').select('id').where('profileId', '=', profileId);
-  const found = await own.where('speciesTagId', 'is not', null).limit(1).executeTakeFirst();
-  return found !== undefined;
+  const progress: Progress = {};
+  while (!(await write((tx, announce) => hidingRound(tx, announce, profileId, progress))));
 }
 
 /**
@@ -101,11 +134,11 @@ export async function setSuspension(
       await profile.set({ suspendedAt: suspended ? Date.now() : null }).execute();
       announce({ kind: 'personal', profileId, event: { type: 'suspension.changed', suspended } });
     }
-    if (hideAll !== before.hideAll) {
+    const changesNamings =
+      suspended !== before.suspended && (await selectNamedPosts(tx, profileId)).length > 0;
+    if (changesNamings || hideAll !== before.hideAll) {
       await profile.set({ hideAll, hidingUnfinished: true }).execute();
       if (hideAll) announce({ kind: 'profile.hidden', profileId });
-    } else if (suspended !== before.suspended && (await hasNamings(tx, profileId))) {
-      announce({ kind: 'resync' });
     }
     announce({ kind: 'queue' });
     return { ...before, suspended, hideAll };
