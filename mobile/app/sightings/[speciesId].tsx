@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SightingsScreen } from '@/components/stream/SightingsScreen';
+import { SpeciesScreen } from '@/components/species/SpeciesScreen';
 
 export default function SightingsRoute(): ReactElement {
   const { speciesId } = useLocalSearchParams<{ speciesId: string }>();
-  return <SightingsScreen key={speciesId} speciesTagId={speciesId} />;
+  return <SpeciesScreen key={speciesId} speciesTagId={speciesId} />;
 }

@@ -3,6 +3,7 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import type { Delivery } from '@/lib/outbox';
 import { showToast } from '@/store/toast';
 import type { Account } from './account';
+import { cheerFirstOfYear } from './yearList';
 
 function sayIfHidden({ hidden, editedAt }: Post | Comment, noun: string): void {
   if (hidden && editedAt) {
@@ -11,10 +12,12 @@ function sayIfHidden({ hidden, editedAt }: Post | Comment, noun: string): void {
 }
 
 /** Shows what the queue has sent, without waiting for the stream to say so. */
-export function showDelivery({ liveCache, queryClient }: Account, delivery: Delivery): void {
+export function showDelivery(account: Account, delivery: Delivery): void {
+  const { liveCache, queryClient } = account;
   switch (delivery.kind) {
     case 'post':
       sayIfHidden(delivery.post, 'post');
+      void cheerFirstOfYear(account, delivery.post);
       return liveCache.apply({ type: 'post.read', post: delivery.post });
     case 'comment': {
       const { comment } = delivery;

@@ -6,6 +6,7 @@ import { useSession } from '@/store/session';
 import { afterDrawing } from '@/utils/frames';
 import type { Account } from './account';
 import { retryEndedTokens } from './endedTokens';
+import { refreshPages } from './pages';
 import { forgetDeletedAccount, updateOwnProfile } from './session';
 
 /** The next resync makes up for a background read that fails. */
@@ -50,6 +51,7 @@ export function handleEvent(account: Account, event: StreamEvent): void {
   if (event.type === 'profile.removed' && event.profileId === account.id) {
     return void forgetDeletedAccount(account);
   }
+  refreshPages(account, event);
   if (event.type === 'post.changed') applyChangedPost(account, event.post);
   else if (event.type !== 'pong') liveCache.apply(event);
 

@@ -108,6 +108,16 @@ const ANSWERS = {
   },
   '/replies/read': { unreadCount: 0 },
   '/outings': { outings: [OUTING] },
+  [`/profiles/${AUTHOR.id}`]: AUTHOR,
+  '/species/heron/last-seen': { seenOn: '2024-05-02' },
+  '/me/species': {
+    years: [],
+    species: [HERON, { id: 'oakmoss', commonName: 'Oakmoss', group: 'fungus' }].map((species) => ({
+      ...species,
+      firstSeenOn: '2024-05-02',
+      postId: POST.id,
+    })),
+  },
   '/species': { species: [HERON] },
   '/taken': { taken: [] },
   '/blocks': { profiles: [AUTHOR] },
@@ -134,6 +144,7 @@ const ROUTES = [
     url: '/outing/loop/waypoint/pond',
     texts: [OUTING.title, WAYPOINT.description, 'Directions'],
   },
+  { file: 'person/[id].tsx', url: `/person/${AUTHOR.id}`, texts: [AUTHOR.displayName, POST.text] },
   { file: 'post/[id].tsx', url: '/post/post-1', texts: [POST.text, COMMENT.text] },
   { file: 'settings/index.tsx', url: '/settings', texts: ['Delete account'] },
   {
@@ -144,10 +155,15 @@ const ROUTES = [
   {
     file: 'sightings/[speciesId].tsx',
     url: '/sightings/heron',
-    texts: ['Butorides virescens · Latest sightings', POST.text],
+    texts: [HERON.scientificName, 'Birds · Last seen May 2, 2024', OUTING.title, POST.text],
   },
   { file: 'signed-in.tsx', url: '/signed-in', endsAt: '/welcome', texts: ['Browse as guest'] },
   { file: 'welcome.tsx', url: '/welcome', texts: ['Browse as guest'] },
+  {
+    file: 'year.tsx',
+    url: '/year',
+    texts: ['My year: 2 species', HERON.commonName, 'Fungi and lichens · 1', 'May 2'],
+  },
 ];
 
 // Loaded here, outside any test's time limit, since a cold cache takes minutes to compile the app.

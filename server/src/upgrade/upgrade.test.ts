@@ -121,6 +121,10 @@ describe.each(ENGINES)('the data of release 0.1.0 on %s', (engine) => {
     expect(await reread(guest, posts.late)).toMatchObject({ ...unedited, seenOn: '2025-06-11' });
   });
 
+  it('finds the old posts by their words', async () => {
+    expect(await feedIds(people.guest, 'q=three+osprey')).toEqual([posts.edited.id]);
+  });
+
   it('signs a person in to the account that they had', async () => {
     const { profile } = await server.signIn({ sub: 'sample-explorer' });
     expect(profile).toEqual((await people.explorer.get('/me')).body);

@@ -8,6 +8,11 @@ import { NaturalistBadge } from '@/components/shared/Byline';
 import { CRITTER_PORTRAITS } from '@/components/shared/critters';
 import { Badge, Button, AppText } from '@/components/ui';
 
+export function RoleBadge({ role }: Pick<Profile, 'role'>): ReactElement | null {
+  if (role === 'moderator') return <Badge glyph={Shield} label="Moderator" tone="river" />;
+  return role === 'naturalist' ? <NaturalistBadge /> : null;
+}
+
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { avatarKind, avatarPresetId, role, createdAt } = profile;
   const pictured =
@@ -26,8 +31,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
         >
           {shownName(profile)}
         </AppText>
-        {role === 'naturalist' && <NaturalistBadge />}
-        {role === 'moderator' && <Badge glyph={Shield} label="Moderator" tone="river" />}
+        <RoleBadge role={role} />
         {role === 'explorer' && (
           <AppText kind="smallFigure" tone="faded" maxFontSizeMultiplier={1.4}>
             Joined{' '}

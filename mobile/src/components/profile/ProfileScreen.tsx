@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
 import { QueueBanner } from '@/components/moderation/QueueBanner';
 import { SuspendedBanner } from '@/components/moderation/SuspendedBanner';
+import { YearListLink } from '@/components/species/YearScreen';
 import { PostFeed } from '@/components/stream/PostFeed';
 import { IconButton, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
 import { useSession } from '@/store/session';
@@ -48,7 +49,12 @@ function ProfileTabs(): ReactElement {
       {segment === 'taken' ? (
         <TakenList />
       ) : (
-        <PostFeed key={segment} scope={{ filter: segment }} empty={EMPTY_FEEDS[segment]} />
+        <PostFeed
+          key={segment}
+          scope={{ filter: segment }}
+          header={segment === 'mine' ? <YearListLink /> : undefined}
+          empty={EMPTY_FEEDS[segment]}
+        />
       )}
     </>
   );

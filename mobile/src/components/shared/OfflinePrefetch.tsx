@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
+import { useListedYears } from '@/hooks/useYearList';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { photoPicker } from '@/lib/photos/picker';
 import { useConnectivity } from '@/store/connectivity';
@@ -15,6 +16,7 @@ function Prefetch(): ReactElement | null {
   useAppConfig();
   useOutings();
   useSpecies();
+  useListedYears();
   useEffect(() => photoPicker.prefetch(), []);
   // A queued post shows its author's avatar, which has to be fetched while there is a signal.
   return (

@@ -75,7 +75,7 @@ export function AnswerPreview({
           {answers.map(({ commentId, author, text }) => (
             <View key={commentId} className="gap-1">
               <View className="flex-row">
-                <Byline author={author} compact />
+                <Byline author={author} compact isNested />
               </View>
               <AppText kind="small" numberOfLines={4}>
                 {text}

@@ -9,7 +9,7 @@ import { EditStatus } from '@/components/compose/EditStatus';
 import { Byline } from '@/components/shared/Byline';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoGrid } from '@/components/shared/PhotoGrid';
-import { Badge, Card, IconButton, Touchable } from '@/components/ui';
+import { Badge, Card, IconButton } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useEdited } from '@/hooks/useEdited';
 import { useNow } from '@/hooks/useNow';
@@ -49,14 +49,6 @@ export const PostCard = memo(function PostCard({
   const open = (): void => router.navigate(postPath(post.id));
   const openToWrite = (as: 'answer' | 'comment') => (): void =>
     router.navigate(`${postPath(post.id)}?write=${as}`);
-  const byline = (
-    <Byline
-      author={post.author}
-      time={post.createdAt}
-      notes={postNotes(post, now, timeZone)}
-      badges={<QuestionBadge post={post} />}
-    />
-  );
 
   return (
     <Card
@@ -65,18 +57,13 @@ export const PostCard = memo(function PostCard({
       className="gap-2.5 p-3"
     >
       <View className="-mb-1 flex-row items-center">
-        {isInFeed ? (
-          <Touchable
-            role="link"
-            aria-label={postSummary(post, now)}
-            onPress={open}
-            className="min-h-11 flex-1 flex-row"
-          >
-            {byline}
-          </Touchable>
-        ) : (
-          byline
-        )}
+        <Byline
+          author={post.author}
+          time={post.createdAt}
+          notes={postNotes(post, now, timeZone)}
+          badges={<QuestionBadge post={post} />}
+          link={isInFeed ? { label: postSummary(post, now), onPress: open } : undefined}
+        />
         <IconButton
           glyph={Ellipsis}
           label="Post menu"

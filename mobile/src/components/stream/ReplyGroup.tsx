@@ -16,6 +16,7 @@ function ReplyRow({ reply: { comment, unread } }: { reply: Reply }): ReactElemen
     <Touchable role="link" onPress={() => router.push(commentPath(comment))} className="gap-1">
       <View className="flex-row items-start gap-2">
         <Byline
+          isNested
           author={comment.author}
           time={comment.createdAt}
           notes={[photoCount > 0 && counted(photoCount, 'photo')]}

@@ -4,16 +4,18 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SuspendedBanner } from '@/components/moderation/SuspendedBanner';
-import { Chip, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
+import { Chip, IconButton, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
 import { useOpenQuestionCount } from '@/hooks/useAnswers';
 import { usePendingPosts } from '@/hooks/useOutbox';
 import { withAccount } from '@/runtime/signInGate';
 import { LiveStatus } from './LiveStatus';
 import { PostFeed } from './PostFeed';
 import { RepliesBell } from './RepliesBell';
+import { SearchBar, SearchResults } from './StreamSearch';
 
 const SEGMENTS = [
   { value: 'all', label: 'All' },
@@ -74,6 +76,8 @@ export function StreamScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('all');
   const [needsAnswer, setNeedsAnswer] = useState(false);
   const filter = segment === 'questions' && needsAnswer ? 'unanswered' : segment;
+  // Null while the search field is closed.
+  const [q, setQ] = useState<string | null>(null);
   const [visited, setVisited] = useState<StreamFilter[]>([filter]);
   if (!visited.includes(filter)) setVisited([...visited, filter]);
 
@@ -83,17 +87,34 @@ export function StreamScreen(): ReactElement {
   if (newestWrittenAt > seenWrittenAt) {
     setSeenWrittenAt(newestWrittenAt);
     setSegment('all');
+    setQ(null);
   }
 
+  const actions = (
+    <>
+      {q === null && <IconButton raised glyph={Search} label="Search" onPress={() => setQ('')} />}
+      <RepliesBell />
+    </>
+  );
+  const chipAbove = (each: StreamFilter, isShown: boolean): ReactElement | false =>
+    (each === 'questions' || each === 'unanswered') && (
+      <View className="-mt-2 min-h-12 flex-row px-4 pb-1">
+        {isShown && (
+          <NeedsAnswerChip isOn={needsAnswer} onPress={() => setNeedsAnswer(!needsAnswer)} />
+        )}
+      </View>
+    );
+
   return (
-    <TabScreen title="Stream" subtitle={<LiveStatus />} actions={<RepliesBell />}>
+    <TabScreen title="Stream" subtitle={<LiveStatus />} actions={actions}>
+      {q !== null && <SearchBar onSearch={setQ} onClose={() => setQ(null)} />}
       <SuspendedBanner />
       <View className="px-4 pb-3">
         <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
       <View className="flex-1">
         {visited.map((each) => {
-          const isShown = each === filter;
+          const isShown = each === filter && !q;
           // A feed out of sight stays mounted and laid out, which is what keeps its place.
           return (
             <View
@@ -101,20 +122,17 @@ export function StreamScreen(): ReactElement {
               aria-hidden={!isShown}
               className={`absolute inset-0 ${isShown ? '' : 'pointer-events-none opacity-0 web:invisible'}`}
             >
-              {(each === 'questions' || each === 'unanswered') && (
-                <View className="-mt-2 min-h-12 flex-row px-4 pb-1">
-                  {isShown && (
-                    <NeedsAnswerChip
-                      isOn={needsAnswer}
-                      onPress={() => setNeedsAnswer(!needsAnswer)}
-                    />
-                  )}
-                </View>
-              )}
+              {chipAbove(each, isShown)}
               <PostFeed scope={{ filter: each }} empty={EMPTY_STATES[each]} isShown={isShown} />
             </View>
           );
         })}
+        {q ? (
+          <View key={`${filter} ${q}`} className="flex-1">
+            {chipAbove(filter, true)}
+            <SearchResults q={q} filter={filter} onSearchAll={() => setSegment('all')} />
+          </View>
+        ) : null}
       </View>
     </TabScreen>
   );

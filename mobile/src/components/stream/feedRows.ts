@@ -8,6 +8,7 @@ export type FeedRow =
   | { type: 'post'; key: string; post: Post };
 
 function willAppearIn({ item: { content } }: PendingPost, scope: FeedScope): boolean {
+  if (scope.q || scope.profileId) return false;
   if (scope.outingId && content.outing?.id !== scope.outingId) return false;
   if (scope.speciesTagId && content.species?.id !== scope.speciesTagId) return false;
   return (
@@ -36,7 +37,8 @@ export function feedRows({
   discardedKeys,
   isCutOff,
 }: RowSources): FeedRow[] {
-  const isMainStream = scope.filter === 'all' && !scope.outingId && !scope.speciesTagId;
+  const { filter, ...narrowing } = scope;
+  const isMainStream = filter === 'all' && !Object.values(narrowing).some(Boolean);
   const rows: FeedRow[] = [
     ...needingOwnRow(pendingPosts, posts)
       .filter((pending) => willAppearIn(pending, scope))

@@ -48,6 +48,10 @@ export class Api implements OutboxApi {
     return this.request('DELETE', '/me');
   }
 
+  getPerson(profileId: string): Promise<Wire.Author> {
+    return this.get(path`/profiles/${profileId}`);
+  }
+
   // The catalog
 
   getConfig(): Promise<Wire.AppConfig> {
@@ -64,6 +68,14 @@ export class Api implements OutboxApi {
 
   async getSpecies(): Promise<Wire.SpeciesTag[]> {
     return (await this.get<Wire.SpeciesList>('/species')).species;
+  }
+
+  getLastSighting(speciesId: string): Promise<Wire.LastSighting> {
+    return this.get(path`/species/${speciesId}/last-seen`);
+  }
+
+  getYearList(year: number): Promise<Wire.YearList> {
+    return this.get('/me/species', { year });
   }
 
   async getTaken(): Promise<Wire.TakenOuting[]> {

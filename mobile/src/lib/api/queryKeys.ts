@@ -27,6 +27,12 @@ export const queryKeys = {
   openQuestions: ['open-questions'],
   replies: ['replies'],
 
+  person: (profileId: string): QueryKey => ['person', profileId],
+  allLastSightings: ['last-sighting'],
+  lastSighting: (speciesId: string): QueryKey => ['last-sighting', speciesId],
+  allYearLists: ['year-list'],
+  yearList: (year: number): QueryKey => ['year-list', year],
+
   taken: ['taken'],
   blocks: ['blocks'],
   isPostBlocked: (postId: string): QueryKey => ['blocks', postId],
