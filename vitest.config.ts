@@ -7,6 +7,8 @@ export default defineConfig({
   },
   test: {
     include: ['{contract,server,mobile}/src/**/*.test.ts'],
+    // By default one core stays free, though these tests often wait for a disk or a process.
+    maxWorkers: '100%',
     // Generous, so that a slow machine fails nothing: speed is the benchmark's business.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -29,4 +29,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // Most of a first run is Babel, and further workers would compile the same libraries over again.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -9,7 +9,7 @@ import { globSync } from 'tinyglobby';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { deploy } from '../../server/src/faults/testing/deployment';
 import { makePhoto } from '../../server/src/testing/pictures';
-import { ensureChromium, findChromium } from '../browser';
+import { ensureChromium, findChromium, findHeadlessShell } from '../browser';
 import { ROOT } from '../run';
 
 // An operator's shell has nothing of this checkout, or of the npm that runs this test.
@@ -21,6 +21,8 @@ const env = Object.fromEntries(
 env.PATH = env.PATH.split(delimiter)
   .filter((folder) => !folder.startsWith(ROOT))
   .join(delimiter);
+// Where no build of SQLite can be downloaded, these installs compile it three times over.
+env.CFLAGS = env.CXXFLAGS = '-O0';
 const npm = async (cwd, ...args) =>
   (await promisify(execFile)('npm', args, { cwd, env, maxBuffer: Infinity })).stdout.trim();
 
@@ -47,7 +49,7 @@ let browser;
 beforeAll(async () => {
   ensureChromium();
   await Promise.all([installTarball(), installFromGit()]);
-  browser = await chromium.launch({ executablePath: findChromium() });
+  browser = await chromium.launch({ executablePath: findHeadlessShell() ?? findChromium() });
 });
 afterAll(async () => {
   await browser?.close();
