@@ -10,6 +10,7 @@ const TRANSFORMED = [
   'nanoid',
   'is-animated',
   'cheap-ruler',
+  '@iconify-icons',
 ];
 
 const project = (platform) => ({
