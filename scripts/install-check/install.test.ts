@@ -82,6 +82,7 @@ describe.each(['tarball', 'git'])('installed from %s', (source) => {
     const [url] = await demo.printed(/http:\/\/127\.0\.0\.1:\d+/);
     expect(await failuresOnPage(url, 'Fanno Creek Trail', 'Browse as guest')).toEqual([]);
     expect(await failuresOnPage(`${url}/about/rules`, 'Be kind')).toEqual([]);
+    expect(await failuresOnPage(`${url}/author`, 'Know a good spot?')).toEqual([]);
     expect((await fetch(`${url}/demo/critters/otter.svg`)).status).toBe(200);
     expect((await demo.stop()).status).toBe(0);
   });
