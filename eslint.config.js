@@ -58,6 +58,16 @@ const ZONES = [
   { target: 'server', from: 'mobile', message: 'The app and the server share only the contract.' },
   { target: 'mobile', from: 'server', message: 'The app and the server share only the contract.' },
   {
+    target: ['mobile', 'server', 'contract'],
+    from: 'authors',
+    message: "Nothing imports the authors' site.",
+  },
+  {
+    target: 'authors',
+    from: 'server',
+    message: 'The site and the server share only the contract.',
+  },
+  {
     target: 'contract',
     from: ['mobile', 'server'],
     message: 'The contract depends on neither side.',
@@ -151,8 +161,8 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    // These are about React and Expo's bundler, which only the app has.
-    ignores: ['mobile/**'],
+    // These are about React and Expo's bundler, which the server and the tools lack.
+    ignores: ['mobile/**', 'authors/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {

@@ -5,6 +5,7 @@ import {
   WAYPOINT_KINDS,
   type FieldProblem,
   type ProposedOuting,
+  type ProposedWaypoint,
   type Region,
 } from '@nature-guide/contract';
 import { z } from 'zod';
@@ -39,6 +40,11 @@ const isEmpty = (value: unknown): boolean => String(value ?? '').trim() === '';
 
 function toProblem({ path, message }: z.core.$ZodIssue, outing: object): FieldProblem {
   const value = path.reduce<unknown>((parent, key) => Object(parent)[key], outing);
+  // All that the import finds wrong with a waypoint as a whole is an event's times.
+  if (path[0] === 'waypoints' && path.length === 2) {
+    const time = isEmpty((value as ProposedWaypoint).eventStart) ? 'eventStart' : 'eventEnd';
+    return { field: z.core.toDotPath([...path, time]), message };
+  }
   const advice = isEmpty(value) && WHEN_EMPTY[path.at(-1) ?? ''];
   return { field: z.core.toDotPath(path), message: advice || message };
 }

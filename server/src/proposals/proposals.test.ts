@@ -1,10 +1,14 @@
-import { describe, expect, it } from 'vitest';
+import { join } from 'node:path';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createBackup } from '../backup/create';
+import { restoreBackup } from '../backup/restore';
 import { importFixture, ROUTE, WAYPOINTS } from '../catalog/fixtures';
 import { DAY_MS } from '../http/limits';
 import { sweep } from '../sweep';
 import { filesOf, post, publishCatalog, reread, suspend, uploadPhoto } from '../testing/actions';
 import { dumpTables, ENGINES } from '../testing/databases';
 import { propose, publishProposal, submit } from '../testing/proposals';
+import { startServer } from '../testing/server';
 import { useServer } from '../testing/use-server';
 
 const save = (author, { id, outing }, changes, revision?) =>
@@ -85,7 +89,7 @@ describe.each(ENGINES)('proposals on %s', (engine) => {
       title: 'Give your outing a title.',
       summary: 'It can have at most 1,000 characters.',
       'species[0]': 'The guide has no species named “Dodo”.',
-      'waypoints[0]': 'Its end is before its start.',
+      'waypoints[0].eventEnd': 'Its end is before its start.',
       'waypoints[1].name': 'Give this waypoint a name.',
       'waypoints[1]': 'It lies 6.9 mi from the route: move it closer, or lead the route past it.',
     });
@@ -226,6 +230,25 @@ describe.each(ENGINES)('proposals on %s', (engine) => {
     expect(JSON.stringify(await dumpTables(server.context.db))).not.toMatch(
       /Leaving author|Secret draft/,
     );
+  });
+});
+
+describe('a backup', () => {
+  const server = useServer('sqlite');
+
+  it('holds a draft with its picture, which stays private', async () => {
+    const { id, outing } = await propose(await server.signIn({ sub: 'rin' }));
+    const { settings } = server.context;
+    const [file, dataDir] = [join(settings.dataDir, 'backup.tar'), join(settings.dataDir, 'copy')];
+    await createBackup(server.context, file);
+    await restoreBackup({ ...settings, dataDir }, file);
+    const restored = await startServer({ sharing: server, env: { DATA_DIR: dataDir } });
+    onTestFinished(restored.close);
+
+    const { body } = await (await restored.signIn({ sub: 'rin' })).get(`/proposals/${id}`);
+    expect(body.outing).toEqual(outing);
+    expect((await restored.guest.get(body.photoLinks[outing.cover])).status).toBe(200);
+    expect((await restored.guest.get(outing.cover)).status).toBe(404);
   });
 });
 
