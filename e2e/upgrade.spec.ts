@@ -93,10 +93,10 @@ test('a device from release 0.1.0 opens whole with no signal, and then sends its
   await phone.goto('/');
 
   await test.step('the interrupted edit and the draft come back', async () => {
-    await expect.poll(() => postsOf(explorer)).toHaveLength(postsBefore.length + 2);
-    await expect(unsentPost(phone)).toHaveCount(0);
+    await expect.poll(() => postsOf(explorer)).toHaveLength(postsBefore.length + 1);
+    await expect(unsentPost(phone)).toHaveText([/Beavers at the dam/]);
     await expect(button(phone, 'Replies, 3 unread')).toBeVisible();
-    await button(phone, 'Post').click();
+    await button(phone, /^Edit not finished/).click();
     await expect(postText(phone)).toHaveValue('Otters at the dam.');
     await button(phone, /^Save/).click();
     await expect(card(phone, 'Otters at the dam.')).toBeVisible();
