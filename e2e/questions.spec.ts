@@ -1,3 +1,4 @@
+import { importFixture } from '../server/src/catalog/fixtures';
 import { makePhoto } from '../server/src/testing/pictures';
 import {
   button,
@@ -17,6 +18,12 @@ import {
 async function openNeedsAnAnswer(page) {
   await tab(page, 'Questions').click();
   await page.getByRole('checkbox', { name: 'Needs an answer' }).click();
+}
+
+async function name(page, chip, species) {
+  await button(page, chip).click();
+  await page.getByRole('dialog').getByRole('textbox').fill(species);
+  await page.getByRole('dialog').getByText(species, { exact: true }).click();
 }
 
 async function comment(page, text) {
@@ -52,9 +59,7 @@ test('a question asked with a photo is answered while its asker is offline, and 
   await button(card(guide, 'What is this bird?'), 'Answer').click();
   await expect(commentBox(guide)).toBeFocused();
   await expect(guide.getByRole('switch', { name: 'This answers it' })).toBeChecked();
-  await button(guide, 'Name the species').click();
-  await guide.getByRole('dialog').getByRole('textbox').fill('osprey');
-  await guide.getByRole('dialog').getByText('Osprey', { exact: true }).click();
+  await name(guide, 'Name the species', 'Osprey');
   await comment(guide, 'See the dark eye stripe.');
   await button(guide, 'Back').click();
   await expect(guide.getByText('Every question has an answer')).toBeVisible();
@@ -78,36 +83,66 @@ test('a question asked with a photo is answered while its asker is offline, and 
   await expect(button(asker, 'Replies')).toBeVisible();
 });
 
-test('asking for a closer photo leaves a question open, and deleting its answer opens it again', async ({
+test('a wrong answer about a mushroom is corrected and agreed on, and each step arrives live', async ({
   product,
   openPhone,
 }) => {
-  const { id } = await publish(await product.signIn('Rin'), {
-    text: 'What is this?',
-    isQuestion: true,
+  await importFixture(product.context, {
+    species: [
+      { commonName: 'Shaggy Mane', scientificName: 'Coprinus comatus', group: 'fungus' },
+      { commonName: 'Sulphur Tuft', scientificName: 'Hypholoma fasciculare', group: 'fungus' },
+    ],
   });
-  const reader = await openPhone('guest');
-  await waitUntilLive(reader);
-  const guide = await openPhone(await product.signIn('Sample guide', { role: 'naturalist' }), {
-    path: `/post/${id}`,
-  });
-  const question = card(reader, 'What is this?');
+  const rin = await product.signIn('Rin');
+  const { id } = await publish(rin, { text: 'Can we eat these?', isQuestion: true });
+  const asker = await openPhone(rin);
+  await waitUntilLive(asker);
+  const naturalist = async (name) =>
+    openPhone(await product.signIn(name, { role: 'naturalist' }), { path: `/post/${id}` });
+  const [first, second, third] = [
+    await naturalist('Sample guide'),
+    await naturalist('Sample botanist'),
+    await naturalist('Sample ranger'),
+  ];
+  const question = card(asker, 'Can we eat these?');
+  const verdict = (page) => page.getByRole('region', { name: 'What naturalists say' });
 
-  await comment(guide, 'A closer photo?');
+  await comment(first, 'Where did you see it?');
   await expect(button(question, 'Comment, 1 comment')).toBeVisible();
   await expect(question).toContainText('Open question');
 
-  await guide.getByRole('switch', { name: 'This answers it' }).click();
-  await comment(guide, 'A newt.');
-  await expect(question).toContainText('A newt.');
-  await button(card(guide, 'A newt.'), 'Comment menu').click();
-  await button(guide, 'Delete comment').click();
-  await button(guide, 'Delete').click();
-  await expect(question).toContainText('Open question');
-  await expect(question).not.toContainText('A newt.');
+  await name(first, 'Name the species', 'Shaggy Mane');
+  await comment(first, 'Edible when young.');
+  await expect(question).toContainText(/Answered.*Shaggy Mane.*Edible when young/);
+
+  await name(second, 'Name another', 'Sulphur Tuft');
+  await comment(second, 'Poisonous. Can you show the underside?');
+  await expect(question).toContainText(/Open question.*Naturalists differ.*safe to eat/);
+  await expect(question).not.toContainText(/Edible|Shaggy|Poisonous/);
+
+  await button(question, /^Comment,/).click();
+  await button(asker, 'Add photos').click();
+  await choosePhotos(asker, [await makePhoto({ width: 600, height: 300 })]);
+  await expect(asker.getByText('1 of 2')).toBeVisible();
+  await comment(asker, 'Here are the gills.');
+  await expect(button(card(third, 'Here are the gills.'), /^Photo/)).toHaveCount(1);
+
+  await button(third, 'Agree: Sulphur Tuft').click();
+  for (const page of [asker, first]) {
+    await expect(verdict(page)).toContainText(
+      /^Sulphur Tuft2 naturalists agree, 1 differs.*Poisonous/,
+    );
+    await expect(verdict(page).getByRole('listitem')).toHaveCount(3);
+  }
+  await button(asker, 'Back').click();
+  await button(first, 'Agree: Sulphur Tuft').click();
+  await expect(question).toContainText(
+    /Answered.*Sulphur Tuft3 naturalists agree.*Poisonous.*safe to eat/,
+  );
+  await expect(card(second, 'Edible when young.')).toContainText('now says Sulphur Tuft');
 });
 
-test('Needs an answer lists the longest waiting first, and a naturalist comes back to the same place', async ({
+test('Needs an answer lists the longest waiting first, and a naturalist comes back to the same place or goes on', async ({
   product,
   openPhone,
 }) => {
@@ -125,4 +160,13 @@ test('Needs an answer lists the longest waiting first, and a naturalist comes ba
   await expect
     .poll(async () => (await sightingsOnScreen(guide)).slice(0, 2))
     .toEqual([above, [answered + 2, top]]);
+
+  await tab(guide, 'All').click();
+  await tab(guide, 'Questions').click();
+  await expect(guide.getByRole('checkbox', { name: 'Needs an answer · 17' })).toBeChecked();
+  await button(card(guide, `Sighting ${answered + 2}.`), 'Answer').click();
+  await comment(guide, 'A frog.');
+  await button(guide, 'Next question').click();
+  await expect(card(guide, `Sighting ${answered + 4}.`)).toBeVisible();
+  await expect(guide.getByRole('switch', { name: 'This answers it' })).toBeChecked();
 });
