@@ -146,8 +146,8 @@ test('the composer dates a sighting by its photo, makes its offers, and asks for
       .withExif(exif)
       .toBuffer(),
   ]);
-  await button(page, 'Make it a question?').click();
-  await button(page, 'Keep the place private?').click();
+  await button(page, 'Make it a question').click();
+  await button(page, 'Keep the place private').click();
   await expect(page.getByText('can still give the place away')).toBeVisible();
   await choose(page, /^Species/, 'barred', /Barred Owl/);
   await expect(page.getByRole('switch', { name: /Always on for the Barred Owl/ })).toBeDisabled();

@@ -1,7 +1,7 @@
 import type { Post } from '@nature-guide/contract';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip, SwitchRow } from '@/components/ui';
 import type { Change } from '@/hooks/useDraft';
 import type { CommentContent } from '@/lib/outbox';
@@ -22,7 +22,7 @@ interface CommentMarksProps {
   /** In an edit, what the comment said. Its author can take that back, even without the badge. */
   before?: CommentContent;
   change: Change<CommentContent>;
-  /** More chips, before that of the species. */
+  /** More chips. They keep to one line, since the keyboard leaves little room. */
   children?: ReactNode;
 }
 
@@ -41,16 +41,26 @@ export function CommentMarks({
   const invitation = post?.namingCount ? 'Name another' : 'Name the species';
   return (
     <View className="-my-2 flex-row flex-wrap items-center gap-x-2">
+      {children && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          className={mayAnswer ? 'basis-full' : 'grow-0'}
+          contentContainerClassName="gap-2"
+        >
+          {children}
+        </ScrollView>
+      )}
       {mayAnswer && (
         <SwitchRow
           title="This answers it"
           value={isAnswer}
           // On a question only an answer can name a species.
           onChange={(value) => change(() => ({ isAnswer: value, species: value ? species : null }))}
-          className={`-mx-3 min-w-52 grow ${post?.namingCount ? 'basis-full' : ''}`}
+          className="-mx-3 min-w-52 grow"
         />
       )}
-      {children}
       {mayName ? (
         <Chip
           glyph={Leaf}

@@ -47,7 +47,7 @@ export function PostOptions({
           <Chip
             glyph={CircleQuestionMark}
             tone="amber"
-            label="Make it a question?"
+            label="Make it a question"
             onPress={() => change(() => ({ isQuestion: true }))}
           />
         )}
@@ -55,7 +55,7 @@ export function PostOptions({
           <Chip
             glyph={Lock}
             tone="river"
-            label="Keep the place private?"
+            label="Keep the place private"
             onPress={() => change(() => ({ hidePlace: true }))}
           />
         )}

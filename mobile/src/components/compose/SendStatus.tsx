@@ -26,6 +26,9 @@ const WAITS = {
   retrying: 'Trying again in a moment',
 };
 
+const isConflict = (status: SendState): boolean =>
+  status.state === 'refused' && status.edition !== undefined;
+
 function sentenceFor(status: SendState): string {
   switch (status.state) {
     case 'queued':
@@ -47,7 +50,7 @@ function sentenceFor(status: SendState): string {
       return 'Edit not finished – tap to go on';
     case 'failed':
     case 'refused':
-      return 'edition' in status && status.edition ? 'Use this version' : 'Not sent – tap to retry';
+      return isConflict(status) ? 'Use this version' : 'Not sent – tap to retry';
   }
 }
 
@@ -75,11 +78,11 @@ export function SendStatus({ pending: { item, status }, postId }: SendStatusProp
       {status.state === 'refused' && <Reason refusal={status} />}
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         {!isStranded && (
-          <View role="status" className="shrink grow items-start">
+          <View role="status" className="shrink grow basis-40 items-start">
             {needsAuthor(status) || status.state === 'signed_out' ? (
               <Action
                 label={sentence}
-                tone={isNotSent(status) ? 'berry' : 'amber'}
+                tone={isNotSent(status) && !isConflict(status) ? 'berry' : 'amber'}
                 onPress={status.state === 'editing' ? edit : retry}
               />
             ) : (

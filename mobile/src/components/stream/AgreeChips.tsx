@@ -11,14 +11,14 @@ interface AgreeChipsProps {
   onAgree: (species: SpeciesLabel) => void;
 }
 
-/** One for each species that is named on the post, but for the reader's own choice. */
+/** For a post with namings: one for each species named, but for the reader's own choice. */
 export function AgreeChips({ post, onAgree }: AgreeChipsProps): ReactElement[] {
   const readerId = useAccount().id;
   const namings = useNamings(post);
   const queued = usePendingComments(post.id).findLast(({ item }) => item.content.species);
   const own = queued?.item.content ?? namings.find(({ author }) => author?.id === readerId);
   // With no signal, the settled species is all that is known.
-  const named = [...(post.namingCount > 0 ? [post] : []), ...namings].flatMap(({ species }) =>
+  const named = [post, ...namings].flatMap(({ species }) =>
     species && species.id !== own?.species?.id ? [[species.id, species] as const] : [],
   );
   return [...new Map(named).values()].map((species) => (

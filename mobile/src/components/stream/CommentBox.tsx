@@ -91,7 +91,7 @@ export function CommentBox({ post, inputRef, opensAs, onAdded }: CommentBoxProps
   return (
     <>
       <CommentMarks post={post} content={{ ...content, isAnswer, species }} change={change}>
-        {!species && <AgreeChips post={post} onAgree={agree} />}
+        {!species && post.namingCount > 0 && <AgreeChips post={post} onAgree={agree} />}
       </CommentMarks>
       {showsSources && <PhotoSourceButtons picker={picker} />}
       <PhotoMessages picker={picker} />

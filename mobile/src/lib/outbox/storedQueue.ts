@@ -153,7 +153,9 @@ export class StoredQueue {
       if (!this.unsaved.has(key) && !storedIds.has(editionId(item))) this.items.delete(key);
     }
     for (const item of stored) {
-      if (item.edition > (this.items.get(item.key)?.edition ?? -1)) this.admit(item);
+      if (item.edition <= (this.items.get(item.key)?.edition ?? -1)) continue;
+      // The run or the tab that stored it may have sent it, and been unable to record that.
+      this.admit(isWritten(item) ? { ...item, sentEdition: item.edition } : item);
     }
     const outdated = stored.filter(
       ({ key, edition }) => edition !== this.items.get(key)?.edition && !this.unsaved.has(key),
