@@ -1,4 +1,4 @@
-import { readEditedItems } from './drafts';
+import { editDraftName, readEditedItems } from './drafts';
 import {
   editionId,
   isWritten,
@@ -8,7 +8,7 @@ import {
   type WrittenItem,
 } from './items';
 import type { Device } from './ports';
-import { queuePrefix, recordsUnder, releasePhotos, writeRecord } from './records';
+import { draftPrefix, queuePrefix, recordsUnder, releasePhotos, writeRecord } from './records';
 
 export type Progress = Partial<
   Pick<WrittenItem, 'uploads' | 'sentEdition' | 'isPublished' | 'refusal'>
@@ -147,6 +147,11 @@ export class StoredQueue {
     // The edits are read first: one that another tab saves is queued before its draft goes.
     const edited = await readEditedItems(storage, this.profileId);
     const stored = [...(await recordsUnder<OutboxItem>(storage, this.prefix)).values()];
+    // The app may have died between discarding an item and dropping its unfinished edit.
+    for (const { kind, key } of stored) {
+      if (kind !== 'withdrawal' || !edited.delete(key)) continue;
+      await storage.removeItem(draftPrefix(this.profileId) + editDraftName(key));
+    }
     this.edited = edited;
     const storedIds = new Set(stored.map(editionId));
     for (const [key, item] of this.items) {
