@@ -16,6 +16,8 @@ export async function cheerFirstOfYear(account: Account, post: Post): Promise<vo
   // With the signal gone again, the list shows it later.
   const list = await account.api.getYearList(year).catch(() => undefined);
   if (!list?.species.some(({ postId }) => postId === post.id)) return;
+  // The socket, which would tell the lists too, may be down.
+  void account.queryClient.invalidateQueries({ queryKey: queryKeys.allYearLists });
   showToast(
     `Your first ${post.species.commonName} of ${year}! That makes ${list.species.length} species.`,
   );

@@ -1,4 +1,4 @@
-import { searchSpecies, type FeedFilter } from '@nature-guide/contract';
+import { bestFirst, searchSpecies, type FeedFilter, type SpeciesTag } from '@nature-guide/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { ChipStrip } from '@/components/shared/ChipStrip';
 import { SearchField } from '@/components/shared/SearchField';
 import { Button } from '@/components/ui';
 import { useSystemBack } from '@/components/ui/useSystemBack';
-import { useSpecies } from '@/hooks/useCatalog';
+import { useOutings, useSpecies } from '@/hooks/useCatalog';
 import { PostFeed } from './PostFeed';
 import { SpeciesChip } from './PostTags';
 
@@ -42,6 +42,19 @@ export function SearchBar({ onSearch, onClose }: SearchBarProps): ReactElement {
   );
 }
 
+/** Of equal matches, those that an outing lists come first, as the likelier to be met. */
+function useMatchingSpecies(q: string): SpeciesTag[] {
+  const catalog = useSpecies().data;
+  const outings = useOutings().data;
+  return useMemo(() => {
+    const listed = new Set(outings?.flatMap(({ species }) => species.map(({ id }) => id)));
+    return searchSpecies(
+      bestFirst(catalog ?? [], ({ id }) => (listed.has(id) ? 2 : 1)),
+      q,
+    );
+  }, [catalog, outings, q]);
+}
+
 interface SearchResultsProps {
   q: string;
   filter: FeedFilter;
@@ -49,8 +62,7 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ q, filter, onSearchAll }: SearchResultsProps): ReactElement {
-  const catalog = useSpecies().data;
-  const species = useMemo(() => searchSpecies(catalog ?? [], q), [catalog, q]);
+  const species = useMatchingSpecies(q);
   return (
     <>
       {species.length > 0 && (
