@@ -63,6 +63,7 @@ test('acceptance 10: three reports take a post off the feed and into the queue',
   await expect(reader.getByText('Nothing spotted yet')).toBeVisible();
 
   const page = await openAsModerator(product, openPhone, { path: '/profile' });
+  await expect(tab(page, 'Profile, 1 to review')).toBeVisible();
   await button(page, 'Moderation').click();
   const row = page.getByRole('article');
   await expect(row).toHaveText([
@@ -70,6 +71,13 @@ test('acceptance 10: three reports take a post off the feed and into the queue',
   ]);
   await expect(button(row, /^Photo 1/).locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await expectAccessible(page);
+
+  await page.getByRole('link', { name: 'Open the post' }).click();
+  await expect(row).toHaveText([/Sam.*Hidden.*Reported.*Cheap binoculars/]);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await reportAll(product, 'post', (await publish(sam, { text: 'Cheap boots' })).id, ['spam']);
+  await expect(page.getByText('2 open reports')).toBeVisible();
 });
 
 test('a hidden post leaves open screens, its author is told why, and Dismiss brings it back', async ({
@@ -98,9 +106,18 @@ test('a hidden post leaves open screens, its author is told why, and Dismiss bri
   await expect(card(reader, 'Feeding the ducks')).toBeVisible();
   await expect(card(reader, 'Only peas')).toBeVisible();
   await expect(card(author, 'Feeding the ducks')).not.toContainText('Hidden');
+
+  await tab(author, 'Stream, 1 unread').click();
+  await button(author, 'Replies, 1 unread').click();
+  await expect(author.getByRole('link', { name: /Your post was restored.*ducks/ })).toBeVisible();
+  await button(author, 'Back').click();
+  await expect(button(author, 'Replies')).toBeVisible();
 });
 
-test('a moderator hides a reported comment, and restores it', async ({ product, openPhone }) => {
+test("a moderator hides a reported comment and restores it, and the post's author removes it", async ({
+  product,
+  openPhone,
+}) => {
   const [rin, sam] = await Promise.all([product.signIn('Rin'), product.signIn('Sam')]);
   const post = await publish(rin, { text: 'My newt' });
   await sam.post('/comments', { postId: post.id, text: 'Take it home' });
@@ -126,6 +143,13 @@ test('a moderator hides a reported comment, and restores it', async ({ product, 
   await expect(page.getByText('Nothing is hidden')).toBeVisible();
   await expect(card(reader, 'Take it home')).toBeVisible();
   await expect(button(reader, 'Comment, 1 comment')).toBeVisible();
+
+  await chooseFromMenu(card(reader, 'Take it home'), 'Report comment');
+  await button(reader, /^Unsafe/).click();
+  await expect(reader.getByText('A moderator has already reviewed this')).toBeVisible();
+  await chooseFromMenu(card(reader, 'Take it home'), 'Remove comment');
+  await button(reader, 'Delete').click();
+  await expect(card(author, 'Take it home')).toHaveCount(0);
 });
 
 test('a comment with three reports leaves an open Replies list', async ({ product, openPhone }) => {
@@ -162,7 +186,10 @@ test('a decision that fails keeps its row, and one on a deleted post clears it',
   await expect(page.getByText('Nothing to review')).toBeVisible();
 });
 
-test('the queue pages to its end', async ({ product, openPhone }) => {
+test('a double tap decides one card, and the queue pages to its end', async ({
+  product,
+  openPhone,
+}) => {
   const [rin, sam] = await Promise.all([product.signIn('Rin'), product.signIn('Sam')]);
   const { id: postId } = await publish(rin, { text: 'My newt' });
   for (let number = 1; number <= 25; number++) {
@@ -170,10 +197,14 @@ test('the queue pages to its end', async ({ product, openPhone }) => {
     await rin.post('/reports', { targetType: 'comment', targetId: body.id, reason: 'spam' });
   }
   const page = await openAsModerator(product, openPhone);
-  await page.getByText('Advert 1', { exact: true }).hover();
+  const firstCard = card(page, /Advert 1\D/);
+  await button(firstCard, 'Hide').dblclick({ delay: 100 });
+  await expect(firstCard).toHaveCount(0);
+  await page.getByText('Advert 2', { exact: true }).hover();
   await page.mouse.wheel(0, 20_000);
   await page.getByText('That is the whole queue.').scrollIntoViewIfNeeded();
   await expect(card(page, 'Advert 25')).toBeVisible();
+  expect((await rin.get(`/posts/${postId}`)).body.commentCount).toBe(24);
 });
 
 test('people search grants and removes the badge, and leaves moderators alone', async ({
@@ -215,7 +246,7 @@ test('a blocked person leaves threads, feeds and Replies until they are unblocke
   openPhone,
 }) => {
   const [rin, sam] = await Promise.all([product.signIn('Rin'), product.signIn('Sam')]);
-  await publish(sam, { text: 'Their heron' });
+  const theirs = await publish(sam, { text: 'Their heron' });
   const post = await publish(rin, { text: 'My newt' });
   await sam.post('/comments', { postId: post.id, text: 'Dull newt' });
   const page = await openPhone(rin);
@@ -224,7 +255,7 @@ test('a blocked person leaves threads, feeds and Replies until they are unblocke
   await page.getByText('Dull newt').click();
   await chooseFromMenu(card(page, 'Dull newt'), 'Block Sam');
   await button(page, 'Block').click();
-  await expect(page.getByText('No comments yet. Be the first.')).toBeVisible();
+  await expect(page.getByText('The comments here are from people you have blocked.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByText('No replies yet')).toBeVisible();
   await button(page, 'Back').click();
@@ -235,15 +266,15 @@ test('a blocked person leaves threads, feeds and Replies until they are unblocke
   await expect(card(page, /Their/)).toHaveCount(0);
   expect((await sam.post('/comments', { postId: post.id, text: 'Again' })).status).toBe(403);
 
-  await tab(page, 'Profile').click();
-  await button(page, 'Settings').click();
+  await page.goto(`/post/${theirs.id}`);
+  await expect(page.getByText('This post is by someone you blocked')).toBeVisible();
   await button(page, 'Blocked people').click();
   await expect(button(page, 'Unblock Sam')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Unblock Sam').click();
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
   await button(page, 'Back').click();
+  await expect(card(page, 'Their heron')).toBeVisible();
   await button(page, 'Back').click();
-  await tab(page, 'Stream').click();
   await expect(card(page, /Their/)).toHaveCount(2);
 });

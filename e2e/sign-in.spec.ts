@@ -35,6 +35,8 @@ test('a guest’s like is carried out after sign-in, and dropped by Maybe later'
   await publish(author, { text: 'Otters!' });
   const phone = await openPhone('guest');
   await button(card(phone, 'Geese.'), /^Like/).click();
+  await expect(phone.getByText('By continuing, you accept the rules.')).toBeVisible();
+  await expect(phone.getByRole('link', { name: 'Community rules' })).toBeVisible();
   await button(phone, 'Maybe later').click();
 
   await button(card(phone, 'Otters!'), /^Like/).click();

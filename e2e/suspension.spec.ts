@@ -10,7 +10,7 @@ import {
   waitUntilLive,
 } from './support';
 
-test("a moderator clears a spammer's 50 items in under four taps, and undoes it", async ({
+test("a moderator clears a spammer's 50 items in three taps, and undoes it", async ({
   product,
   openPhone,
 }) => {

@@ -6,12 +6,13 @@ import type { Account } from '@/runtime/account';
 import { showToast } from '@/store/toast';
 import { useAccount } from './useAccount';
 
-export function useBlockedPeople(): UseQueryResult<Author[]> {
+export function useBlockedPeople({ enabled = true } = {}): UseQueryResult<Author[]> {
   const account = useAccount();
   return useQuery({
     queryKey: queryKeys.blocks,
     queryFn: () => account.api.getBlockedPeople(),
     refetchOnMount: 'always',
+    enabled,
   });
 }
 

@@ -1,44 +1,29 @@
-import { AUTHOR_PAGES, SERVER_PAGES } from '@nature-guide/contract';
+import { SERVER_PAGES } from '@nature-guide/contract';
 import { useLocalSearchParams } from 'expo-router';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Route from 'lucide-react-native/icons/route';
 import Shield from 'lucide-react-native/icons/shield';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { SignInNeeded } from '@/components/account/SignInNeeded';
-import { Card, EmptyState, Icon, Row, Screen, Segments } from '@/components/ui';
-import { useQueueCounts } from '@/hooks/useModeration';
-import { useSession } from '@/store/session';
+import { EmptyState, Screen } from '@/components/ui';
 import { openPage } from '@/lib/api/openPage';
-import { PeopleSearch } from './PeopleSearch';
-import { ReportedList } from './ReportedList';
-import { ReportedThread } from './ReportedThread';
+import { useSession } from '@/store/session';
 
-const SEGMENTS = [
-  { value: 'open', label: 'Queue' },
-  { value: 'actioned', label: 'Hidden' },
-  { value: 'people', label: 'People' },
-] as const;
-
-function ProposalsRow(): ReactElement {
-  const { submittedProposals } = useQueueCounts();
+function ToolsMissing(): ReactElement {
   return (
-    <Card className="mx-4 mb-3">
-      <Row
-        role="link"
-        glyph={Route}
-        tone="river"
-        title="Proposed outings"
-        detail={`${submittedProposals || 'None'} waiting on the authors’ site`}
-        trailing={<Icon glyph={ArrowUpRight} />}
-        onPress={() => openPage(AUTHOR_PAGES.review)}
-      />
-    </Card>
+    <EmptyState
+      glyph={Shield}
+      tone="amber"
+      title="Could not load Moderation"
+      message="Check your signal, and reload the page."
+    />
   );
 }
 
-function Tools({ report }: { report?: string }): ReactElement {
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('open');
+// Only moderators' browsers fetch these.
+const ModerationTools = lazy(() =>
+  import('./ModerationTools').catch(() => ({ default: ToolsMissing })),
+);
+
+function ForModerators({ report }: { report?: string }): ReactElement {
   const { profile, token } = useSession();
   if (!token) return <SignInNeeded subject="the queue, if you are a moderator" />;
   if (profile?.role !== 'moderator') {
@@ -52,15 +37,10 @@ function Tools({ report }: { report?: string }): ReactElement {
       />
     );
   }
-  if (report) return <ReportedThread targetId={report} />;
   return (
-    <>
-      <View className="px-4 pb-3 pt-1">
-        <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
-      </View>
-      {segment === 'open' && <ProposalsRow />}
-      {segment === 'people' ? <PeopleSearch /> : <ReportedList key={segment} state={segment} />}
-    </>
+    <Suspense>
+      <ModerationTools report={report} />
+    </Suspense>
   );
 }
 
@@ -68,7 +48,7 @@ export function ModerationScreen(): ReactElement {
   const { report } = useLocalSearchParams<{ report?: string }>();
   return (
     <Screen title={report ? 'Around the report' : 'Moderation'}>
-      <Tools report={report} />
+      <ForModerators report={report} />
     </Screen>
   );
 }

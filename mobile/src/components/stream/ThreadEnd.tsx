@@ -2,10 +2,16 @@ import type { Post } from '@nature-guide/contract';
 import type { ReactElement } from 'react';
 import { ListEnd } from '@/components/shared/ListEnd';
 import { AppText, LoadFailure, RowSkeleton, Skeleton } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { useBlockedPeople } from '@/hooks/useBlocks';
 import type { ThreadState } from '@/hooks/useThread';
 
-function emptyNote({ commentCount, hidden, isQuestion }: Post): string {
-  if (commentCount > 0) return 'The comments here are from people you have blocked.';
+function EmptyNote({ post: { commentCount, hidden, isQuestion } }: { post: Post }): string {
+  const { isGuest } = useAccount();
+  // The count can also be a moment behind a removal.
+  const blocked = useBlockedPeople({ enabled: commentCount > 0 && !isGuest }).data;
+  if (commentCount > 0 && blocked?.length)
+    return 'The comments here are from people you have blocked.';
   if (hidden) return 'No comments.';
   return `No comments yet. ${isQuestion ? 'Local naturalists can see this question.' : 'Be the first.'}`;
 }
@@ -36,7 +42,7 @@ export function ThreadEnd({
   if (thread.gaps.length > 0) return null;
   return (
     <AppText kind="small" tone="faded" className="text-center">
-      {isEmpty ? emptyNote(post) : 'That is every comment so far.'}
+      {isEmpty ? <EmptyNote post={post} /> : 'That is every comment so far.'}
     </AppText>
   );
 }
