@@ -24,4 +24,5 @@ export function SpringPressable({ style, ...pressable }: SpringPressableProps): 
   );
 }
 
+// eslint-disable-next-line no-restricted-syntax -- Part of defining the component: it starts nothing.
 cssInterop(SpringPressable, { className: 'style' });
