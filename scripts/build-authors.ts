@@ -1,15 +1,13 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-import { build } from 'esbuild';
+import { gzipSync } from 'node:zlib';
+import { build, type OutputFile } from 'esbuild';
 import { ROOT } from './run';
 
 /** Bundles the authors' site into authors/dist. That is quick enough to do every time. */
 export async function buildAuthorSite(): Promise<void> {
   const outdir = join(ROOT, 'authors/dist');
-  await rm(outdir, { recursive: true, force: true });
-  const { metafile } = await build({
+  const { outputFiles } = await build({
     absWorkingDir: ROOT,
     entryPoints: {
       main: './authors/src/main.tsx',
@@ -23,13 +21,20 @@ export async function buildAuthorSite(): Promise<void> {
     bundle: true,
     splitting: true,
     minify: true,
-    metafile: true,
+    write: false,
     format: 'esm',
     target: 'es2022',
     logLevel: 'warning',
   });
-  const files = Object.keys(metafile.outputs).map((file) => join(ROOT, file));
-  await Promise.all(
-    files.map(async (file) => writeFile(`${file}.gz`, await promisify(gzip)(await readFile(file)))),
-  );
+  // Tests or a running demo may be reading the last build.
+  const isWritten = ({ path, contents }: OutputFile): boolean =>
+    existsSync(`${path}.gz`) && existsSync(path) && readFileSync(path).equals(contents);
+  if (outputFiles.every(isWritten)) return;
+
+  rmSync(outdir, { recursive: true, force: true });
+  mkdirSync(outdir);
+  for (const { path, contents } of outputFiles) {
+    writeFileSync(`${path}.gz`, gzipSync(contents));
+    writeFileSync(path, contents);
+  }
 }

@@ -78,6 +78,10 @@ button.chip {
   font-size: 0.875rem;
   font-weight: 400;
 }
+button.chip:enabled:hover {
+  border-color: var(--fern);
+  filter: none;
+}
 button.chip[aria-pressed='true'] {
   background: var(--fern);
   color: var(--onFill);
