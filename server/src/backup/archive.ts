@@ -1,5 +1,5 @@
 // Files go in and out one at a time. Given them all at once, tar would hold them all in memory.
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream, statSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { PassThrough } from 'node:stream';
 import { createGzip } from 'node:zlib';
@@ -7,6 +7,8 @@ import * as tar from 'tar';
 
 const END_OF_ARCHIVE = Buffer.alloc(1024);
 const CHUNK_BYTES = 256 * 1024;
+/** A photo is read in one go, which takes a fraction of the time. The database is streamed. */
+const STREAMED_FROM_BYTES = 8 * 1024 * 1024;
 
 export interface ArchivedFile {
   /** Its path in the archive. */
@@ -20,9 +22,10 @@ export async function writeArchive(
   { gzip, signal }: { gzip: boolean; signal: AbortSignal | undefined },
 ): Promise<void> {
   async function* blocks(): AsyncGenerator<Buffer> {
-    const options = { portable: true, strict: true, maxReadSize: CHUNK_BYTES };
     for (const { name, source } of files) {
-      yield* new tar.WriteEntry(name, { ...options, absolute: source });
+      const options = { absolute: source, portable: true, strict: true, maxReadSize: CHUNK_BYTES };
+      if (statSync(source).size >= STREAMED_FROM_BYTES) yield* new tar.WriteEntry(name, options);
+      else yield Buffer.concat([...new tar.WriteEntrySync(name, options)]);
     }
     yield END_OF_ARCHIVE;
   }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { withThousands } from '@nature-guide/contract';
 import pluralize from 'pluralize';
 import type { CarryOverReport } from '../backup/carry-over';
 import { createBackup, type BackupSummary } from '../backup/create';
@@ -12,13 +13,16 @@ import { runLongTask } from './long-task';
 
 const MISSING_FILES_NAMED = 6;
 
+const counted = (count: number, noun: string): string =>
+  `${withThousands(count)} ${pluralize(noun, count)}`;
+
 const listed = (heading: string, lines: string[]): string => [heading, ...lines].join('\n  ');
 
 /** A stray loss must not stop old backups from being pruned. The loss of a whole disk must. */
 function reportMissingFiles({ missingFiles, photoFileCount }: BackupSummary): void {
   const { size } = missingFiles;
   if (size === 0) return;
-  const heading = `DATA_DIR lacks ${pluralize('photo file', size, true)}, which an earlier backup may hold:`;
+  const heading = `DATA_DIR lacks ${counted(size, 'photo file')}, which an earlier backup may hold:`;
   const named = [...missingFiles].slice(0, MISSING_FILES_NAMED);
   console.warn(listed(heading, size > named.length ? [...named, '…'] : named));
   if (size > MISSING_FILES_NAMED && size > photoFileCount / 2) {
@@ -31,7 +35,7 @@ export async function backUp(environment: Environment, file: string): Promise<vo
   const summary = await runLongTask((task) =>
     withStorage(environment, (storage) => createBackup(storage, resolve(file), task)),
   );
-  const photos = pluralize('photo', summary.photoCount, true);
+  const photos = counted(summary.photoCount, 'photo');
   console.log(`Saved the database and ${photos} in ${resolve(file)}.`);
   reportMissingFiles(summary);
 }
