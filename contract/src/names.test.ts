@@ -43,7 +43,7 @@ describe('a stored name', () => {
     ['Robin\u202e', 'Robin'],
     ['\u2800\u2800', 'Unnamed explorer'],
     [`Zo${'\u0301'.repeat(40)}`, 'Zo\u0301\u0301\u0301'],
-    ['שרה', '\u2068שרה\u2069'],
-    ['\u2069\u0085שרה\u202e', '\u2068שרה\u2069'],
+    ['שרה', '\u200e\u2068שרה\u2069'],
+    ['\u2069\u0085שרה\u202e', '\u200e\u2068שרה\u2069'],
   ])('%j is drawn as %j', (displayName, drawn) => expect(shownName({ displayName })).toBe(drawn));
 });

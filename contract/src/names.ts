@@ -39,7 +39,8 @@ export function shownName({ displayName }: { displayName: string }): string {
     .replace(LINE_CONTROLS, '')
     .replace(PILED_ACCENTS, (pile) => pile.slice(0, 3));
   // An isolate keeps a right-to-left name from pulling the numbers and signs around it its way.
-  return RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name;
+  // The mark before it keeps a line that starts with the name running left to right.
+  return RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
 }
 
 /** Names are not unique. This much of an id tells two people apart. */

@@ -1,8 +1,8 @@
 import { SERVER_PAGES } from '@nature-guide/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { AppText, Touchable } from '@/components/ui';
-import { openPage } from '@/lib/api/openPage';
+import { serverUrl } from '@/lib/api/serverUrl';
 
 const LINKS = [
   { label: 'Community rules', page: SERVER_PAGES.rules },
@@ -22,7 +22,8 @@ export function Consent(): ReactElement {
           <Touchable
             key={page}
             role="link"
-            onPress={() => openPage(page)}
+            // On iOS the sign-in dialog would cover a page that opened inside the app.
+            onPress={() => void Linking.openURL(serverUrl(page))}
             className="min-h-11 justify-center px-2"
           >
             <AppText kind="small" tone="faded" className="underline">

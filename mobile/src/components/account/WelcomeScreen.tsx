@@ -25,7 +25,7 @@ export function WelcomeScreen(): ReactElement {
       </View>
       <View
         className="-mt-5 gap-3 rounded-t-sheet bg-page px-6 pt-6"
-        style={{ paddingBottom: bottom + 8 }}
+        style={{ paddingBottom: bottom + 24 }}
       >
         <View className="mb-3 gap-2">
           <AppText kind="smallFigure" tone="fern">

@@ -62,7 +62,7 @@ export function PersonCard({ person }: { person: ModeratedProfile }): ReactEleme
           value={running?.naturalist ?? role === 'naturalist'}
           onChange={(naturalist) => run({ id, naturalist })}
           disabled={isModerator || running !== undefined}
-          className="flex-1"
+          className={`flex-1 ${suspended ? 'mr-11' : ''}`}
           {...(isModerator && { trailing: null })}
         />
         {!isModerator && !suspended && (
