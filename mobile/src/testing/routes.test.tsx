@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { useKeepAwake } from 'expo-keep-awake';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 import { BackHandler } from 'react-native';
@@ -11,6 +12,7 @@ import region from '../../../catalog/region.json';
 import { AUTHOR, sampleComment, samplePost } from './records';
 import { endProcess } from './session';
 
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('@/lib/api/origin', () => ({ API_ORIGIN: 'http://server.test' }));
 jest.mock(
   'expo-file-system',
@@ -243,4 +245,12 @@ it("asks before the phone's own Back drops a name that was typed", async () => {
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/avatar');
+});
+
+it('keeps the screen awake in Guided Mode, and takes no swipe on the map for Back', async () => {
+  useKeepAwake.mockClear();
+  await open('/outing/loop/guide');
+  expect(useKeepAwake).toHaveBeenCalled();
+  const screens = screen.UNSAFE_root.findAll(({ type }) => type === 'RNSScreen');
+  expect(screens.at(-1).props.fullScreenSwipeEnabled).toBe('false');
 });

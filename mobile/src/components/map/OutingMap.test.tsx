@@ -27,8 +27,8 @@ const PIN = { id: 'walk', lat: 45.47, lng: -122.66 };
 const FRAME = ROUTE.map(([lat, lng]) => ({ lat, lng }));
 const LAYOUT = { nativeEvent: { layout: { width: 400, height: 400 } } };
 const mapbox = NativeModules.RNMBXModule;
-// Both phones have this event, which the library's stand-in lacks.
-mapbox.EventTypes.MapLoadingError = 'MapLoadingError';
+// Both phones have these events, which the library's stand-in lacks.
+for (const name of ['MapLoadingError', 'CameraChanged']) mapbox.EventTypes[name] = name;
 
 const natives = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
 
@@ -97,8 +97,8 @@ it('draws the route and the pins as layers, with longitude first', async () => {
 it('stands numbers, district names and the dot on the map, with longitude first', async () => {
   await showMap('pk.test');
   expect(natives('RNMBXMarkerView').map(({ props }) => props.coordinate)).toEqual([
-    ...region.districts.map(({ lat, lng }) => [lng, lat]),
     [-122.655, 45.475],
+    ...region.districts.map(({ lat, lng }) => [lng, lat]),
     [-122.654, 45.476],
   ]);
   expect(screen.getByLabelText('Waypoint 1: Heron pond')).toHaveTextContent('1');
