@@ -1,12 +1,20 @@
 import type { Page } from '@playwright/test';
 import { comment, publishCatalog } from '../server/src/testing/actions';
-import { button, expect, expectAccessible, publish, test, type OpenPhone } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  fastForwardUntil,
+  publish,
+  test,
+  type OpenPhone,
+} from './support';
 
 /** Opens a link with the app's script held back, until `loadApp` is called. */
 async function openSlowly(openPhone: OpenPhone, path: string) {
   let loadApp = (): void => {};
   const isDue = new Promise<void>((resolve) => (loadApp = resolve));
-  const page = await openPhone('newcomer', { path: '/health' });
+  const page = await openPhone('newcomer', { path: '/health', hasFakeClock: true });
   await page.route('**/entry-*.js', (route) => isDue.then(() => route.fallback()));
   await page.goto(path, { waitUntil: 'commit' });
   await expect(page.locator('#first-page')).toBeVisible();
@@ -46,14 +54,21 @@ test('a shared question can be read before the app loads, and stays put when it 
   expect(await placesOf(page, texts)).toEqual(before);
 });
 
-test('a shared outing does the same', async ({ product, openPhone }) => {
+test('a shared outing does the same, and stays while the signal is gone', async ({
+  product,
+  openPhone,
+}) => {
   const { outingId } = await publishCatalog(product);
   const { page, loadApp } = await openSlowly(openPhone, `/outing/${outingId}`);
   const texts = ['Outing', 'pond', 'By Sample author', 'A short walk to a pond.'];
   const before = await placesOf(page, texts);
 
+  await page.route(/\/outings/, (route) => route.abort());
   loadApp();
-  await expect(button(page, 'Start')).toBeVisible();
+  await fastForwardUntil(page, button(page, 'Try again'));
+  await expect(page.locator('#first-page')).toBeVisible();
+  await page.unroute(/\/outings/);
+  await fastForwardUntil(page, button(page, 'Start'));
   await expect(page.locator('#first-page, [data-pictures]')).toHaveCount(0);
   expect(await placesOf(page, texts)).toEqual(before);
 });

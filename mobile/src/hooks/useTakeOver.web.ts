@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { isTemporary } from '@/lib/api/client';
 
 /** Long enough for the app's own pictures to load from the cache and fade in underneath. */
 const PICTURES_STAY = { delay: 600, duration: 150 };
@@ -33,12 +34,16 @@ function takeOver(page: HTMLElement): void {
   pictures.animate({ opacity: 0 }, PICTURES_STAY).onfinish = () => pictures.remove();
 }
 
-/** Removes the page that the server sent, in the same frame in which the app first shows the same. */
-export function useTakeOver(isDrawn: boolean): void {
+/**
+ * Removes the page that the server sent, in the same frame in which the app first shows the same.
+ * If the signal goes before that, the page stays to be read while the app tries again.
+ */
+export function useTakeOver(isDrawn: boolean, error?: unknown): void {
+  const isDue = isDrawn || (Boolean(error) && !isTemporary(error));
   useLayoutEffect(() => {
-    const page = isDrawn && findFirstPage();
+    const page = isDue && findFirstPage();
     if (page) takeOver(page);
-  }, [isDrawn]);
+  }, [isDue]);
 }
 
 /** True when that page shows the post or outing at this path, and so waits for its screen. */

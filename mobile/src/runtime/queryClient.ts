@@ -1,11 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
-import { ApiError } from '@/lib/api/client';
+import { isTemporary } from '@/lib/api/client';
 import { useConnectivity } from '@/store/connectivity';
 
 const RETRY_MS = 15_000;
-
-const isTemporary = (error: unknown): boolean =>
-  error instanceof ApiError && error.kind !== 'refused';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -29,7 +29,7 @@ b { font-weight: 600; }
 .byline { display: grid; grid-template-columns: 40px minmax(0, 1fr); align-items: center; gap: 12px; }
 .byline.small { grid-template-columns: 24px minmax(0, 1fr); gap: 8px; margin-bottom: 6px; }
 .byline .stack { gap: 1px; }
-.byline b:not(:last-child) { max-width: 55%; }
+.byline b:not(:last-child) { max-width: 59%; }
 .post .byline { min-height: 44px; margin: 0 36px -4px 0; }
 .avatar { aspect-ratio: 1; width: 100%; border-radius: 50%; background: var(--well); object-fit: cover; }
 .mark { flex: none; width: 14px; height: 14px; background: radial-gradient(circle, currentColor 3px, transparent 3.5px); }
@@ -39,6 +39,7 @@ b { font-weight: 600; }
 .verdict { row-gap: 6px; }
 .counts { min-height: 44px; margin: -6px 0 -10px; }
 .facts { gap: 8px 16px; }
+.cover { border-radius: 12px; background: var(--well); }
 .banner { padding: 10px 12px; border-radius: 10px; background: var(--well); }
 .shape { height: 16px; border-radius: 8px; background: var(--well); }
 .tabs { flex: none; height: 44px; margin: 0 16px 12px; border-radius: 10px; }

@@ -150,13 +150,13 @@ export function outingPage(outing: Outing, { distanceUnit }: Region): Markup {
     outing.area,
     ...outing.activities.map((activity) => ACTIVITY_LABELS[activity]),
   ];
-  const cover = picture(outing.coverUrl, null, 'var(--well)');
+  const cover = outing.coverUrl ? [picture(outing.coverUrl, null, 'none')] : [];
   return frame(
     html`${header('Outing')}
       <div class="shape tabs"></div>
       <div class="scroller stack" tabindex="0">
         ${outing.status === 'retired' && html`<p class="banner small amber">No longer offered</p>`}
-        <div>${pictures('aspect-ratio: 16 / 9; border-radius: 12px', [cover])}</div>
+        <div class="cover">${pictures('aspect-ratio: 16 / 9; border-radius: 12px', cover)}</div>
         <div>
           <h2>${outing.title}</h2>
           <p class="small faded">By ${outing.authorName}</p>

@@ -43,7 +43,7 @@ export function WithOuting({
   children: (outing: Outing) => ReactElement;
 }): ReactElement {
   const { outing, error, refetch } = useOuting(id);
-  useTakeOver(Boolean(outing ?? error));
+  useTakeOver(outing !== undefined, error);
   if (outing) return children(outing);
   const isUnknown = hasStatus(error, 404) || hasStatus(error, 400);
   return (

@@ -14,7 +14,7 @@ interface PostScreenProps extends ThreadEntry {
 
 export function PostScreen({ postId, ...entry }: PostScreenProps): ReactElement {
   const { data: post, error, refetch } = usePost(postId);
-  useTakeOver(post !== undefined || error !== null);
+  useTakeOver(post !== undefined, error);
   if (post) return <PostThread post={post} {...entry} />;
   return (
     <Screen title="Post">

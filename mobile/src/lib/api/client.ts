@@ -37,6 +37,10 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+export function isTemporary(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'refused';
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 }
