@@ -1,4 +1,4 @@
-// Stand-ins for the libraries that need a device. All but the last are the library's own.
+// Stand-ins for the libraries that need a device. All but the last two are the library's own.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,3 +24,5 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   performAndroidHapticsAsync: jest.fn(),
 }));
+// On Android it asks for its native half as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => () => null);
