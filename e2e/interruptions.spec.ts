@@ -7,6 +7,7 @@ import {
   draftPost,
   expect,
   fastForwardUntil,
+  holdPhotos,
   importPondWalk,
   postsOf,
   publish,
@@ -64,13 +65,7 @@ test('a composer that is opened again waits for the photos still being reduced',
 }) => {
   const rin = await product.signIn('Rin');
   const phone = await openPhone(rin);
-  await phone.evaluate(() => {
-    const read = Blob.prototype.arrayBuffer;
-    const isDue = new Promise((resolve) => (window.releasePhotos = resolve));
-    Blob.prototype.arrayBuffer = function () {
-      return isDue.then(() => read.call(this));
-    };
-  });
+  const releasePhotos = await holdPhotos(phone);
   await draftPost(phone, 'Two herons.');
   await choosePhotos(phone, [await makePhoto(), await makePhoto()]);
   await expect(phone.getByLabel('Preparing photos')).toBeVisible();
@@ -79,7 +74,7 @@ test('a composer that is opened again waits for the photos still being reduced',
   await expect(phone.getByLabel('Preparing photos')).toBeVisible();
   await expect(button(phone, 'Post')).toBeDisabled();
 
-  await phone.evaluate(() => window.releasePhotos());
+  await releasePhotos();
   await button(phone, 'Post').click();
   await expect.poll(async () => (await postsOf(rin))[0]?.photos.length).toBe(2);
 });

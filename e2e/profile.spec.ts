@@ -10,6 +10,7 @@ import {
   expect,
   expectAccessible,
   holdAnswers,
+  holdPhotos,
   importPondWalk,
   publish,
   tab,
@@ -134,7 +135,10 @@ test('deleting a post from My posts takes its photos and comments with it', asyn
   expect((await product.guest.get(post.photoUrls[0] as string)).status).toBe(404);
 });
 
-test('Edit changes the name and avatar, for other people too', async ({ product, openPhone }) => {
+test('Edit changes the name and avatar for everyone, though saved before the photo is ready', async ({
+  product,
+  openPhone,
+}) => {
   const rin = await product.signIn('Rin');
   await publish(rin, { text: 'My newt' });
   const reader = await openPhone('guest');
@@ -150,9 +154,11 @@ test('Edit changes the name and avatar, for other people too', async ({ product,
 
   await page.getByLabel('Display name').fill('Rin of the marsh');
   await button(page, 'Use my photo').click();
+  const releasePhoto = await holdPhotos(page);
   await choosePhotos(page, [await makePhoto({ width: 900, height: 600 })]);
-  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(button(page, 'Library')).toBeDisabled();
   await button(page, 'Save').click();
+  await releasePhoto();
   await expect(page.getByRole('heading', { name: 'Rin of the marsh' })).toBeVisible();
   const avatar = page.getByRole('img', { name: 'Your avatar: photo' });
   await expect(avatar).toHaveJSProperty('naturalWidth', 512);

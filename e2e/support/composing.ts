@@ -35,3 +35,17 @@ export function localPhotoWidths(within: Page | Locator): Promise<number[]> {
     .locator('img[src^="blob:"]')
     .evaluateAll((images) => images.map((image) => (image as HTMLImageElement).naturalWidth));
 }
+
+/** Keeps picked photos from being read, as a large one on a slow phone is, until the result is called. */
+export async function holdPhotos(page: Page): Promise<() => Promise<void>> {
+  const release = await page.evaluateHandle(() => {
+    const read = Blob.prototype.arrayBuffer;
+    let letGo = (): void => {};
+    const isDue = new Promise<void>((resolve) => (letGo = resolve));
+    Blob.prototype.arrayBuffer = function () {
+      return isDue.then(() => read.call(this));
+    };
+    return letGo;
+  });
+  return () => release.evaluate((letGo) => letGo());
+}

@@ -1,5 +1,6 @@
 import type { Profile } from '@nature-guide/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import {
   act,
   cleanupAsync,
@@ -10,10 +11,11 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { AccountScope } from '@/components/shared/AccountScope';
 import { useCommentDraft } from '@/hooks/useDraft';
 import { usePendingLike } from '@/hooks/useOutbox';
+import { queryKeys } from '@/lib/api/queryKeys';
 import type { PostItem } from '@/lib/outbox';
 import { photoFiles } from '@/lib/photos/files';
 import { photoPicker } from '@/lib/photos/picker';
@@ -40,6 +42,7 @@ jest.mock(
   'expo-image-picker',
   () => jest.requireActual('@/lib/photos/testing/system').pickerModule,
 );
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@/utils/navigation');
 
 const signInAs = (id: string | null) =>
@@ -89,7 +92,7 @@ describe('the composer', () => {
     offer('shot.jpg');
     await press('Take photo');
     await type('Is this a heron?');
-    await act(async () => fireEvent.press(screen.getByRole('switch')));
+    await act(async () => fireEvent.press(screen.getByRole('switch', { name: /question/ })));
     await press('Post');
 
     expect(goBack).toHaveBeenCalledTimes(1);
@@ -177,6 +180,18 @@ describe('the composer', () => {
     screen.unmount();
     await openComposer();
     expect(screen.getByLabelText('Post text')).toHaveDisplayValue('Another');
+  });
+
+  it("takes an earlier day from the system's calendar", async () => {
+    const region = { timeZone: 'America/Los_Angeles' };
+    currentAccount().queryClient.setQueryData(queryKeys.config, { region });
+    await openComposer();
+    await press('Seen today');
+    await press('Another day');
+    const { onValueChange } = screen.UNSAFE_getByType(DateTimePicker).props;
+    await act(async () => onValueChange({}, new Date(2025, 4, 2, 23, 30)));
+    if (Platform.OS === 'ios') await press('Done');
+    expect(screen.getByRole('button', { name: 'Seen May 2, 2025' })).toBeOnTheScreen();
   });
 
   it('shows a draft only to its own account', async () => {
