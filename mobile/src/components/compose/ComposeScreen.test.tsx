@@ -42,7 +42,6 @@ jest.mock(
   'expo-image-picker',
   () => jest.requireActual('@/lib/photos/testing/system').pickerModule,
 );
-jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@/utils/navigation');
 
 const signInAs = (id: string | null) =>

@@ -91,7 +91,11 @@ async function play(script: Step[]) {
   }
 
   async function edit({ of, pick, photos: count, upTo }: Extract<Step, { type: 'edit' }>) {
-    const copy = of === 'published' ? choose([...onScreen[who].values()], pick) : undefined;
+    // As in the feeds, an item that is being withdrawn is not shown.
+    const shown = [...onScreen[who].values()].filter(({ submissionKey }) =>
+      app.pending.every(({ item }) => item.key !== submissionKey || isWritten(item)),
+    );
+    const copy = of === 'published' ? choose(shown, pick) : undefined;
     const card = copy ? findWritten(app.pending, copy.submissionKey) : choose(cards(), pick);
     const item = card?.item ?? (copy && toEditable(copy));
     if (!item) return;
@@ -220,17 +224,18 @@ async function play(script: Step[]) {
         return sweepUploads();
       case 'read stream':
         for (const copy of await published()) {
-          onScreen[who].set(copy.id, copy);
+          onScreen[who].set(copy.submissionKey!, copy);
           app.outbox.noteArrived(copy);
         }
     }
   }
 
   async function check() {
-    for (const { post, comment } of app.deliveries.splice(0)) {
+    for (const { kind, key, post, comment } of app.deliveries.splice(0)) {
+      if (kind === 'withdrawal') onScreen[promises.get(key)!.who].delete(key);
       const copy = post ?? comment;
       if (copy?.status === 'visible')
-        onScreen[promises.get(copy.submissionKey)!.who].set(copy.id, copy);
+        onScreen[promises.get(copy.submissionKey)!.who].set(copy.submissionKey, copy);
     }
     for (const [index, { id }] of accounts.entries()) {
       for (const { submissionKey, status, text, photos } of await rowsOf(id)) {
@@ -252,7 +257,11 @@ async function play(script: Step[]) {
   for (const next of script) {
     await take(next);
     await phone.settle();
-    if (app.process.isDead) app = await phone.launch(accounts[who]);
+    if (app.process.isDead) {
+      const { deliveries } = app;
+      app = await phone.launch(accounts[who]);
+      app.deliveries.unshift(...deliveries);
+    }
     await check();
   }
 
