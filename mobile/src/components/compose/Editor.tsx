@@ -59,7 +59,7 @@ function EditForm({ draft, postId }: { draft: OpenEdit; postId?: string }): Reac
   async function leave(): Promise<void> {
     const question = {
       title: 'Discard your changes?',
-      message: `Only what you changed here goes. The ${kind} ${original?.isPublished ? 'stays' : 'is sent'} as it was.`,
+      message: `Only what you changed here goes. The ${kind} ${original?.isPublished || original?.refusal ? 'stays' : 'is sent'} as it was.`,
       action: 'Discard changes',
     };
     const isLoss = holdsWork(draft.stored) || picker.busy;
