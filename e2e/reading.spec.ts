@@ -251,7 +251,7 @@ test.describe('with the sample posts', () => {
     await check(button(phone, /^Species: /), phone.getByText(/Latest sightings/));
     await button(phone, 'Back').click();
     await check(button(phone, /^Comment,/), button(phone, 'Comment menu'));
-    await check(button(phone, 'Name the species'), dialog);
+    await check(button(phone, 'Name another'), dialog);
     await phone.keyboard.press('Escape');
     await button(phone, 'Back').click();
     await check(tab(phone, 'Questions'), button(phone, 'Answer'));
