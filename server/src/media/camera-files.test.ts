@@ -77,6 +77,16 @@ describe.each([
   });
 });
 
+it.each([
+  ['4:4:4', 3000, '8.5 megapixels'],
+  ['4:2:0', 3700, '13 megapixels'],
+])('bounds a progressive %s upload by its header', async (chromaSubsampling, side, limit) => {
+  const jpeg = await plain(16, 16).jpeg({ progressive: true, chromaSubsampling }).toBuffer();
+  const frame = jpeg.indexOf(Buffer.of(0xff, 0xc2));
+  for (const offset of [5, 7]) jpeg.writeUInt16BE(side, frame + offset);
+  await expect(uploaded(jpeg)).rejects.toThrow(limit);
+});
+
 it('refuses an HDR AVIF cover by that name, and takes an ordinary one', async () => {
   const avif = await plain(16, 16).withIccProfile('srgb').avif({ effort: 0 }).toBuffer();
   expect(await colorAt(await imported(avif))).toEqual(near(180, 80, 60));

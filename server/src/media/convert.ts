@@ -68,7 +68,7 @@ function limitsFor(metadata: Metadata): { megapixels: number; edge: number } {
   const { format, isProgressive, chromaSubsampling, space, depth, hasAlpha } = metadata;
   if (format === 'jpeg' && !isProgressive) return { megapixels: 25, edge: 20_000 };
   if (format === 'jpeg' && space !== 'cmyk') {
-    return { megapixels: chromaSubsampling === '4:4:4' ? 9 : 13, edge: 20_000 };
+    return { megapixels: chromaSubsampling === '4:4:4' ? 8.5 : 13, edge: 20_000 };
   }
   if (isProgressive || hasAlpha || depth !== 'uchar') return { megapixels: 5, edge: 6000 };
   return { megapixels: 13, edge: 12_000 };
