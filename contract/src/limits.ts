@@ -10,6 +10,8 @@ export const LIMITS = {
   recentQuestionDays: 14,
   /** Open questions are counted up to this many. */
   countedQuestions: 1000,
+  /** And open reports up to this many, since each new one has them counted again. */
+  countedReports: 100,
 } as const;
 
 /** What the import and the authors' site both hold an outing to. */

@@ -57,7 +57,7 @@ export const reportedThreadSchema = z.object({
 export type ReportedThread = z.infer<typeof reportedThreadSchema>;
 
 export const queueCountsSchema = z.object({
-  openReports: z.int().describe('The items that await review.'),
+  openReports: z.int().describe('The items that await review, counted up to 100.'),
   submittedProposals: z.int(),
 });
 export type QueueCounts = z.infer<typeof queueCountsSchema>;

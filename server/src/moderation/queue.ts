@@ -1,10 +1,11 @@
-import type {
-  ContentStatus,
-  Post,
-  QueueCounts,
-  ReportedContent,
-  ReportedItem,
-  ReportPage,
+import {
+  LIMITS,
+  type ContentStatus,
+  type Post,
+  type QueueCounts,
+  type ReportedContent,
+  type ReportedItem,
+  type ReportPage,
 } from '@nature-guide/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { AUTHOR_COLUMNS, toAuthor } from '../accounts/authors';
@@ -116,13 +117,20 @@ export async function readQueue(
 }
 
 const selectCounts = prepared((db, _values: object) =>
-  selectCasesIn(db, 'open').select(({ fn, selectFrom }) => [
-    fn.countAll<number>().as('openReports'),
-    selectFrom('proposals')
-      .select(fn.countAll<number>().as('count'))
-      .where('proposals.state', '=', 'submitted')
-      .as('submittedProposals'),
-  ]),
+  db
+    .selectFrom(
+      selectCasesIn(db, 'open')
+        .select('cases.sequence')
+        .limit(sql.lit(LIMITS.countedReports))
+        .as('open'),
+    )
+    .select(({ fn, selectFrom }) => [
+      fn.countAll<number>().as('openReports'),
+      selectFrom('proposals')
+        .select(fn.countAll<number>().as('count'))
+        .where('proposals.state', '=', 'submitted')
+        .as('submittedProposals'),
+    ]),
 );
 
 /** All that awaits a moderator. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@nature-guide/contract';
 import { describe, expect, it } from 'vitest';
 import {
   comment,
@@ -164,5 +166,23 @@ describe.each(ENGINES)('reviewing reports on %s', (engine) => {
       postId: made.id,
       result: { liked: true, likeCount: 1 },
     });
+  });
+
+  it('stops counting a very long queue', async () => {
+    const { author, moderator } = await cast();
+    const ids = Array.from({ length: LIMITS.countedReports + 1 }, () => randomUUID());
+    const item = { profileId: author.id, text: 'Buy', photos: '[]', seenOn: '', createdAt: 1 };
+    const open = { targetType: 'post', state: 'open', openedAt: 1 } as const;
+    await server.context.write(async (tx) => {
+      await tx
+        .insertInto('posts')
+        .values(ids.map((id) => ({ ...item, id })))
+        .execute();
+      await tx
+        .insertInto('cases')
+        .values(ids.map((targetId) => ({ ...open, targetId })))
+        .execute();
+    });
+    expect((await moderator.get('/reports/counts')).body.openReports).toBe(LIMITS.countedReports);
   });
 });

@@ -1,3 +1,4 @@
+import { LIMITS } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
@@ -9,8 +10,9 @@ import { counted } from '@/utils/wording';
 /** Tells a moderator what awaits them. */
 export function QueueBanner(): ReactElement | null {
   const { openReports, submittedProposals } = useQueueCounts();
+  const atLeast = openReports < LIMITS.countedReports ? '' : 'At least ';
   const waiting = [
-    openReports && counted(openReports, 'open report'),
+    openReports && atLeast + counted(openReports, 'open report'),
     submittedProposals && counted(submittedProposals, 'proposed outing'),
   ].filter(Boolean);
   if (waiting.length === 0) return null;
