@@ -14,6 +14,8 @@ import { keepSuspension } from './suspensions';
 // An account's rows lie all over the file, about two pages each. Removing a few to a write lets
 // other requests in between.
 export const ROWS_PER_ROUND = 50;
+/** Erasing a post's words from SQLite's search index takes 3 ms among a million posts. */
+const POSTS_PER_ROUND = 15;
 /** The comments or likes that may go along with a round's posts. */
 export const REACTIONS_PER_ROUND = 200;
 
@@ -27,7 +29,7 @@ const nextPosts = (
     .select('id')
     .where('profileId', '=', profileId)
     .orderBy('sequence', 'desc')
-    .limit(ROWS_PER_ROUND);
+    .limit(POSTS_PER_ROUND);
 
 function removePosts(tx: Db, profileId: string): Promise<unknown[]> {
   return tx
@@ -83,7 +85,7 @@ async function removeRound(tx: Db, profileId: string): Promise<Notice[] | null> 
   if (await thinOut(tx, 'comments', profileId)) return null;
   if (await thinOut(tx, 'likes', profileId)) return null;
   // Posts go next, so that no trigger recounts a thread that is about to go too.
-  if ((await removePosts(tx, profileId)).length === ROWS_PER_ROUND) return null;
+  if ((await removePosts(tx, profileId)).length === POSTS_PER_ROUND) return null;
   const commented = await removeReactions(tx, 'comments', profileId);
   if (commented.length === ROWS_PER_ROUND) return null;
   const liked = await removeReactions(tx, 'likes', profileId);
