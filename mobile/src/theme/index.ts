@@ -1,11 +1,19 @@
 import { PALETTES, type Palette } from '@nature-guide/contract/palette';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 export { PALETTES, type Palette, type Tone } from '@nature-guide/contract/palette';
 export { FONTS } from './typography';
 
+function watchTheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+// On the web, useColorScheme subscribes anew at each render, and so can miss a change.
 export function usePalette(): Palette {
-  return PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const scheme = useSyncExternalStore(watchTheme, Appearance.getColorScheme);
+  return PALETTES[scheme === 'dark' ? 'dark' : 'light'];
 }
 
 export const SHADOWS = {

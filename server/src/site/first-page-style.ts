@@ -34,8 +34,8 @@ b { font-weight: 600; }
 .avatar { aspect-ratio: 1; width: 100%; border-radius: 50%; background: var(--well); object-fit: cover; }
 .mark { flex: none; width: 14px; height: 14px; background: radial-gradient(circle, currentColor 3px, transparent 3.5px); }
 .badge { display: flex; align-items: center; gap: 3px; padding: 2px 8px; border-radius: 8px; font-weight: 600; background: color-mix(in srgb, currentColor 10%, transparent); }
-.chip { display: flex; align-items: center; gap: 6px; max-width: 100%; padding: 4px 10px; border-radius: 8px; background: var(--well); }
-.tags { row-gap: 16px; }
+.chip { display: flex; align-items: center; gap: 6px; max-width: 100%; min-height: 36px; padding: 4px 10px; border-radius: 8px; background: var(--well); }
+.tags { row-gap: 8px; }
 .verdict { row-gap: 6px; }
 .counts { min-height: 44px; margin: -6px 0 -10px; }
 .facts { gap: 8px 16px; }

@@ -1,8 +1,8 @@
 import type { Post } from '@nature-guide/contract';
 import Leaf from 'lucide-react-native/icons/leaf';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Chip, SwitchRow } from '@/components/ui';
+import { ScrollView } from 'react-native';
+import { Chip, SwitchRow, ChipRow } from '@/components/ui';
 import type { Change } from '@/hooks/useDraft';
 import type { CommentContent } from '@/lib/outbox';
 import { useSession } from '@/store/session';
@@ -40,7 +40,7 @@ export function CommentMarks({
   if (!mayName && !mayAnswer && !species) return null;
   const invitation = post?.namingCount ? 'Name another' : 'Name the species';
   return (
-    <View className="-my-2 flex-row flex-wrap items-center gap-x-2">
+    <ChipRow>
       {children && (
         <ScrollView
           horizontal
@@ -87,6 +87,6 @@ export function CommentMarks({
           onClose={() => setIsPicking(false)}
         />
       )}
-    </View>
+    </ChipRow>
   );
 }

@@ -4,8 +4,7 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, Chip, Row, SwitchRow } from '@/components/ui';
+import { AppText, Card, Chip, Row, SwitchRow, ChipRow } from '@/components/ui';
 import { useNamings } from '@/hooks/useAnswers';
 import { useSpecies } from '@/hooks/useCatalog';
 import type { Change } from '@/hooks/useDraft';
@@ -41,7 +40,7 @@ export function PostOptions({
 
   return (
     <>
-      <View className="-my-3 flex-row flex-wrap gap-x-2">
+      <ChipRow>
         <SeenChips content={content} onChoose={(seenOn) => change(() => ({ seenOn }))} />
         {!isQuestion && readsAsQuestion(content.text) && (
           <Chip
@@ -59,7 +58,7 @@ export function PostOptions({
             onPress={() => change(() => ({ hidePlace: true }))}
           />
         )}
-      </View>
+      </ChipRow>
       <Card className="py-1">
         <SwitchRow
           glyph={CircleQuestionMark}

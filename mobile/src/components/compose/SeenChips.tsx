@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip, Sheet } from '@/components/ui';
+import { Chip, Sheet, ChipRow } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import type { PostContent } from '@/lib/outbox';
 import { dayName, daysBefore, offeredDay, seenDay } from '@/lib/writing/seenDay';
@@ -48,7 +48,7 @@ export function SeenChips({ content, onChoose }: SeenChipsProps): ReactElement |
       {isChoosing && (
         <Sheet title="When did you see it?" onClose={() => setIsChoosing(false)}>
           <View className="gap-3 px-4">
-            <View className="flex-row flex-wrap gap-x-2">
+            <ChipRow>
               {lastWeek.map((day) => (
                 <Chip
                   key={day}
@@ -57,7 +57,7 @@ export function SeenChips({ content, onChoose }: SeenChipsProps): ReactElement |
                   onPress={() => choose(day)}
                 />
               ))}
-            </View>
+            </ChipRow>
             <DayInput day={seen} latest={today} onChoose={choose} />
           </View>
         </Sheet>

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui';
+import { AppText, ChipRow } from '@/components/ui';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <View role="group" aria-label={title} className="gap-1">
+    <View role="group" aria-label={title} className="gap-2">
       <AppText role="heading" aria-level={3} kind="label">
         {title}
       </AppText>
@@ -22,7 +22,7 @@ export function ChipSection({
 }): ReactElement {
   return (
     <Section title={title}>
-      <View className="flex-row flex-wrap gap-x-2">{children}</View>
+      <ChipRow>{children}</ChipRow>
     </Section>
   );
 }

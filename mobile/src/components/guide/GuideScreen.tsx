@@ -13,7 +13,7 @@ import { RetiredBanner } from '@/components/explore/RetiredBanner';
 import { waypointMarks } from '@/components/map/marks';
 import { OutingMap } from '@/components/map/OutingMap';
 import { legPlaces, outingPlaces } from '@/components/map/scene';
-import { IconButton, AppText } from '@/components/ui';
+import { IconButton, AppText, TitleSlot, ToastStrip } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useStoredWalk, useWalk } from '@/hooks/useWalk';
 import type { Walk } from '@/lib/guide/walk';
@@ -104,11 +104,13 @@ function Guide({ outing, walk }: { outing: Outing; walk: Walk }): ReactElement {
         >
           <View className="flex-row items-center gap-2">
             <IconButton raised glyph={X} label="Leave Guided Mode" onPress={leave} />
-            <View className="min-h-11 flex-1 justify-center rounded-full border border-line bg-paper px-4">
-              <AppText role="heading" kind="label" numberOfLines={1} className="text-center">
-                {outing.title}
-              </AppText>
-            </View>
+            <TitleSlot>
+              <View className="min-h-11 justify-center rounded-full border border-line bg-paper px-4">
+                <AppText role="heading" kind="label" numberOfLines={1} className="text-center">
+                  {outing.title}
+                </AppText>
+              </View>
+            </TitleSlot>
             <IconButton
               raised
               glyph={Share2}
@@ -120,6 +122,7 @@ function Guide({ outing, walk }: { outing: Outing; walk: Walk }): ReactElement {
           {problem && <PositionBanner problem={problem} />}
         </View>
         <View pointerEvents="box-none" className="items-end gap-2 px-4 pt-2">
+          <ToastStrip className="pointer-events-none absolute left-4 right-17 top-2 rounded-card" />
           <IconButton
             raised
             glyph={Route}

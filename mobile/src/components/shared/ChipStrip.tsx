@@ -15,7 +15,7 @@ export function ChipStrip({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4 pb-1"
+        contentContainerClassName="gap-2 px-4 pb-2"
       >
         {children}
       </ScrollView>

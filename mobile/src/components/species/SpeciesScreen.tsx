@@ -8,7 +8,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SPECIES_GLYPHS } from '@/components/shared/speciesGlyphs';
 import { PostFeed } from '@/components/stream/PostFeed';
-import { AppText, Banner, Chip, EmptyState, IconButton, IconDisc, Screen } from '@/components/ui';
+import {
+  AppText,
+  Banner,
+  Chip,
+  EmptyState,
+  IconButton,
+  IconDisc,
+  Screen,
+  ChipRow,
+} from '@/components/ui';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
 import { useLastSeen } from '@/hooks/useLastSeen';
 import { useToday } from '@/hooks/useToday';
@@ -32,9 +41,9 @@ function WhereToLook({ speciesTagId }: { speciesTagId: string }): ReactElement |
   if (outings.length === 0) return null;
   const isFolded = !wantsAll && outings.length > OUTINGS_SHOWN + 1;
   return (
-    <View role="group" aria-label="Where to look">
+    <View role="group" aria-label="Where to look" className="gap-2">
       <Heading>Where to look</Heading>
-      <View className="-mb-2 flex-row flex-wrap gap-x-2">
+      <ChipRow>
         {outings.slice(0, isFolded ? OUTINGS_SHOWN : undefined).map(({ id, title }) => (
           <Chip
             key={id}
@@ -50,7 +59,7 @@ function WhereToLook({ speciesTagId }: { speciesTagId: string }): ReactElement |
             onPress={() => setWantsAll(true)}
           />
         )}
-      </View>
+      </ChipRow>
     </View>
   );
 }

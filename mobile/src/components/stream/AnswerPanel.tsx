@@ -34,7 +34,7 @@ function Verdict({ post }: { post: Post }): ReactElement | null {
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
       {post.species ? (
-        <View className="-my-2 max-w-full">
+        <View className="-my-1 max-w-full">
           <SpeciesChip species={post.species} />
         </View>
       ) : (

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SPECIES_GLYPHS } from '@/components/shared/speciesGlyphs';
-import { Chip } from '@/components/ui';
+import { Chip, ChipRow } from '@/components/ui';
 
 interface SpeciesChipProps {
   species: SpeciesLabel;
@@ -39,7 +38,7 @@ export function PostTags({
   const outingLabel =
     outing?.status === 'retired' ? `No longer offered: ${outing.title}` : outing?.title;
   return (
-    <View className="-my-2 flex-row flex-wrap gap-x-2">
+    <ChipRow>
       {outing && outingLabel && (
         <Chip
           glyph={hidePlace ? Lock : MapPin}
@@ -50,6 +49,6 @@ export function PostTags({
         />
       )}
       {species && <SpeciesChip species={species} isGuess={isGuess} />}
-    </View>
+    </ChipRow>
   );
 }

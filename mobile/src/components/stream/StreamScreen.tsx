@@ -98,7 +98,7 @@ export function StreamScreen(): ReactElement {
   );
   const chipAbove = (each: StreamFilter, isShown: boolean): ReactElement | false =>
     (each === 'questions' || each === 'unanswered') && (
-      <View className="-mt-2 min-h-12 flex-row px-4 pb-1">
+      <View className="-mt-1 min-h-13 flex-row px-4 pb-2">
         {isShown && (
           <NeedsAnswerChip isOn={needsAnswer} onPress={() => setNeedsAnswer(!needsAnswer)} />
         )}

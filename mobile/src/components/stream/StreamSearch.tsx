@@ -66,7 +66,7 @@ export function SearchResults({ q, filter, onSearchAll }: SearchResultsProps): R
   return (
     <>
       {species.length > 0 && (
-        <View className="-mt-2">
+        <View className="-mt-1">
           <ChipStrip label="Matching species">
             {species.slice(0, SPECIES_OFFERED).map((one) => (
               <SpeciesChip key={one.id} species={one} />

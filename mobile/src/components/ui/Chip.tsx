@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Touchable } from './Touchable';
@@ -26,7 +26,7 @@ export function Chip({
   const ink = selected ? 'onFill' : tone;
   const face = (
     <View
-      className={`min-h-7 max-w-full flex-row items-center gap-1.5 rounded-chip px-2.5 py-1 ${selected ? 'bg-fern' : 'bg-well'}`}
+      className={`min-h-9 max-w-full flex-row items-center gap-1.5 rounded-chip px-2.5 py-1 ${selected ? 'bg-fern' : 'bg-well'}`}
     >
       {glyph && <Icon glyph={glyph} tone={ink} size={14} />}
       <AppText kind="small" tone={ink} numberOfLines={1} className="shrink">
@@ -46,4 +46,9 @@ export function Chip({
       {face}
     </Touchable>
   );
+}
+
+/** Chips that can be pressed. They wrap, with the same gap between lines as within one. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return <View className="-my-1 flex-row flex-wrap items-center gap-x-2">{children}</View>;
 }

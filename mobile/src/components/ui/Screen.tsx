@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/utils/navigation';
 import { Contours } from './Contours';
 import { IconButton } from './IconButton';
+import { TitleSlot, ToastStrip } from './Toast';
 import { useSystemBack } from './useSystemBack';
 import { AppText } from './AppText';
 
@@ -27,15 +28,16 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
     <View className={`flex-1 bg-page ${reach}`} style={{ paddingTop: top }}>
       <Contours />
       <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
-        <View className="flex-1">
+        <TitleSlot>
           <AppText role="heading" kind="display" maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
           {subtitle}
-        </View>
+        </TitleSlot>
         {actions}
       </View>
-      {children}
+      <View className="flex-1">{children}</View>
+      <ToastStrip />
     </View>
   );
 }
@@ -77,12 +79,15 @@ export function Screen({
             tone="ink"
             onPress={onLeave ?? goBack}
           />
-          <AppText role="heading" kind="heading" numberOfLines={1} className="flex-1 pr-2.5">
-            {title}
-          </AppText>
+          <TitleSlot>
+            <AppText role="heading" kind="heading" numberOfLines={1} className="pr-2.5">
+              {title}
+            </AppText>
+          </TitleSlot>
           {actions}
         </View>
         <View className="flex-1">{children}</View>
+        <ToastStrip />
         {footer ? (
           <View
             className="gap-2 border-t border-line bg-paper px-4 pt-3"

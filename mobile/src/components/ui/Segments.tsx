@@ -4,6 +4,9 @@ import { SHADOWS } from '@/theme';
 import { Touchable } from './Touchable';
 import { AppText } from './AppText';
 
+// What is raised is lighter than its track, and in the dark `well` is lighter than `paper`.
+const RAISED = 'border-paper bg-paper dark:border-line dark:bg-well';
+
 interface SegmentsProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -16,7 +19,7 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row flex-wrap rounded-button bg-well px-1">
+    <View role="tablist" className="flex-row flex-wrap rounded-button bg-well px-1 dark:bg-paper">
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -28,7 +31,7 @@ export function Segments<Value extends string>({
             className="min-h-11 min-w-[30%] grow py-1"
           >
             <View
-              className={`grow items-center justify-center rounded-chip px-2 py-1 ${chosen ? 'bg-paper' : 'bg-transparent'}`}
+              className={`grow items-center justify-center rounded-chip border px-2 py-1 ${chosen ? RAISED : 'border-transparent bg-transparent'}`}
               style={chosen && SHADOWS.resting}
             >
               <AppText kind="smallLabel" tone={chosen ? 'fern' : 'faded'}>
