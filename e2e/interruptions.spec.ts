@@ -15,7 +15,7 @@ import {
   waitUntilLive,
 } from './support';
 
-const NO_CONNECTION = 'No connection. Check your signal and try again.';
+const NO_CONNECTION = 'No connection out here. Try again when you have signal.';
 
 test('an open thread whose catch-up failed says so, and mends itself', async ({
   product,

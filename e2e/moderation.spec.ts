@@ -43,7 +43,7 @@ async function chooseFromMenu(item: Locator, action: string | RegExp): Promise<v
 async function report(page: Page, text: string, reason: string): Promise<void> {
   await chooseFromMenu(card(page, text), /^Report /);
   await button(page, new RegExp(`^${reason}`)).click();
-  await expect(page.getByText('Reported. A moderator will take a look.')).toBeVisible();
+  await expect(page.getByText('Thanks. A moderator will take a look.')).toBeVisible();
 }
 
 test('acceptance 10: three reports take a post off the feed and into the queue', async ({
@@ -175,7 +175,9 @@ test('a decision that fails keeps its row, and one on a deleted post clears it',
   const page = await openAsModerator(product, openPhone);
   await page.route('**/reports/decisions', (route) => route.abort(), { times: 1 });
   await button(page, 'Hide').click();
-  await expect(page.getByText('No connection. Check your signal and try again.')).toBeVisible();
+  await expect(
+    page.getByText('No connection out here. Try again when you have signal.'),
+  ).toBeVisible();
 
   await page.route('**/reports/decisions', async (route) => {
     await sam.delete(`/posts/${post.id}`);

@@ -205,7 +205,9 @@ test('a deletion that does not reach the server says so, and keeps the account',
   await button(page, 'Delete account').click();
   await page.context().setOffline(true);
   await button(page, 'Delete my account').click();
-  await expect(page.getByText('No connection. Check your signal and try again.')).toBeVisible();
+  await expect(
+    page.getByText('No connection out here. Try again when you have signal.'),
+  ).toBeVisible();
   await expect(button(page, 'Delete account')).toBeEnabled();
   expect(await storedOn(page)).toContain(rin.token);
 });

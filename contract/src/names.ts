@@ -22,7 +22,7 @@ export function nameProblem(name: string): string | null {
   const problem = textProblem(name, TEXT_RULES.displayName);
   if (problem) return problem;
   if (name.match(DIRECTION_CONTROLS)) {
-    return 'That name has a hidden character that turns text around. Please type it afresh.';
+    return 'That name has a hidden character that turns text around. Please type it again.';
   }
   if (textLength(visiblePart(name)) < TEXT_RULES.displayName.min) {
     return `A name needs at least ${TEXT_RULES.displayName.min} characters that can be seen.`;

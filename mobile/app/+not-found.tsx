@@ -9,7 +9,7 @@ export default function NotFoundRoute(): ReactElement {
       <EmptyState
         glyph={Footprints}
         tone="faded"
-        title="There is no page at this address"
+        title="This path leads nowhere"
         action={{ label: 'Go to the stream', onPress: () => router.dismissTo('/') }}
       />
     </Screen>

@@ -131,7 +131,7 @@ export const newPostSchema = editSchema.extend({
   writtenAt: timestampSchema.optional(),
   seenOn: z.iso
     .date()
-    .refine((day) => day >= '1900', 'That day is too long ago.')
+    .refine((day) => day >= '1900', 'That day is too long ago. Please pick a later one.')
     .optional()
     .describe(
       'By default the day of writing. A day in the future becomes today. An edit that omits it keeps it.',

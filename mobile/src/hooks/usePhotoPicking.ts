@@ -49,7 +49,7 @@ export function usePhotoPicking(target: PhotoTarget): PhotoPicking {
         originals
           ? void addPhotos(account, target, originals)
           : setRefused((all) => ({ ...all, [source]: true })),
-      () => say(`The ${source} could not be opened. Try again.`),
+      () => say(`The ${source} would not open. Please try again.`),
     );
   }
 

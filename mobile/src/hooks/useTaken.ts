@@ -62,7 +62,9 @@ export function useTakenMark(outingId: string): {
       await outbox.addTakenMark(outingId).then(
         () =>
           showToast(
-            isOnline ? 'Marked as taken' : 'Marked as taken. It is sent when you are back online.',
+            isOnline
+              ? 'Marked as taken'
+              : 'Marked as taken. We will send it when you are back online.',
           ),
         () => showToast(CANNOT_SAVE, 'problem'),
       );

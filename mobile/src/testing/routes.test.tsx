@@ -130,7 +130,7 @@ const ROUTES = [
   { file: '(tabs)/index.tsx', url: '/', texts: ['Questions', POST.text] },
   { file: '(tabs)/explore.tsx', url: '/explore', texts: [OUTING.title] },
   { file: '(tabs)/profile.tsx', url: '/profile', texts: ['Sample moderator', 'My posts'] },
-  { file: '+not-found.tsx', url: '/nowhere', texts: ['There is no page at this address'] },
+  { file: '+not-found.tsx', url: '/nowhere', texts: ['This path leads nowhere'] },
   { file: 'avatar.tsx', url: '/avatar', texts: ['Edit profile', 'Use my photo'] },
   { file: 'compose.tsx', url: '/compose', texts: ['New post', 'Take photo'] },
   { file: 'inbox.tsx', url: '/inbox', texts: ['Replies', COMMENT.text] },

@@ -46,7 +46,7 @@ export const signInRefused = (): ApiError =>
   new ApiError(401, 'sign_in_failed', 'Sign-in did not work. Please try again.');
 
 function issuerUnreachable(cause: unknown): never {
-  const message = 'The sign-in service cannot be reached. Try again in a moment.';
+  const message = 'We cannot reach the sign-in service just now. Try again in a moment.';
   throw Object.assign(new ApiError(503, 'sign_in_unavailable', message), { cause });
 }
 

@@ -43,7 +43,11 @@ export function markTaken(
   // A phone whose clock runs ahead must not use up a day that has not come.
   const takenAt = Math.min(Date.now(), mark.takenAt ? Date.parse(mark.takenAt) : Infinity);
   if (takenAt < EARLIEST_MARK) {
-    throw new ApiError(422, 'bad_date', "That date is too long ago. Check your device's clock.");
+    throw new ApiError(
+      422,
+      'bad_date',
+      "That date looks too long ago. Please check your device's clock.",
+    );
   }
   const day = calendarDay(new Date(takenAt), storage.settings.region.timeZone);
 

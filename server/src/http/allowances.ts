@@ -32,7 +32,7 @@ interface Spending {
 function tryAgain(what: string, waitMs: number): string {
   const minutes = Math.ceil(waitMs / MINUTE_MS);
   const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
-  return `There have been too many ${what}. Try again in ${wait}.`;
+  return `That is a lot of ${what} in a short while. Try again in ${wait}.`;
 }
 
 /**

@@ -3,13 +3,16 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { errorCode, isMissingReference, isOutage } from '../db/errors';
 import { ApiError, unavailable } from './errors';
 
-const UNREADABLE = { code: 'invalid_request', message: 'The request could not be read.' };
+const UNREADABLE = {
+  code: 'invalid_request',
+  message: 'That reached us garbled. Please try again.',
+};
 
 // Fastify's own messages are for developers, and some quote the request.
 const REFUSALS: Record<number, ErrorBody> = {
-  403: { code: 'forbidden', message: 'That is not allowed.' },
-  404: { code: 'not_found', message: 'There is nothing at this address.' },
-  413: { code: 'too_large', message: 'The request is too large.' },
+  403: { code: 'forbidden', message: 'Sorry, that is off limits.' },
+  404: { code: 'not_found', message: 'There is nothing at this address. Check the link.' },
+  413: { code: 'too_large', message: 'That is too large for us to take in one go.' },
   415: { code: 'unsupported_type', message: 'The request must be sent as JSON.' },
 };
 
@@ -22,11 +25,15 @@ function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (isOutage(error)) return unavailable();
   if (isMissingReference(error)) {
-    return new ApiError(409, 'conflict', 'Something that this needs has just been deleted.');
+    return new ApiError(
+      409,
+      'conflict',
+      'Part of this was deleted a moment ago. Take another look, and try again.',
+    );
   }
   const { statusCode = 500 } = error;
   if (statusCode >= 400 && statusCode < 500) return refusal(statusCode);
-  return new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.');
+  return new ApiError(500, 'server_error', 'Something went wrong at our end. Please try again.');
 }
 
 export function handleError(error: Error, request: FastifyRequest, reply: FastifyReply): void {

@@ -12,7 +12,7 @@ export class ApiError extends Error {
   }
 }
 
-export const signedOut = (): ApiError => new ApiError(401, 'signed_out', 'Sign in to continue.');
+export const signedOut = (): ApiError => new ApiError(401, 'signed_out', 'Please sign in first.');
 
 export const forbidden = (message: string): ApiError => new ApiError(403, 'forbidden', message);
 
@@ -24,4 +24,4 @@ export const tooOften = (code: string, message: string, liftsAt: number): ApiErr
   new ApiError(429, code, message, { retryAt: new Date(liftsAt).toISOString() });
 
 export const unavailable = (): ApiError =>
-  new ApiError(503, 'unavailable', 'The server cannot do that right now. Try again in a moment.');
+  new ApiError(503, 'unavailable', 'We cannot get to that just now. Try again in a moment.');

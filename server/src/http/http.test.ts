@@ -71,9 +71,9 @@ describe('requests and answers', () => {
     };
     expect(await refusal({ text: 'x'.repeat(300_000) })).toEqual([
       413,
-      'The request is too large.',
+      'That is too large for us to take in one go.',
     ]);
-    expect(await refusal('{"text":')).toEqual([400, 'The request could not be read.']);
+    expect(await refusal('{"text":')).toEqual([400, 'That reached us garbled. Please try again.']);
     expect(await refusal({})).toEqual([400, '"text" is missing.']);
   });
 

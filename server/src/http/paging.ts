@@ -15,7 +15,11 @@ export function readCursor(cursor: string | undefined, length = 1): number[] {
   if (!cursor) return [];
   const parts = cursor.split('.');
   if (parts.length !== length || !parts.every((part) => CURSOR_PART.test(part))) {
-    throw new ApiError(400, 'invalid_cursor', 'This list has lost its place. Refresh it.');
+    throw new ApiError(
+      400,
+      'invalid_cursor',
+      'We lost your place in this list. Pull down to refresh it.',
+    );
   }
   return parts.map(Number);
 }

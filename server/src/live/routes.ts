@@ -43,7 +43,7 @@ export const liveRoutes: Routes = async (app, { context }) => {
     schema: { summary: 'Live events, over a WebSocket', tags },
     async preHandler({ ip }) {
       if (hub.audience.hasRoomFor(ip)) return;
-      const message = 'Too many devices are following the stream. Try again in a minute.';
+      const message = 'The stream is crowded just now. Try again in a minute.';
       throw tooOften('socket_limit', message, Date.now() + MINUTE_MS);
     },
     handler() {

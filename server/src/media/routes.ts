@@ -43,7 +43,13 @@ const selectPhoto = prepared((db, { id }: { id: string }) =>
 function signalOfLeaving({ raw }: FastifyReply): AbortSignal {
   const leaving = new AbortController();
   raw.once('close', () =>
-    leaving.abort(new ApiError(400, 'invalid_request', 'The upload was broken off.')),
+    leaving.abort(
+      new ApiError(
+        400,
+        'invalid_request',
+        'Your photo did not get all the way here. Please try again.',
+      ),
+    ),
   );
   return leaving.signal;
 }

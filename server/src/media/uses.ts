@@ -24,7 +24,7 @@ async function findUsable(
   ownerId: string | null,
 ): Promise<Upload[]> {
   if (new Set(urls).size < urls.length) {
-    throw new ApiError(400, 'invalid_request', 'The same photo is listed twice.');
+    throw new ApiError(400, 'invalid_request', 'The same photo is here twice. Take one out.');
   }
   const usable: Upload[] = [];
   const missingPhotoUrls: string[] = [];
@@ -39,7 +39,8 @@ async function findUsable(
     } else missingPhotoUrls.push(url);
   }
   if (missingPhotoUrls.length > 0) {
-    const message = 'A photo is not on the server, or is already in use. Upload it again.';
+    const message =
+      'One of these photos has gone astray, or is already in use. Please add it again.';
     throw new ApiError(422, 'photos_missing', message, { missingPhotoUrls });
   }
   return usable;

@@ -14,7 +14,7 @@ import {
 
 const ALREADY_REVIEWED: ReviewedReport = {
   code: 'already_reviewed',
-  message: 'A moderator has already reviewed this, and let it stay.',
+  message: 'Thanks. A moderator has already reviewed this, and let it stay.',
 };
 
 /**

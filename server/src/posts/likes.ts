@@ -56,7 +56,7 @@ export function setLike(
     const { isBarred } = await requireOpenPost(tx, postId, profileId);
     const current = await readLike(tx, pair);
     const { liked = !current.liked, tap } = wish;
-    if (liked && isBarred) throw forbidden('You cannot like this post.');
+    if (liked && isBarred) throw forbidden('Sorry, you cannot like this post.');
     if (tap && !(await recordTap(tx, pair, tap))) return current;
     if (liked === current.liked) return current;
 

@@ -46,7 +46,7 @@ export async function submitComment(
     await checkNotSuspended(tx, profileId, context.settings);
     const { id, postId } = sent ?? { id: newContributionId(), postId: content.postId };
     const post = await requireOpenPost(tx, postId, profileId);
-    if (post.isBarred) throw forbidden('You cannot comment on this post.');
+    if (post.isBarred) throw forbidden('Sorry, you cannot comment on this post.');
     const action = sent ? 'editsPerHour' : 'commentsPerHour';
     await spendAllowance(tx, { action, holder: profileId, limits: context.limits, now });
     const { role } = await requireProfile(tx, profileId);

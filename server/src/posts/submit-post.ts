@@ -33,7 +33,7 @@ const selectOldestCounted = prepared((db, { profileId }: { profileId: string }) 
 async function checkHourlyLimit(tx: Db, profileId: string, now: number): Promise<void> {
   const [oldest] = await selectOldestCounted(tx, { profileId });
   if (oldest && oldest.createdAt + HOUR_MS > now) {
-    const message = `You have reached the limit of ${LIMITS.postsPerHour} posts an hour.`;
+    const message = `You have been busy! The limit is ${LIMITS.postsPerHour} posts an hour.`;
     throw tooOften('post_limit', message, oldest.createdAt + HOUR_MS);
   }
 }

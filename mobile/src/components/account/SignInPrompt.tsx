@@ -17,7 +17,7 @@ const WORDING: Record<SignInReason, { glyph: Glyph; title: string; message: stri
   like: {
     glyph: Heart,
     title: 'Sign in to like this',
-    message: 'Posts you like are kept on your profile.',
+    message: 'You can find the posts you like again on your profile.',
   },
   post: {
     glyph: Camera,
@@ -27,12 +27,12 @@ const WORDING: Record<SignInReason, { glyph: Glyph; title: string; message: stri
   comment: {
     glyph: MessageCircle,
     title: 'Sign in to comment',
-    message: 'What you wrote is kept, and sent once you are in.',
+    message: 'We will hold on to your words, and send them once you are in.',
   },
   report: {
     glyph: Flag,
     title: 'Sign in to report this',
-    message: 'Reports go to the moderators. The author is not told who sent one.',
+    message: 'A moderator will take a look. We never tell the author who asked.',
   },
   block: {
     glyph: Ban,

@@ -30,7 +30,7 @@ export function DayInput({ day, latest, onChoose }: DayInputProps): ReactElement
       </View>
       {typed > latest && (
         <AppText role="alert" kind="small" tone="berry">
-          That day has not come yet.
+          That day has not come yet. Pick today or earlier.
         </AppText>
       )}
     </View>

@@ -38,7 +38,7 @@ export function Editor({ editKey, postId }: EditorProps): ReactElement {
       {draft.stored === null && (
         <EmptyState
           glyph={Check}
-          title="This edit is over"
+          title="Nothing to edit here"
           message="To change more, choose Edit in the menu of your post or comment."
           action={{ label: 'Go back', onPress: goBack }}
         />
@@ -59,7 +59,7 @@ function EditForm({ draft, postId }: { draft: OpenEdit; postId?: string }): Reac
   async function leave(): Promise<void> {
     const question = {
       title: 'Discard your changes?',
-      message: `Only what you changed here goes. The ${kind} ${original?.isPublished || original?.refusal ? 'stays' : 'is sent'} as it was.`,
+      message: `You will lose only what you changed here. The ${kind} ${original?.isPublished || original?.refusal ? 'stays' : 'is sent'} as it was.`,
       action: 'Discard changes',
     };
     const isLoss = holdsWork(draft.stored) || picker.busy;

@@ -32,7 +32,7 @@ export function PhotoSourceButtons({ picker }: { picker: PhotoPicking }): ReactE
       {refused.length > 0 && (
         <Banner
           glyph={Lock}
-          message={`Access to ${refused.map(({ noun }) => noun).join(' and ')} is off.`}
+          message={`We need your OK to use ${refused.map(({ noun }) => noun).join(' and ')}.`}
           action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
         />
       )}

@@ -15,5 +15,5 @@ export async function startEditing(item: WrittenItem, postId?: string): Promise<
 
 export async function copyWords(text: string): Promise<void> {
   if (await setStringAsync(text)) showToast('Your words are copied');
-  else showToast('Could not copy. Select the words instead.', 'problem');
+  else showToast('That did not copy. Try selecting the words.', 'problem');
 }

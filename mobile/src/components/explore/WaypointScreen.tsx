@@ -45,7 +45,7 @@ export function WaypointScreen({
   }
   const openDirections = (): void =>
     void Linking.openURL(directionsUrl(waypoint, Platform.OS)).catch(() =>
-      showToast('This device has no map app to give directions.', 'problem'),
+      showToast('We could not find a map app to give you directions.', 'problem'),
     );
   return (
     <Screen

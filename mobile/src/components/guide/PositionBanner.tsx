@@ -5,9 +5,9 @@ import { Banner } from '@/components/ui';
 import type { PositionProblem } from '@/hooks/usePosition';
 
 const CAUSES: Record<PositionProblem, string> = {
-  refused: 'Location is not allowed, so you are not shown on the map.',
-  unavailable: 'Location is switched off, so you are not shown on the map.',
-  approximate: 'Precise location is off, so stops cannot open as you reach them.',
+  refused: 'Location is not allowed yet. Turn it on to see yourself on the map.',
+  unavailable: 'Location is switched off. Turn it on to see yourself on the map.',
+  approximate: 'Precise location is off. Turn it on, and stops open as you reach them.',
   missing: 'Still looking for you. Open sky helps, or tap Next as you go.',
   vague: 'Your location is only a rough guess here. Open sky helps, or tap Next as you go.',
 };

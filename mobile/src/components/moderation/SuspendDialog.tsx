@@ -25,7 +25,7 @@ export function SuspendDialog(): ReactElement | null {
   return (
     <Dialog
       title={`Suspend ${shownName(person)}?`}
-      message="They can still read, but not post, comment or like. Lifting it brings back all that it hid."
+      message="They can still read, but not post, comment or like. You can lift this later, and all that it hid comes back."
       onClose={close}
     >
       <Button tone="berry" label="Suspend and hide all they wrote" onPress={() => suspend(true)} />

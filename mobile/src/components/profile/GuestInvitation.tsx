@@ -42,7 +42,7 @@ export function GuestInvitation(): ReactElement {
         </View>
         <GoogleButton origin="prompt" />
         <AppText kind="small" tone="faded" className="text-center">
-          You pick your own name and critter. Your email address is not kept.
+          You pick your own name and critter. We never keep your email address.
         </AppText>
       </Card>
     </ScrollView>

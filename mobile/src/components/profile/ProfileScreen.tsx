@@ -27,7 +27,7 @@ const EMPTY_FEEDS: Record<'mine' | 'liked', EmptyStateProps> = {
   mine: {
     glyph: Camera,
     title: 'No posts yet',
-    message: 'Your sightings and questions are kept here.',
+    message: 'Your sightings and questions will gather here.',
     action: { label: 'Share a sighting', onPress: () => router.navigate('/compose') },
   },
   liked: {

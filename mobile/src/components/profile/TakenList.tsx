@@ -16,7 +16,7 @@ const NONE_TAKEN: EmptyStateProps = {
   glyph: Footprints,
   tone: 'river',
   title: 'No outings taken yet',
-  message: 'Mark an outing as taken, and it is kept here.',
+  message: 'Been somewhere good? Mark it as taken to remember it here.',
   action: { label: 'Find an outing', onPress: () => router.navigate('/explore') },
 };
 

@@ -9,7 +9,7 @@ import { PostSkeleton } from './PostSkeleton';
 const REMOVED: EmptyStateProps = {
   glyph: Footprints,
   title: 'This post is no longer here',
-  message: 'It was removed, or the link is not right.',
+  message: 'It may have been taken down, or the link may be cut short.',
   action: { label: 'Go to the stream', onPress: () => router.dismissTo('/') },
 };
 

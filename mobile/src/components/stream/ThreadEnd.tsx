@@ -42,7 +42,7 @@ export function ThreadEnd({
   if (thread.gaps.length > 0) return null;
   return (
     <AppText kind="small" tone="faded" className="text-center">
-      {isEmpty ? <EmptyNote post={post} /> : 'That is every comment so far.'}
+      {isEmpty ? <EmptyNote post={post} /> : 'You are all caught up.'}
     </AppText>
   );
 }

@@ -53,7 +53,7 @@ export function sendReport(item: MenuItem, reason: ReportReason): void {
   asAnotherPerson(item, 'report', async ({ api }) => {
     const reviewed = await api.report(report);
     if (reviewed) showToast(reviewed.message, 'info');
-    else showToast('Reported. A moderator will take a look.');
+    else showToast('Thanks. A moderator will take a look.');
   });
 }
 

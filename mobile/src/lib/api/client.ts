@@ -7,10 +7,10 @@ const TIMEOUT_MS = 20_000;
 export type FailureKind = 'network' | 'timeout' | 'server' | 'refused';
 
 const GENERAL_MESSAGES: Record<FailureKind, string> = {
-  network: 'No connection. Check your signal and try again.',
-  timeout: 'The server took too long to answer. Try again.',
-  server: 'The server is having trouble. Try again in a moment.',
-  refused: 'The server did not accept that.',
+  network: 'No connection out here. Try again when you have signal.',
+  timeout: 'That took too long. The signal may be weak, so give it another try.',
+  server: 'We are having trouble at our end. Try again in a moment.',
+  refused: 'That did not go through. Please try again.',
 };
 
 /** Every failed call rejects with one of these, and its message is fit to show. */
@@ -42,7 +42,7 @@ export function isTemporary(error: unknown): boolean {
 }
 
 export function messageOf(error: unknown): string {
-  return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
+  return error instanceof ApiError ? error.message : 'Something went wrong. Please try again.';
 }
 
 /** `code` is the 401's, or the reason with which the socket was closed. */

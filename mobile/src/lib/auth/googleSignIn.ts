@@ -38,9 +38,10 @@ export async function signInWithGoogle(api: Api): Promise<SignInResult> {
     await request.makeAuthUrlAsync(config.signIn),
     RETURN_URL,
   ).catch(() => {
-    throw new SignInStopped('The sign-in window could not open. Allow pop-ups and try again.');
+    throw new SignInStopped('The sign-in window would not open. Allow pop-ups and try again.');
   });
-  if (visit.type !== 'success') throw new SignInStopped('Sign-in was cancelled.');
+  if (visit.type !== 'success')
+    throw new SignInStopped('Sign-in was cancelled. Try again whenever you like.');
   const answer = request.parseReturnUrl(visit.url);
   if (answer.type !== 'success') throw new SignInStopped('Google did not sign you in. Try again.');
 

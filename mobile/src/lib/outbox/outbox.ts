@@ -24,7 +24,7 @@ const WITHDRAWN_EDITION = Number.MAX_SAFE_INTEGER;
 /** An edit was saved after another tab had discarded its item. */
 export class DiscardedError extends Error {
   constructor() {
-    super('This was discarded in another tab. Copy your words to post them afresh.');
+    super('This was discarded in another tab. Copy your words into a new post.');
   }
 }
 
