@@ -33,6 +33,8 @@ export async function removeAuthor(tx: Db, announce: Announce, authorId: string)
   await tx
     .updateTable('outings')
     .set({ status: 'retired', authorId: null, authorName: 'a former member', coverUrl: '' })
+    // A credit often names the author too, as in "Photos by Rin".
+    .set({ credit: null, fingerprint: '' })
     .where('id', 'in', ids)
     .execute();
   await tx.updateTable('waypoints').set({ photoUrls: '[]' }).where('outingId', 'in', ids).execute();

@@ -214,7 +214,11 @@ describe.each(ENGINES)('proposals on %s', (engine) => {
     const proposal = await publishProposal(
       server,
       author,
-      await propose(author, { cover: photo, waypoints: [{ ...WAYPOINTS[0], photos: [photo] }] }),
+      await propose(author, {
+        cover: photo,
+        credit: 'Photos by Leaving author',
+        waypoints: [{ ...WAYPOINTS[0], photos: [photo] }],
+      }),
     );
     const draft = await propose(author, { title: 'Secret draft' });
     await author.delete('/me');
