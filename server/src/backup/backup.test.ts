@@ -18,8 +18,8 @@ describe.each(ENGINES)('a backup of %s', (engine) => {
   it('taken under load restores to a whole and working server', async () => {
     const file = join(folder, `${engine}-busy.tar`);
     const original = await deploy(engine);
-    await original.run(['import', 'catalog']);
     const busy = await original.serve();
+    await original.run(['import', 'catalog']);
     const people = [];
     const signIn = () => (people[people.length] = busy.signIn(`person-${people.length}`));
     const crowd = startCrowd({ ...busy, signIn });

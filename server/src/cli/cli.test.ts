@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -37,6 +37,8 @@ describe('nature-guide', () => {
     const importInto = (DATA_DIR) => run(['import', 'catalog'], { DATA_DIR });
     const elsewhere = join(env.DATA_DIR, 'elsewhere');
     await expectRefusal(importInto(elsewhere), `No server's data is in ${elsewhere}`);
+    mkdirSync(elsewhere);
+    await expectRefusal(importInto(elsewhere), 'start a new server once first');
     await claimDemoFolder(join(elsewhere, 'demo'));
     await expectRefusal(importInto(elsewhere), `set DATA_DIR to ${join(elsewhere, 'demo')}`);
     expect(readdirSync(elsewhere)).toEqual(['demo']);

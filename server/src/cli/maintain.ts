@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { idSchema } from '@nature-guide/contract/schemas';
 import { findProfile, setRole } from '../accounts/profiles';
 import { importCatalog, type ImportSummary } from '../catalog/import';
@@ -14,10 +14,7 @@ const tally = ({ added, updated, unchanged }: ImportSummary['outings']): string 
 export function publishCatalog(environment: Environment, directory: string): Promise<void> {
   const isSample = directory === 'catalog' && !existsSync(directory);
   const { dataDir, databaseUrl } = readStorageSettings(environment);
-  // An empty folder is no slip of the finger: someone made it for a new server.
-  const isEmpty = existsSync(dataDir) && readdirSync(dataDir).length === 0;
-  if (isEmpty) console.log(`${dataDir} is empty, so this starts a new server's data there.`);
-  else requireExistingData(environment);
+  requireExistingData(environment);
   requireServerUser(dataDir);
   return withStorage(environment, async (storage) => {
     const { outings, species, skippedFiles } = await importCatalog(
