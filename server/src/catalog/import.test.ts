@@ -63,6 +63,24 @@ describe.each(ENGINES)('importing a catalog on %s', (engine) => {
     );
   });
 
+  it('keeps the id of a waypoint that is renamed, moved or named like another', async () => {
+    const [gate, pond, oak] = WAYPOINTS;
+    const views = [pond, oak].map((waypoint) => ({ ...waypoint, name: 'Viewpoint' }));
+    const idsOf = async (...waypoints) =>
+      (await read(await load({ outings: { views: { waypoints } } }), 'views')).waypoints.map(
+        ({ id }) => id,
+      );
+    const before = await idsOf(gate, pond, ...views);
+    const [added, ...kept] = await idsOf(
+      { ...pond, name: 'Bench' },
+      { ...gate, name: 'Gate' },
+      { ...pond, lat: 45.472 },
+      ...views,
+    );
+    expect(kept).toEqual(before);
+    expect(before).not.toContain(added);
+  });
+
   it('imports species alone, and keeps an id through a change of either name', async () => {
     const wren = {
       commonName: 'Winter Wren',

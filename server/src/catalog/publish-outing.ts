@@ -22,27 +22,34 @@ interface Publication {
 const toTime = (timestamp: string | null): number | null =>
   timestamp ? Date.parse(timestamp) : null;
 
-/** A waypoint keeps its id for as long as it keeps its name, so that open screens still find it. */
+/** What makes a waypoint the same as before, the surest first. */
+const LIKENESSES = [['name', 'lat', 'lng'], ['name'], ['lat', 'lng']] as const;
+
+/** A waypoint keeps its id while it keeps its name or its place, so that links and walks find it. */
 async function replaceWaypoints(tx: Db, outingId: string, entries: WaypointEntry[]): Promise<void> {
-  const old = await tx
+  const unclaimed = await tx
     .deleteFrom('waypoints')
     .where('outingId', '=', outingId)
-    .returning(['id', 'name'])
+    .returning(['id', 'name', 'lat', 'lng'])
     .execute();
-  const freeIds = new Map(old.map(({ id, name }) => [name, id]));
-  const rows = entries.map(({ photos, eventStart, eventEnd, ...fields }, index) => {
-    const id = freeIds.get(fields.name) ?? randomUUID();
-    freeIds.delete(fields.name);
-    return {
-      ...fields,
-      id,
-      outingId,
-      order: index + 1,
-      photoUrls: JSON.stringify(photos),
-      eventStart: toTime(eventStart),
-      eventEnd: toTime(eventEnd),
-    };
-  });
+  const keptIds: (string | undefined)[] = [];
+  for (const fields of LIKENESSES) {
+    for (const [index, entry] of entries.entries()) {
+      const same = unclaimed.findIndex((old) =>
+        fields.every((field) => old[field] === entry[field]),
+      );
+      if (same >= 0) keptIds[index] ??= unclaimed.splice(same, 1)[0]?.id;
+    }
+  }
+  const rows = entries.map(({ photos, eventStart, eventEnd, ...fields }, index) => ({
+    ...fields,
+    id: keptIds[index] ?? randomUUID(),
+    outingId,
+    order: index + 1,
+    photoUrls: JSON.stringify(photos),
+    eventStart: toTime(eventStart),
+    eventEnd: toTime(eventEnd),
+  }));
   await tx.insertInto('waypoints').values(rows).execute();
 }
 
