@@ -209,6 +209,11 @@ describe('on a straight trail', () => {
     expect([walker.opened, walker.shown]).toEqual([[], 'finish']);
   });
 
+  it("opens a stop that lies beyond the route's end", () => {
+    const walker = new Walker(trailOf(route, [...stops, at(1000)])).finish(0, 900);
+    expect(walker.cutAcross(at(900), at(1000)).guidance).toMatchObject({ shown: 3, next: 4 });
+  });
+
   it('takes no notice of a vague fix', () => {
     const walker = new Walker(trail).standAt(at(0));
     const { walk } = walker;
@@ -261,9 +266,9 @@ describe('on a route that comes back', () => {
   });
 
   it('finishes for someone who turns back a little short of the far end', () => {
-    const trail = trailOf(lineOf(at(0), at(1000), at(0)), [at(0), at(500), at(1000)]);
+    const trail = trailOf(lineOf(at(0), at(1000), at(0)), [at(0), at(500), at(1000), at(500, 10)]);
     for (const walker of jittery(trail))
-      expect(walker.follow(0, 800).finish(800, 0).opened).toEqual([1, 2]);
+      expect(walker.follow(0, 800).finish(800, 0).opened).toEqual([1, 2, 4]);
   });
 
   it('finishes for a paddler who meets the line only at the stops', () => {

@@ -65,20 +65,27 @@ export function showCard({ stops }: Trail, walk: Walk, index: number): Walk {
 
 /**
  * The stops still to be reached, in the order of travel. Where a route comes back to one spot for
- * a later stop, as for a café at a loop's trailhead, that stop waits for those in between.
+ * a later stop, as for a café at a loop's trailhead, that stop waits for those in between,
+ * unless they have been missed.
  */
-function stopsToCome({ stops }: Trail, { reachedIds, progress }: Walk): Stop[] {
+function stopsToCome(trail: Trail, { reachedIds, progress }: Walk): Stop[] {
+  const { stops } = trail;
   const direction = directionOf(progress);
   const latest = stops.findIndex(({ id }) => id === reachedIds.at(-1));
   const first = latest < 0 ? Math.min(0, direction) : latest;
-  const inTurn = stops
-    .flatMap((_, turn) => stops[modulo(first + turn * direction, stops.length)] ?? [])
+  const ordered = stops.flatMap(
+    (_, turn) => stops[modulo(first + turn * direction, stops.length)] ?? [],
+  );
+  const inTurn = ordered
     .map((stop, turn) => ({ stop, turn, isToCome: !reachedIds.includes(stop.id) }))
     .filter(({ turn, isToCome }) => isToCome || turn === 0);
-  const waits = (stop: Stop, turn: number): boolean =>
-    inTurn.some(
-      (other) => other.turn < turn - 1 && metersBetween(other.stop, stop) <= ARRIVAL_METERS,
-    );
+  const isMissed = (stop: Stop): boolean =>
+    progress.courses.length > 0 && metersAhead(trail, progress, stop) === null;
+  const waits = (stop: Stop, turn: number): boolean => {
+    const earlier = inTurn.find((other) => metersBetween(other.stop, stop) <= ARRIVAL_METERS);
+    const between = ordered.slice((earlier?.turn ?? turn) + 1, turn);
+    return !between.every(isMissed);
+  };
   return inTurn.flatMap(({ stop, turn, isToCome }) => (isToCome && !waits(stop, turn) ? stop : []));
 }
 
@@ -91,7 +98,8 @@ function findArrival(trail: Trail, walk: Walk, fix: Fix): Stop | undefined {
 
 /** Opens each stop's card when it is first reached, and otherwise leaves the choice to the buttons. */
 export function followFix(trail: Trail, before: Walk, fix: Fix): Walk {
-  if (before.card === 'finish' || isVague(fix)) return before;
+  // Past the route's end there may still be a stop, such as a café. Only a tap on Finish ends it all.
+  if ((before.card === 'finish' && !before.hasReachedEnd) || isVague(fix)) return before;
   let walk = { ...before, progress: advance(trail, before.progress, fix) };
 
   const arrival = findArrival(trail, walk, fix);
