@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { BLANK_POST, blankComment, editDraftName, POST_DRAFT } from '@/lib/outbox';
+import { BLANK_POST, blankComment, POST_DRAFT } from '@/lib/outbox';
 import { toEditable } from '@/lib/outbox/edits';
 import { commentOf, postOf } from '@/lib/outbox/testing/phone';
 import { withRealServer } from '@/lib/outbox/testing/server';
@@ -8,43 +8,10 @@ import { acceptSignIn, signOut } from './accountActions';
 import { askToDiscard } from './discarding';
 import { addPhotos, cancelIntake, whenPhotosAreIn } from './photoIntake';
 import { updateOwnProfile } from './session';
-import { TestApp } from './testing/app';
-import { changeDraft, closeEdit, openEdit, saveEdit } from './writing';
+import { WritingApp } from './testing/writingApp';
+import { changeDraft, closeEdit, openEdit } from './writing';
 
 const { server, signIn, postByAnother } = withRealServer();
-
-class WritingApp extends TestApp {
-  get cards() {
-    const { pending } = this.account.pending.getState();
-    return Object.fromEntries(pending.map((entry) => [entry.item.key, entry]));
-  }
-
-  async restart(options?: { isOnline: boolean }) {
-    await this.open(options);
-    await this.settle();
-  }
-
-  async type(item, text: string, changes = {}) {
-    await openEdit(this.account, item);
-    const slot = { name: editDraftName(item.key), blank: null };
-    await changeDraft(this.account, slot, () => ({ text, ...changes }));
-  }
-
-  async draftOf(key: string) {
-    await openEdit(this.account, this.cards[key].item);
-    return this.account.drafts.get(editDraftName(key)).value.content.text;
-  }
-
-  async save(key: string) {
-    await saveEdit(this.account, key);
-    await this.settle();
-  }
-
-  async reconnect() {
-    this.setOnline(true);
-    await this.wait(60);
-  }
-}
 
 async function startOffline() {
   const sub = crypto.randomUUID();

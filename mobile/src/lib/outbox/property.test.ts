@@ -10,15 +10,13 @@ import { draftPrefix, eraseAccount } from './records';
 import { commentOf, Phone, postOf } from './testing/phone';
 import { labelOf, Promises, summary } from './testing/promises';
 import { withRealServer } from './testing/server';
-import { scripts, type Step } from './testing/steps';
+import { choose, scripts, type Step } from './testing/steps';
 
 const RUNS = Number(process.env.OUTBOX_RUNS ?? 25);
 const SEED = Number(process.env.OUTBOX_SEED ?? 1);
 const WARNS_OF_DELETION = 'deleted there too';
 
 const { server, signIn, sweepUploads } = withRealServer();
-
-const choose = <Item>(items: Item[], at: number): Item | undefined => items[at % items.length];
 
 /** Deleted ones too, which the API does not list. */
 async function rowsOf(profileId: string) {

@@ -45,3 +45,7 @@ export const scripts = fc.array(
 );
 
 export type Step = typeof scripts extends fc.Arbitrary<(infer Each)[]> ? Each : never;
+
+/** The item that a step's `pick` stands for. */
+export const choose = <Item>(items: Item[], at: number): Item | undefined =>
+  items[at % items.length];
