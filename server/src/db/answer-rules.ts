@@ -23,7 +23,9 @@ const pickAnswer = (order: 'asc' | 'desc', condition: Condition): CommentId => s
     and ${condition}
   order by candidate.sequence ${sql.raw(order)} limit 1)`;
 
-const NAMES_NO_SPECIES = sql`candidate."speciesTagId" is null`;
+/** In words alone, and after the post's answer. Earlier words are what that answer overruled. */
+const IS_FOLLOW_UP = sql`candidate."speciesTagId" is null
+  and candidate.sequence > (select sequence from comments where id = posts."answerId")`;
 
 /** The earliest that names the post's species, by someone who still does. With no naming, the first. */
 const firstAnswer = (among: Condition): CommentId =>
@@ -38,14 +40,11 @@ const firstAnswer = (among: Condition): CommentId =>
 
 /** For a reader who has blocked someone: another's answer, but never one that names another species. */
 export const answerAmong = (among: Condition): CommentId =>
-  sql`coalesce(${firstAnswer(among)}, ${pickAnswer('asc', sql`${among} and ${NAMES_NO_SPECIES}`)})`;
+  sql`coalesce(${firstAnswer(among)}, ${pickAnswer('asc', sql`${among} and ${IS_FOLLOW_UP}`)})`;
 
-/** The newest answer in words alone after the one shown, by which a correction reaches the card. */
-export const latestAnswerAmong = (among: Condition, shownSequence: string): CommentId =>
-  pickAnswer(
-    'desc',
-    sql`${among} and ${NAMES_NO_SPECIES} and candidate.sequence > ${sql.ref(shownSequence)}`,
-  );
+/** The newest follow-up besides the answer shown, by which a correction reaches the card. */
+export const latestAnswerAmong = (among: Condition, shownId: string): CommentId =>
+  pickAnswer('desc', sql`${among} and ${IS_FOLLOW_UP} and candidate.id <> ${sql.ref(shownId)}`);
 
 /** The statements that work out the chosen posts afresh. Each rests on the one before. */
 export function settlePosts(chosen: Condition): RawBuilder<unknown>[] {

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { setRole } from '../accounts/profiles';
+import { setSuspension } from '../moderation/suspension';
 import { ask, comment, edit, feedIds, post, publishCatalog, reread } from '../testing/actions';
 import { ENGINES } from '../testing/databases';
 import { useServer } from '../testing/use-server';
@@ -116,6 +117,35 @@ describe.each(ENGINES)('answers on %s', (engine) => {
     ).toMatchObject(expected);
     const { namings } = (await rin.get(`/posts/${question.id}/namings`)).body;
     expect(namings.map(({ author }) => author?.id)).toEqual([undefined, third.id, second.id]);
+  });
+
+  it('lets no block bring an overruled answer back, or take a correction away', async () => {
+    const rin = await server.signIn();
+    const question = await ask(rin);
+    await comment(first, question, { text: 'Edible' });
+    await comment(second, question, { speciesTagId: fungusId });
+    await rin.put(`/blocks/${second.id}`);
+    const shown = async () => {
+      const { answer, latestAnswer } = await reread(rin, question);
+      return [answer?.text, latestAnswer?.text];
+    };
+    expect(await shown()).toEqual([undefined, undefined]);
+    await comment(first, question, { text: 'No, poisonous' });
+    expect(await shown()).toEqual(['No, poisonous', undefined]);
+    await comment(third, question, { text: 'I agree', speciesTagId: fungusId });
+    expect(await shown()).toEqual(['I agree', 'No, poisonous']);
+  });
+
+  it('keeps the caution under the answer of someone whose naming no longer counts', async () => {
+    const expert = await server.signIn({ role: 'naturalist' });
+    const question = await ask(await server.signIn());
+    const answer = await comment(expert, question, { speciesTagId: fungusId });
+    await setSuspension(server.context, expert.id, { suspended: true });
+    expect(await reread(server.guest, question)).toMatchObject({
+      species: null,
+      answer: { commentId: answer.id },
+      needsEatingCaution: true,
+    });
   });
 
   it('cautions about eating where a fungus is tagged or named, or anyone speaks of it', async () => {

@@ -52,7 +52,7 @@ export function answerColumns(
   db: Db,
   viewerId: string | null,
 ): AliasedRawBuilder<unknown, string>[] {
-  const latestId = latestAnswerAmong(canSee('candidate', viewerId), 'answers.sequence');
+  const latestId = latestAnswerAmong(canSee('candidate', viewerId), 'answers.id');
   const foraged = sql.join(FORAGED_GROUPS.map((group) => sql.lit(group)));
   return [
     ...['answerId', 'answerCount', 'namingCount', 'leadingCount'].map((column) =>
@@ -69,8 +69,9 @@ export function answerColumns(
         select 1 from comments as given where given."postId" = posts.id
           and given."isAnswer" and given.status = 'visible' and given."speaksOfEating")
       or exists (
-        select 1 from namings where namings."postId" = posts.id and (namings."speaksOfEating"
-          or (select "group" from "speciesTags" where id = namings."speciesTagId") in (${foraged})))
+        select 1 from comments as given where given."postId" = posts.id
+          and given."speciesTagId" is not null and given.status = 'visible' and (given."speaksOfEating"
+            or (select "group" from "speciesTags" where id = given."speciesTagId") in (${foraged})))
       end`.as('answersNeedCaution'),
   ];
 }
