@@ -66,7 +66,7 @@ it('opens the copies that release 0.1.0 saved, in the shape of today', async () 
     );
   }
   const heron = { id: 'heron', commonName: 'Green Heron' };
-  const post = { species: heron, answer: { text: 'A heron' }, createdAt: '2026-05-02T11:00:00Z' };
+  const post = { species: heron, answer: { text: 'Eats fish' }, createdAt: '2026-05-02T11:00:00Z' };
   const end = { nextCursor: null, isComplete: true };
   storeOld(['feed', { filter: 'all' }], { posts: [post], held: [], ...end });
   storeOld(['everyone', 'catalog', 'species'], [heron]);
@@ -76,7 +76,16 @@ it('opens the copies that release 0.1.0 saved, in the shape of today', async () 
 
   const tag = { ...heron, alsoCalled: [], sensitive: false };
   expect(await device.startOffline(queryKeys.feed({ filter: 'all' }))).toMatchObject({
-    posts: [{ ...post, authorSpecies: heron, isAnswered: true, answerCount: 1, editedAt: null }],
+    posts: [
+      {
+        ...post,
+        authorSpecies: heron,
+        isAnswered: true,
+        answerCount: 1,
+        editedAt: null,
+        needsEatingCaution: true,
+      },
+    ],
     newPosts: [],
     ...end,
   });
@@ -86,5 +95,6 @@ it('opens the copies that release 0.1.0 saved, in the shape of today', async () 
   expect(await device.startOffline(queryKeys.config)).toMatchObject({
     region: { name: 'Here', distanceUnit: 'kilometers' },
     mapboxPhoneToken: 'pk.a',
+    contactEmail: null,
   });
 });

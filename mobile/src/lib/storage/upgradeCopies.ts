@@ -1,4 +1,10 @@
-import { calendarDay, type AppConfig, type Post, type SpeciesTag } from '@nature-guide/contract';
+import {
+  calendarDay,
+  speaksOfEating,
+  type AppConfig,
+  type Post,
+  type SpeciesTag,
+} from '@nature-guide/contract';
 import type { PersistedQuery } from '@tanstack/query-persist-client-core';
 import { partialMatchKey } from '@tanstack/react-query';
 import { queryKeys } from '../api/queryKeys';
@@ -26,7 +32,7 @@ function upgradePost(post: Post): Post {
     agreeCount: 0,
     isDisputed: false,
     answeredEarlierPhotos: false,
-    needsEatingCaution: false,
+    needsEatingCaution: post.answer !== null && speaksOfEating(`${post.text} ${post.answer.text}`),
   };
 }
 
@@ -40,7 +46,7 @@ function upgradeSpecies(species: SpeciesTag[]): SpeciesTag[] {
 
 function upgradeConfig(config: AppConfig): AppConfig {
   const region = { ...config.region, distanceUnit: 'kilometers' as const };
-  return { ...config, region, mapboxPhoneToken: config.mapboxToken };
+  return { ...config, region, mapboxPhoneToken: config.mapboxToken, contactEmail: null };
 }
 
 function upgradeData({ queryKey, state: { data } }: PersistedQuery): unknown {
