@@ -1,10 +1,10 @@
 import type { NamingList, Post } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
+import { useEffect, useEffectEvent } from 'react';
 import { queryKeys } from '@/lib/api/queryKeys';
-import { nextQuestion } from '@/lib/live/feed';
-import { feedQuery } from '@/runtime/feeds';
+import { findNextQuestion, NEEDS_AN_ANSWER } from '@/runtime/answers';
 import { useAccount } from './useAccount';
+import { useFeed } from './useFeed';
 
 /** Each naturalist's naming that counts, oldest first. It is empty until the server has said. */
 export function useNamings({
@@ -28,13 +28,12 @@ export function useOpenQuestionCount(): number | undefined {
   }).data?.count;
 }
 
-/** The open question to go on to from this one. One whose answer is still in the queue is passed over. */
+/** The open question to go on to from this one. */
 export function useNextQuestion(answered: Post): Post | undefined {
   const account = useAccount();
-  const { data } = useQuery(feedQuery(account, { filter: 'unanswered' }, () => true));
-  const queued = useStore(account.pending, ({ pending }) => pending);
-  const isMineToAnswer = ({ id, profileId }: Post): boolean =>
-    profileId !== account.id &&
-    !queued.some(({ item }) => item.kind === 'comment' && item.content.postId === id);
-  return nextQuestion(data?.posts.filter(isMineToAnswer) ?? [], answered);
+  const { feed, nextPage } = useFeed(NEEDS_AN_ANSWER, () => true);
+  const { question, cursor } = findNextQuestion(account, feed, answered);
+  const loadPage = useEffectEvent(nextPage.load);
+  useEffect(() => void (cursor && loadPage(cursor)), [cursor]);
+  return question;
 }

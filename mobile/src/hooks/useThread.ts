@@ -2,7 +2,7 @@ import { LIMITS, type CommentPage } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Change } from '@/lib/live/changes';
-import { addPage, applyToThread, readThread, type Thread } from '@/lib/live/thread';
+import { addPage, applyToThread, isInGap, readThread, type Thread } from '@/lib/live/thread';
 import { useAccount } from './useAccount';
 import { useNextPage, type NextPage } from './useNextPage';
 
@@ -31,7 +31,7 @@ export function useThread(postId: string, target = 0): ThreadState {
     queryKey,
     queryFn: () =>
       liveCache.fetchAndReplay(() => readThread(fetchPage, [...shown(), target]), apply),
-    refetchOnMount: () => (target && !shown().includes(target) ? 'always' : true),
+    refetchOnMount: ({ state }) => (state.data && isInGap(state.data, target) ? 'always' : true),
     structuralSharing: false,
   });
   return {

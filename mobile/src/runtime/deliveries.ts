@@ -3,6 +3,7 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import type { Delivery } from '@/lib/outbox';
 import { showToast } from '@/store/toast';
 import type { Account } from './account';
+import { refreshAnswer } from './answers';
 import { cheerFirstOfYear } from './yearList';
 
 function sayIfHidden({ hidden, editedAt }: Post | Comment, noun: string): void {
@@ -22,6 +23,7 @@ export function showDelivery(account: Account, delivery: Delivery): void {
     case 'comment': {
       const { comment } = delivery;
       sayIfHidden(comment, 'comment');
+      refreshAnswer(account, comment.postId);
       return liveCache.apply({ type: 'comment.changed', postId: comment.postId, comment });
     }
     case 'like':

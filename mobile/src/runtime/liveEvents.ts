@@ -5,6 +5,7 @@ import { useConnectivity } from '@/store/connectivity';
 import { useSession } from '@/store/session';
 import { afterDrawing } from '@/utils/frames';
 import type { Account } from './account';
+import { refetchNamingsAndOpenCount, rereadPost } from './answers';
 import { retryEndedTokens } from './endedTokens';
 import { refreshPages } from './pages';
 import { forgetDeletedAccount, updateOwnProfile } from './session';
@@ -36,11 +37,9 @@ function applyChangedPost(account: Account, post: Post): void {
   const hasEnteredFeed = liveCache.copiesInFeeds(post.id).length > knownCopies;
   // An event cannot say whether this reader has liked the post.
   if (hasEnteredFeed && post.likeCount > 0 && useSession.getState().token) {
-    account.api
-      .getPost(post.id)
-      .then((mine) => liveCache.apply({ type: 'post.read', post: mine }), ignoreFailure);
+    void rereadPost(account, post.id);
   }
-  refetch(account, queryKeys.namings(post.id), queryKeys.openQuestions);
+  refetchNamingsAndOpenCount(account, post.id);
   const wasRestored = queryClient.getQueryData(queryKeys.post(post.id)) === null;
   if (wasRestored) refetch(account, queryKeys.post(post.id), queryKeys.thread(post.id));
 }

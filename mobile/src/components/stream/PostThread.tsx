@@ -12,6 +12,7 @@ import { useMarkRepliesRead } from '@/hooks/useReplies';
 import { useThread } from '@/hooks/useThread';
 import { messageOf } from '@/lib/api/client';
 import { lastReached } from '@/lib/live/thread';
+import { hasAnswered } from '@/runtime/answers';
 import { useSession } from '@/store/session';
 import { AnswerPanel } from './AnswerPanel';
 import { CommentBox } from './CommentBox';
@@ -65,17 +66,15 @@ export interface ThreadEntry {
 export function PostThread({ post, opensAs, target }: ThreadEntry & { post: Post }): ReactElement {
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const input = useRef<TextInput>(null);
-  const { id: readerId } = useAccount();
+  const account = useAccount();
   const state = useThread(post.id, target);
   const { thread, error, nextPage } = state;
   const namings = useNamings(post);
   const pendingComments = usePendingComments(post.id);
   const rows = threadRows(thread, pendingComments, useDiscardedKeys());
   useMarkRepliesRead(post.id, thread && !error ? lastReached(thread) : undefined);
-  const hasAnswered =
-    useSession((session) => mayAnswer(session, post)) &&
-    (pendingComments.some(({ item }) => item.content.isAnswer) ||
-      thread?.comments.some(({ isAnswer, profileId }) => isAnswer && profileId === readerId));
+  const offersNext =
+    useSession((session) => mayAnswer(session, post)) && hasAnswered(account, post.id);
 
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [marked, setMarked] = useState(target);
@@ -107,7 +106,7 @@ export function PostThread({ post, opensAs, target }: ThreadEntry & { post: Post
   return (
     <Screen
       title={post.isQuestion ? 'Question' : 'Post'}
-      actions={hasAnswered && <NextQuestion answered={post} />}
+      actions={offersNext && <NextQuestion answered={post} />}
       footer={
         !post.hidden && (
           <CommentBox post={post} inputRef={input} opensAs={opensAs} onAdded={showNewComment} />

@@ -13,6 +13,7 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import { findWritten } from '@/lib/outbox';
 import { toEditable } from '@/lib/outbox/edits';
 import type { Account } from '@/runtime/account';
+import { refreshAnswer } from '@/runtime/answers';
 import { askToConfirm, setScreenState } from '@/runtime/screen';
 import { currentAccount } from '@/runtime/session';
 import { withAccount } from '@/runtime/signInGate';
@@ -103,6 +104,7 @@ export async function deleteItem(item: MenuItem): Promise<void> {
         ? { type: 'comment.removed', postId: item.postId, commentId: item.id }
         : { type: 'post.removed', postId: item.id },
     );
+    if (isComment) refreshAnswer(account, item.postId);
     if (item.submissionKey) await discard(account, toEditable(item));
     showToast(isComment ? 'Comment deleted' : 'Post deleted');
   });

@@ -55,12 +55,8 @@ function inOrder(posts: LivePost[], view: FeedView): LivePost[] {
   return [...posts].sort((one, other) => rankOf(one, view) - rankOf(other, view));
 }
 
-/** The open question that follows this one in "Needs an answer", or else the first. */
-export function nextQuestion(open: Post[], current: Post): Post | undefined {
-  const rank = (post: Post): number => rankOf(post, { filter: 'unanswered' });
-  const others = open.filter(({ id }) => id !== current.id);
-  return others.find((post) => rank(post) > rank(current)) ?? others[0];
-}
+export const comesAfter = (post: Post, other: Post, view: FeedScope): boolean =>
+  rankOf(post, view) > rankOf(other, view);
 
 const countsNewPosts = (view: FeedView): boolean =>
   Boolean(view.q) || (view.filter !== 'unanswered' && view.filter !== 'liked');
@@ -68,7 +64,7 @@ const countsNewPosts = (view: FeedView): boolean =>
 /** A post that lies beyond the loaded pages is left for paging to bring. */
 function isWithinLoadedPages(feed: Feed, post: Post, view: FeedView): boolean {
   const last = feed.posts.at(-1);
-  return feed.isComplete || (last !== undefined && rankOf(post, view) < rankOf(last, view));
+  return feed.isComplete || (last !== undefined && comesAfter(last, post, view));
 }
 
 export function findPost(feed: Feed, postId: string): LivePost | undefined {
@@ -84,7 +80,9 @@ export function applyToFeed(feed: Feed, change: Change, view: FeedView): Feed {
   };
   const posts = updateEach(feed.posts, update);
   const newPosts = updateEach(feed.newPosts, update);
-  return posts === feed.posts && newPosts === feed.newPosts ? feed : { ...feed, posts, newPosts };
+  if (posts === feed.posts && newPosts === feed.newPosts) return feed;
+  const updated = { ...feed, posts, newPosts };
+  return posts.length === 0 ? revealNewPosts(updated, view) : updated;
 }
 
 function addPost(feed: Feed, post: Post, view: FeedView): Feed {
@@ -98,7 +96,8 @@ function addPost(feed: Feed, post: Post, view: FeedView): Feed {
 
 /**
  * Only what is newer than all that the reader has is news. An older post that enters a feed takes
- * its place, and so does the reader's own, which stands where its queued card stood.
+ * its place, and so does the reader's own, which stands where its queued card stood. In an empty
+ * feed there is no place to keep, so nothing waits.
  */
 function holdBackNews(
   newestFirst: LivePost[],
@@ -106,7 +105,7 @@ function holdBackNews(
   { viewerId }: FeedView,
 ): Pick<Feed, 'posts' | 'newPosts'> {
   const newestOwn = newestFirst.find((post) => post.profileId === viewerId);
-  const top = Math.max(shown[0]?.sequence ?? 0, newestOwn?.sequence ?? 0);
+  const top = Math.max(shown[0]?.sequence ?? Infinity, newestOwn?.sequence ?? 0);
   return {
     posts: newestFirst.filter(({ sequence }) => sequence <= top),
     newPosts: newestFirst.filter(({ sequence }) => sequence > top),

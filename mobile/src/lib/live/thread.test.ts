@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { sampleComment } from '@/testing/records';
-import { addPage, applyToThread, lastReached, readThread } from './thread';
+import { addPage, applyToThread, isInGap, lastReached, readThread } from './thread';
 
 const arrival = (comment) => ({ type: 'comment.changed', postId: comment.postId, comment });
 const sequences = ({ comments }) => comments.map((comment) => comment.sequence);
@@ -18,7 +18,11 @@ it('reaches a reply without reading what lies before it, and fills the gaps once
   let thread = await readThread(fetchPage, [60]);
   expect([sequences(thread), lastReached(thread)]).toEqual([[10, 20, 60, 70], 70]);
   thread = applyToThread(thread, arrival(sampleComment(90)), 'post-1');
-  expect(lastReached(thread)).toBe(70);
+  expect([lastReached(thread), isInGap(thread, 70), isInGap(thread, 90)]).toEqual([
+    70,
+    false,
+    true,
+  ]);
   while (thread.gaps.length > 0) {
     thread = addPage(thread, thread.gaps[0].from, await fetchPage(thread.gaps[0].from));
   }

@@ -36,6 +36,10 @@ export function addPage(thread: Thread, from: number, page: CommentPage): Thread
   };
 }
 
+/** A comment that arrived live can lie in a gap too. */
+export const isInGap = ({ gaps }: Thread, sequence: number): boolean =>
+  gaps.some(({ from, before }) => from <= sequence && sequence < before);
+
 /** Reads a thread afresh: its start, and the page of each of these sequences. */
 export async function readThread(
   fetchPage: (from: number) => Promise<CommentPage>,
@@ -43,9 +47,7 @@ export async function readThread(
 ): Promise<Thread> {
   let thread = UNREAD_THREAD;
   for (const sequence of [0, ...wanted].sort((one, other) => one - other)) {
-    if (thread.gaps.some(({ from, before }) => from <= sequence && sequence < before)) {
-      thread = addPage(thread, sequence, await fetchPage(sequence));
-    }
+    if (isInGap(thread, sequence)) thread = addPage(thread, sequence, await fetchPage(sequence));
   }
   return thread;
 }
