@@ -63,17 +63,17 @@ test('a published post is edited with no signal, loses to another device, and th
   expect(edited.seenOn < post.seenOn).toBe(true);
 });
 
-test('a comment takes pasted and dropped photos, and the viewer closes when it is deleted', async ({
+test('a comment takes pasted and dropped photos, and the viewer zooms a tall one and closes when it is deleted', async ({
   product,
   openPhone,
 }) => {
   const rin = await product.signIn('Rin');
   const { id } = await publish(rin, { text: 'What is this?' });
-  const page = await openPhone(rin, { path: `/post/${id}` });
+  const page = await openPhone(rin, { path: `/post/${id}`, hasFakeClock: true });
   await commentBox(page).fill('The underside');
   await handOver(page, 'paste', await makePhoto({ width: 30, height: 20 }));
   await expect(page.getByText('1 of 2')).toBeVisible();
-  await handOver(page, 'drop', await makePhoto({ width: 40, height: 20 }));
+  await handOver(page, 'drop', await makePhoto({ width: 40, height: 800 }));
   await expect(page.getByText('2 of 2')).toBeVisible();
   await handOver(page, 'drop', await makePhoto({ width: 50, height: 20 }));
   await expect(page.getByText('A comment can have at most 2 photos.')).toBeVisible();
@@ -83,7 +83,13 @@ test('a comment takes pasted and dropped photos, and the viewer closes when it i
   const [comment] = (await rin.get(`/posts/${id}/comments`)).body.comments;
   expect(comment.photos).toMatchObject([{ width: 30 }, { width: 40 }]);
   await button(page, 'Photo 2 of 2').click();
-  await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toBeVisible();
+  const tall = page.getByRole('dialog').locator(`img[src$="${comment.photoUrls[1]}"]`);
+  await expect(tall).toBeInViewport();
+  // With the clock stopped, two taps are a double tap on any machine.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.mouse.dblclick(195, 420);
+  await page.clock.resume();
+  await expect.poll(async () => (await tall.boundingBox())?.width).toBeGreaterThan(390);
   await rin.delete(`/comments/${comment.id}`);
   await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toBeHidden();
 });
