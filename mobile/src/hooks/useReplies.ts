@@ -38,8 +38,19 @@ export function useReplies(): UseInfiniteQueryResult<PostReplies[]> {
   });
 }
 
+/** Replies that have been on screen, up to the sequence `through`, raise no notification. */
+export function useMarkRepliesSeen(postId: string, through: number | undefined): void {
+  const { notifications } = useAccount();
+  const isForeground = useConnectivity((state) => state.isForeground);
+  const isShowing = useIsFocused() && isForeground;
+  useEffect(() => {
+    if (isShowing && through) void notifications?.markSeen(postId, through);
+  }, [notifications, isShowing, postId, through]);
+}
+
 /** Marks a post's replies as read, up to the sequence `through`, while they are on screen. */
 export function useMarkRepliesRead(postId: string, through: number | undefined): void {
+  useMarkRepliesSeen(postId, through);
   const account = useAccount();
   const unread = useUnreadCount();
   const token = useSession((session) => session.token);

@@ -13,6 +13,7 @@ import type { AppDevice } from './device';
 import { Drafts } from './drafts';
 import { LiveCache } from './liveCache';
 import { createQueryClient } from './queryClient';
+import { ReplyNotifications } from './replyNotifications';
 import { UnreadReplies } from './unreadReplies';
 import { Walks } from './walks';
 
@@ -51,6 +52,8 @@ export class Account {
   readonly liveCache: LiveCache;
   readonly savedCopies: SavedCopies;
   readonly unreadReplies: UnreadReplies;
+  /** Null for a guest, and on the web. */
+  readonly notifications: ReplyNotifications | null;
   readonly walks: Walks;
   readonly drafts: Drafts;
   readonly outbox: Outbox;
@@ -71,6 +74,8 @@ export class Account {
     this.savedCopies = new SavedCopies(device, id);
     this.unreadReplies = new UnreadReplies(this.queryClient, this.savedCopies);
     if (!this.isGuest) void this.unreadReplies.restore();
+    const notifier = this.isGuest ? null : device.notifier;
+    this.notifications = notifier && new ReplyNotifications(notifier, this.savedCopies);
     this.walks = new Walks(this.savedCopies, guest?.walks);
 
     this.drafts = new Drafts(device.storage, id);
@@ -112,6 +117,7 @@ export class Account {
         const stop = this.pending.subscribe(() => resolve(stop()));
       });
     }
+    await this.outbox.idle();
   }
 
   /** Stops all its work and empties its memory. Once this resolves, it writes nothing more. */
@@ -121,7 +127,7 @@ export class Account {
     this.screen.setState(this.screen.getInitialState());
     this.drafts.close();
     if (!this.hasHandedOverCache) this.queryClient.clear();
-    await Promise.all([this.outbox.close(), this.savedCopies.close()]);
+    await Promise.all([this.outbox.close(), this.savedCopies.close(), this.notifications?.close()]);
   }
 
   private connect(token: string | null): Api {

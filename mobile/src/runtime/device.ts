@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { API_ORIGIN } from '@/lib/api/origin';
+import { notifier } from '@/lib/notifications/notifier';
+import type { Notifier } from '@/lib/notifications/types';
 import { systemClock, type Device } from '@/lib/outbox';
 import { photoFiles } from '@/lib/photos/files';
 import type { PhotoStore } from '@/lib/photos/types';
@@ -11,6 +13,7 @@ import type { CopyStores } from '@/lib/storage/savedCopies';
 export interface AppDevice extends Device, CopyStores {
   serverOrigin: string;
   photos: PhotoStore;
+  notifier: Notifier | null;
   clearImageCache(): Promise<void>;
 }
 
@@ -20,5 +23,6 @@ export const device: AppDevice = {
   largeStorage,
   photos: photoFiles,
   clock: systemClock,
+  notifier,
   clearImageCache,
 };

@@ -79,7 +79,7 @@ export function updateOwnProfile(changes: Partial<Profile> & Pick<Profile, 'id'>
 
 /** Removes what a closed account has left on the device. Its saved copies went when it closed. */
 export async function eraseFromDevice(device: AppDevice, profileId: string): Promise<void> {
-  await eraseAccount(device, profileId);
+  await Promise.all([eraseAccount(device, profileId), device.notifier?.dismissAll()]);
   await device.clearImageCache();
 }
 

@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { sweepStrayPhotos } from '@/lib/outbox/records';
 import { photoPicker } from '@/lib/photos/picker';
+import { scheduleBackgroundTask } from './backgroundTask';
 import { watchConnectivity } from './connectivity';
 import { device } from './device';
 import { followServer } from './liveConnection';
@@ -22,6 +23,7 @@ export function startApp(): (() => void) | undefined {
   const following = opening.then(followServer);
   void opening.then((account) => recoverPhotos(account, photoPicker));
   void sweepStrayPhotos(device);
+  scheduleBackgroundTask();
   return () => {
     stopWatching();
     void following.then((stopFollowing) => stopFollowing());

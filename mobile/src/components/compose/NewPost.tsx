@@ -26,7 +26,7 @@ const START_OVER = {
 };
 
 export function NewPost(subject: PostSubject): ReactElement {
-  const { outbox } = useAccount();
+  const { outbox, notifications } = useAccount();
   const draft = usePostDraft(subject);
   const { content, stored, offeredOuting, change } = draft;
   const picker = usePhotoPicking({ ...draft.slot, use: 'post' });
@@ -37,6 +37,7 @@ export function NewPost(subject: PostSubject): ReactElement {
     const seenOn = today ? seenDay(content, today) : content.seenOn;
     await outbox.addPost({ ...content, seenOn }, stored?.key);
     draft.clear();
+    if (content.isQuestion) void notifications?.offer();
     return true;
   }
 

@@ -23,6 +23,7 @@ import { deleteAccount, signOut } from '@/runtime/accountActions';
 import { askToConfirm } from '@/runtime/screen';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
+import { NotificationSwitch } from './NotificationSwitch';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -102,6 +103,7 @@ function LeavingRows(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const profile = useSession((session) => session.profile);
+  const { notifications } = useAccount();
   const authorSite = useAppConfig()?.authorSiteUrl ?? AUTHOR_PAGES.home;
   return (
     <Screen title="Settings">
@@ -110,6 +112,7 @@ export function SettingsScreen(): ReactElement {
           {profile ? (
             <>
               <ProfileId id={profile.id} />
+{notifications && <NotificationSwitch notifications={notifications} />}
               <Row
                 glyph={Ban}
                 title="Blocked people"

@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAccount, useScreenState } from '@/hooks/useAccount';
 import { useAppReady } from '@/hooks/useAppReady';
 import { firstPageHolds, useTakeOver } from '@/hooks/useTakeOver';
+import { notifier } from '@/lib/notifications/notifier';
 import { changeSession } from '@/runtime/session';
 import { startApp } from '@/runtime/startApp';
 import { useSession } from '@/store/session';
@@ -75,6 +76,7 @@ interface AppShellProps {
 
 function App({ children }: AppShellProps): ReactElement {
   useAccountChanges();
+  useEffect(() => notifier?.onTap((path) => router.navigate(path)), []);
   const { page } = usePalette();
   return (
     <ThemeProvider

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Byline } from '@/components/shared/Byline';
 import { Picture } from '@/components/shared/Picture';
 import { AppText, Card, Touchable } from '@/components/ui';
-import type { PostReplies } from '@/hooks/useReplies';
+import { useMarkRepliesSeen, type PostReplies } from '@/hooks/useReplies';
 import { serverUrl } from '@/lib/api/serverUrl';
 import { counted, excerpt } from '@/utils/wording';
 import { AnswerMark } from './CommentRow';
@@ -40,6 +40,7 @@ function ReplyRow({ reply: { comment, unread } }: { reply: Reply }): ReactElemen
 
 /** One post's newest replies, and the first that is unread. */
 export function ReplyGroup({ post, replies }: PostReplies): ReactElement {
+  useMarkRepliesSeen(post.id, Math.max(...replies.map(({ comment }) => comment.sequence)));
   return (
     <Card
       edge={replies.some(({ unread }) => unread) ? 'highlighted' : 'plain'}

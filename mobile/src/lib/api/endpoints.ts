@@ -149,6 +149,11 @@ export class Api implements OutboxApi {
     return this.get('/replies', { cursor, by: 'post' });
   }
 
+  /** Every reply, where `getReplies` gives a few of each post's. */
+  getNewestReplies(cursor: Cursor): Promise<Wire.ReplyPage> {
+    return this.get('/replies', { cursor });
+  }
+
   markRepliesRead(mark: Wire.ReadMark = {}): Promise<Wire.UnreadReplies> {
     return this.request('POST', '/replies/read', { data: mark });
   }

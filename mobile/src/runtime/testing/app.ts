@@ -8,6 +8,7 @@ import { endProcess } from '@/testing/session';
 import type { AppDevice } from '../device';
 import { followServer } from '../liveConnection';
 import { currentAccount, openStoredAccount } from '../session';
+import { TestNotifier } from './notifier';
 
 /** Unlike a phone's socket, this one throws an error that nobody listens for. */
 class PhoneSocket extends WebSocket {
@@ -23,6 +24,7 @@ class PhoneSocket extends WebSocket {
  */
 export class TestApp extends Phone {
   readonly largeFiles = new Disk();
+  readonly notifier = new TestNotifier();
   readonly device: AppDevice;
   private stopFollowing?: () => void;
 
@@ -39,6 +41,7 @@ export class TestApp extends Phone {
         part: async (name) => this.disk.photos.get(name) ?? null,
       },
       clock,
+      notifier: this.notifier,
       clearImageCache: vi.fn(async () => undefined),
     };
     vi.stubGlobal('WebSocket', PhoneSocket);
