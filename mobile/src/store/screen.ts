@@ -6,6 +6,8 @@ export interface Confirmation {
   message: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** Set where going ahead loses nothing. */
+  isHarmless?: boolean;
 }
 
 export type MenuItem = Post | Comment;

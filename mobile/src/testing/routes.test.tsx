@@ -2,12 +2,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { registerTaskAsync } from 'expo-background-task';
 import { useKeepAwake } from 'expo-keep-awake';
+import * as Notifications from 'expo-notifications';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import path from 'node:path';
 import { BackHandler } from 'react-native';
 import { resetSystem } from '@/lib/photos/testing/system';
 import { writeState } from '@/lib/storage/storedState';
+import { currentAccount } from '@/runtime/session';
 import region from '../../../catalog/region.json';
 import { AUTHOR, sampleComment, samplePost } from './records';
 import { endProcess } from './session';
@@ -253,4 +256,39 @@ it('keeps the screen awake in Guided Mode, and takes no swipe on the map for Bac
   expect(useKeepAwake).toHaveBeenCalled();
   const screens = screen.UNSAFE_root.findAll(({ type }) => type === 'RNSScreen');
   expect(screens.at(-1).props.fullScreenSwipeEnabled).toBe('false');
+});
+
+it('opens the comment of a tapped notification, from a cold start and while running', async () => {
+  const tapOn = (sequence) => ({
+    notification: { request: { content: { data: { path: `/post/post-1?comment=${sequence}` } } } },
+  });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn(2));
+  const app = await open('/');
+  expect(app.getPathnameWithParams()).toBe('/post/post-1?comment=2');
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+
+  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  await act(async () => listener(tapOn(3)));
+  expect(app.getPathnameWithParams()).toBe('/post/post-1?comment=3');
+});
+
+it.each(['/inbox', '/post/post-1'])('counts the replies at %s as seen', async (url) => {
+  await AsyncStorage.setItem('saved/me/reply-notifications', '{"isOn":true}');
+  await open(url);
+  const { seen } = currentAccount().notifications.store.getState();
+  expect(seen).toEqual([{ postId: POST.id, through: COMMENT.sequence }]);
+});
+
+it('schedules the task at launch, and asks for leave to notify only at the switch', async () => {
+  await open('/settings');
+  expect(registerTaskAsync).toHaveBeenCalledWith(expect.any(String), { minimumInterval: 15 });
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  const flip = (checked) =>
+    act(async () => fireEvent.press(screen.getByRole('switch', { checked })));
+  await flip(false);
+  await flip(true);
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await flip(false);
+  expect(screen.getByText('Open Settings')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { includeHiddenElements: true })).not.toBeChecked();
 });

@@ -1,4 +1,4 @@
-// Stand-ins for the libraries that need a device. All but the last two are the library's own.
+// Stand-ins for the libraries that need a device. Each is the library's own, where it has one.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,3 +26,9 @@ jest.mock('expo-haptics', () => ({
 }));
 // On Android it asks for its native half as it is imported.
 jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+}));

@@ -10,6 +10,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { requestPermissionsAsync } from 'expo-notifications';
 import { Image } from 'expo-image';
 import { Linking, Platform } from 'react-native';
 import { AccountScope } from '@/components/shared/AccountScope';
@@ -92,9 +93,11 @@ describe('the composer', () => {
     await press('Take photo');
     await type('Is this a heron?');
     await act(async () => fireEvent.press(screen.getByRole('switch', { name: /question/ })));
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
     await press('Post');
 
     expect(goBack).toHaveBeenCalledTimes(1);
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
     expect(queued()).toMatchObject([
       { content: { text: 'Is this a heron?', isQuestion: true, photos: [{ width: 2048 }] } },
     ]);

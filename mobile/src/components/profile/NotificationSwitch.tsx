@@ -11,6 +11,7 @@ const NOT_ALLOWED = {
   title: 'Allow notifications?',
   message: 'Your phone has them turned off for this app. You can turn them on in its Settings.',
   action: 'Open Settings',
+  isHarmless: true,
 };
 
 interface NotificationSwitchProps {

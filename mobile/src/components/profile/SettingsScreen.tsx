@@ -112,7 +112,7 @@ export function SettingsScreen(): ReactElement {
           {profile ? (
             <>
               <ProfileId id={profile.id} />
-{notifications && <NotificationSwitch notifications={notifications} />}
+              {notifications && <NotificationSwitch notifications={notifications} />}
               <Row
                 glyph={Ban}
                 title="Blocked people"

@@ -8,7 +8,11 @@ export function ConfirmationDialog(): ReactElement | null {
   const cancel = (): void => confirmation.answer(false);
   return (
     <Dialog title={confirmation.title} message={confirmation.message} onClose={cancel}>
-      <Button tone="berry" label={confirmation.action} onPress={() => confirmation.answer(true)} />
+      <Button
+        tone={confirmation.isHarmless ? 'fern' : 'berry'}
+        label={confirmation.action}
+        onPress={() => confirmation.answer(true)}
+      />
       <Button weight="text" tone="faded" label="Cancel" onPress={cancel} />
     </Dialog>
   );
