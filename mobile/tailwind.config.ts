@@ -57,8 +57,11 @@ export default {
     },
     extend: {
       maxWidth: { column: '560px' },
-      keyframes: { arrive: { from: { opacity: '0', transform: 'translateY(-32px)' } } },
-      animation: { arrive: 'arrive 350ms ease-out' },
+      keyframes: {
+        arrive: { from: { opacity: '0', transform: 'translateY(-32px)' } },
+        chosen: { '30%': { transform: 'scale(1.2)' } },
+      },
+      animation: { arrive: 'arrive 350ms ease-out', chosen: 'chosen 300ms ease-out' },
     },
   },
   plugins: [

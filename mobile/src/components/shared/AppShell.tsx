@@ -3,8 +3,7 @@ import { DefaultTheme, router, Stack, ThemeProvider, useIsFocused, usePathname }
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { GestureHandlerRootView, KeyboardProvider } from '@/components/ui';
 import { useAccount, useScreenState } from '@/hooks/useAccount';
 import { useAppReady } from '@/hooks/useAppReady';
 import { firstPageHolds, useTakeOver } from '@/hooks/useTakeOver';
@@ -117,7 +116,7 @@ export function AppShell({ children }: AppShellProps): ReactElement | null {
   const isReady = useAppReady();
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
         <App>{children}</App>
       </KeyboardProvider>

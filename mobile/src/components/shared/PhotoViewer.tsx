@@ -7,14 +7,12 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  fitContainer,
-  Gallery,
-  type GalleryRefType,
-  type PanGestureEvent,
-  type VerticalPullOptions,
+import type {
+  GalleryRefType,
+  PanGestureEvent,
+  VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
-import { IconButton, Overlay, AppText } from '@/components/ui';
+import { IconButton, Overlay, AppText, useGestures } from '@/components/ui';
 import { usePost } from '@/hooks/usePost';
 import { useThread } from '@/hooks/useThread';
 import { serverUrl } from '@/lib/api/serverUrl';
@@ -28,6 +26,16 @@ const LEAST_ZOOM = 6;
 /** How many screens a photo's short side can be made to fill, so that a long one can be read. */
 const SHORT_SIDE_SCREENS = 1.25;
 const CONTROL = 'bg-black/60';
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+function fitInside(screen: Size, { width, height }: Size): Size {
+  const scale = Math.min(screen.width / width, screen.height / height);
+  return { width: width * scale, height: height * scale };
+}
 
 function closePhotoViewer(): void {
   setScreenState({ viewing: null });
@@ -71,9 +79,11 @@ export function PhotoViewer({ photos, startIndex, owner }: Viewing): ReactElemen
   const [index, setIndex] = useState(startIndex);
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const description = photos[index]?.description;
+  const gestures = useGestures();
+  const shown = photos[index];
+  const description = shown?.description;
   const step = (by: number): void =>
-    gallery.current?.setIndex((index + by + photos.length) % photos.length);
+    (gallery.current?.setIndex ?? setIndex)((index + by + photos.length) % photos.length);
 
   // The gallery tells a pull from a pan by its first velocity, which a browser can report as zero.
   const closeWhenPannedDown = ({ translationX, translationY }: PanGestureEvent): void => {
@@ -81,8 +91,8 @@ export function PhotoViewer({ photos, startIndex, owner }: Viewing): ReactElemen
     if (isPull && gallery.current?.getState().scale === 1) closePhotoViewer();
   };
 
-  const largestSizeOf = (photo: ViewablePhoto): { width: number; height: number } => {
-    const { width, height } = fitContainer(photo.width / photo.height, screen);
+  const largestSizeOf = (photo: ViewablePhoto): Size => {
+    const { width, height } = fitInside(screen, photo);
     const fillsShortSide = Math.min(screen.width, screen.height) / Math.min(width, height);
     const zoom = Math.max(LEAST_ZOOM, fillsShortSide * SHORT_SIDE_SCREENS);
     return { width: width * zoom, height: height * zoom };
@@ -99,7 +109,7 @@ export function PhotoViewer({ photos, startIndex, owner }: Viewing): ReactElemen
       draggable={false}
       accessible
       accessibilityLabel={photoLabel(photos, position)}
-      style={fitContainer(photo.width / photo.height, screen)}
+      style={fitInside(screen, photo)}
     />
   );
 
@@ -108,18 +118,24 @@ export function PhotoViewer({ photos, startIndex, owner }: Viewing): ReactElemen
       <StatusBar style="light" />
       {owner && ('postId' in owner ? <CommentWatch comment={owner} /> : <PostWatch post={owner} />)}
       <View className="flex-1 bg-[#0C0B0A]">
-        <Gallery
-          ref={gallery}
-          data={photos}
-          initialIndex={startIndex}
-          keyExtractor={(photo) => photo.url}
-          renderItem={renderPhoto}
-          maxScale={photos.map(largestSizeOf)}
-          tapOnEdgeToItem={false}
-          onIndexChange={setIndex}
-          onVerticalPull={closeWhenPulledDown}
-          onPanEnd={closeWhenPannedDown}
-        />
+        {gestures ? (
+          <gestures.Gallery
+            ref={gallery}
+            data={photos}
+            initialIndex={index}
+            keyExtractor={(photo) => photo.url}
+            renderItem={renderPhoto}
+            maxScale={photos.map(largestSizeOf)}
+            tapOnEdgeToItem={false}
+            onIndexChange={setIndex}
+            onVerticalPull={closeWhenPulledDown}
+            onPanEnd={closeWhenPannedDown}
+          />
+        ) : (
+          <View className="flex-1 items-center justify-center">
+            {shown && renderPhoto(shown, index)}
+          </View>
+        )}
         <View className="absolute right-3" style={{ top: insets.top + 8 }}>
           <IconButton
             glyph={X}

@@ -4,20 +4,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import Compass from 'lucide-react-native/icons/compass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { Icon, Touchable, AppText, type Glyph } from '@/components/ui';
+import { Bounce, Icon, Touchable, AppText } from '@/components/ui';
 import { useQueueCounts } from '@/hooks/useModeration';
 import { useBellCount } from '@/hooks/useModerationUpdates';
 import { withAccount } from '@/runtime/signInGate';
-import { SPRING } from '@/theme';
 import { UnreadDot } from './UnreadDot';
 
 const TABS = [
@@ -25,19 +17,6 @@ const TABS = [
   { name: 'index', label: 'Stream', glyph: MessagesSquare },
   { name: 'profile', label: 'Profile', glyph: User },
 ] as const;
-
-function BouncingIcon({ glyph, isChosen }: { glyph: Glyph; isChosen: boolean }): ReactElement {
-  const scale = useSharedValue(1);
-  useEffect(() => {
-    if (isChosen) scale.set(withSequence(withTiming(1.2, { duration: 90 }), withSpring(1, SPRING)));
-  }, [isChosen, scale]);
-  const bounce = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  return (
-    <Animated.View style={bounce}>
-      <Icon glyph={glyph} tone={isChosen ? 'fern' : 'faded'} size={24} />
-    </Animated.View>
-  );
-}
 
 function Tabs({ state, navigation }: BottomTabBarProps): ReactElement {
   const { openReports, submittedProposals } = useQueueCounts();
@@ -64,7 +43,9 @@ function Tabs({ state, navigation }: BottomTabBarProps): ReactElement {
             className="min-h-15 flex-1 items-center justify-center gap-0.5 py-2"
           >
             <View>
-              <BouncingIcon glyph={glyph} isChosen={isChosen} />
+              <Bounce isChosen={isChosen}>
+                <Icon glyph={glyph} tone={isChosen ? 'fern' : 'faded'} size={24} />
+              </Bounce>
               <UnreadDot count={count} className="-top-1.5 left-4" />
             </View>
             <AppText

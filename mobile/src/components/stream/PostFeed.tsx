@@ -3,7 +3,6 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { PendingPostCard } from '@/components/compose/PendingPostCard';
 import { ListEnd } from '@/components/shared/ListEnd';
 import { PullToRefresh } from '@/components/shared/PullToRefresh';
@@ -11,6 +10,7 @@ import { EmptyState, LoadFailure, type EmptyStateProps } from '@/components/ui';
 import { useFeed } from '@/hooks/useFeed';
 import { useDiscardedKeys, usePendingPosts, useStuckComments } from '@/hooks/useOutbox';
 import { TOP_TOLERANCE, useReaderPlace } from '@/hooks/useReaderPlace';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { serverNow } from '@/lib/api/serverTime';
 import { useIsCutOff } from '@/store/connectivity';
 import { afterTouch, DRAG_WATCHERS } from '@/utils/touch';

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from './Card';
 import { Contours } from './Contours';
 import { FormScroll } from './FormScroll';
 import { Headline, type HeadlineProps } from './Headline';
 import { Overlay } from './Overlay';
+import { KeyboardAvoidingView } from './phoneViews';
 import { Scrim } from './Scrim';
 
 const MARGIN = 24;

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useBrowserBack } from '@/hooks/useBrowserBack';
+import { GestureHandlerRootView } from './phoneViews';
 
 interface OverlayProps {
   label: string;

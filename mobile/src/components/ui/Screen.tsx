@@ -3,12 +3,12 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/utils/navigation';
 import { Contours } from './Contours';
 import { IconButton } from './IconButton';
 import { TitleSlot, ToastStrip } from './Toast';
+import { KeyboardAvoidingView } from './phoneViews';
 import { useSystemBack } from './useSystemBack';
 import { AppText } from './AppText';
 

@@ -1,13 +1,13 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useKeyboardHeight } from './phoneViews';
 import { Scrim } from './Scrim';
+import { useGestures } from './useGestures';
 import { AppText } from './AppText';
 
 const COLUMN_WIDTH = 560;
@@ -29,8 +29,12 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const keyboardHeight = useKeyboardHeight();
+  // A sheet that opened plain stays so, or what was typed into it would be lost.
+  const [gestures] = useState(useGestures());
   const covered = Math.max(insets.bottom, tall ? keyboardHeight : 0);
+  const topInset = insets.top + 48;
+  const marginHorizontal = Math.max(0, (width - COLUMN_WIDTH) / 2);
   const content = (
     <View className={tall ? 'flex-1' : ''} style={{ paddingBottom: covered + 12 }}>
       <View className="flex-row items-center pb-1 pl-4 pr-1">
@@ -45,30 +49,46 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps): R
   return (
     <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        enableDynamicSizing={!tall}
-        enableContentPanningGesture={!tall}
-        snapPoints={tall ? TALL : undefined}
-        topInset={insets.top + 48}
-        onClose={onClose}
-        containerStyle={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
-        // The library's own handle and background announce themselves as sliders.
-        handleComponent={Handle}
-        backgroundComponent={null}
-        style={{
-          backgroundColor: palette.paper,
-          borderTopLeftRadius: 20,
-          borderTopRightRadius: 20,
-        }}
-      >
-        {tall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
-      </BottomSheet>
+      {gestures ? (
+        <gestures.BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          enableDynamicSizing={!tall}
+          enableContentPanningGesture={!tall}
+          snapPoints={tall ? TALL : undefined}
+          topInset={topInset}
+          onClose={onClose}
+          containerStyle={{ marginHorizontal }}
+          // The library's own handle and background announce themselves as sliders.
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={{
+            backgroundColor: palette.paper,
+            borderTopLeftRadius: 20,
+            borderTopRightRadius: 20,
+          }}
+        >
+          {tall ? (
+            content
+          ) : (
+            <gestures.BottomSheetScrollView>{content}</gestures.BottomSheetScrollView>
+          )}
+        </gestures.BottomSheet>
+      ) : (
+        <View
+          pointerEvents="box-none"
+          className="flex-1 justify-end"
+          style={{ marginTop: topInset, marginHorizontal }}
+        >
+          <View className={`rounded-t-sheet bg-paper pt-5 ${tall ? 'flex-1' : 'shrink'}`}>
+            {tall ? content : <ScrollView>{content}</ScrollView>}
+          </View>
+        </View>
+      )}
     </Overlay>
   );
 }

@@ -1,0 +1,4 @@
+/** Reanimated's own would bring the whole library into the first download. */
+export function useReducedMotion(): boolean {
+  return matchMedia('(prefers-reduced-motion: reduce)').matches;
+}
