@@ -75,6 +75,11 @@ const pictures: Picture[] = [
   },
   { source: 'brand/welcome.svg', output: 'mobile/assets/welcome.webp', encode: webp },
   { source: 'brand/icon.svg', output: 'mobile/assets/icon.png', encode: opaquePng },
+  ...[192, 512].map((size) => ({
+    source: 'brand/icon.svg',
+    output: `mobile/public/icon-${size}.png`,
+    encode: (image: Sharp) => image.resize(size).png({ palette: true }),
+  })),
   { source: 'brand/adaptive-icon.svg', output: 'mobile/assets/adaptive-icon.png', encode: png },
   { source: 'brand/splash.svg', output: 'mobile/assets/splash.png', encode: png },
   {

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { globSync } from 'tinyglobby';
+import { buildServiceWorker } from './build-service-worker';
 import { EXPO_ENVIRONMENT, ROOT, run } from './run';
 
 const OUTPUT = join(ROOT, 'mobile/dist/web');
@@ -12,7 +13,7 @@ const STAMP = join(ROOT, 'mobile/dist/web.sources');
 
 function hashOfSources(): string {
   const files = globSync(
-    ['mobile/**', 'contract/src/**', 'package-lock.json', 'scripts/build-web.ts'],
+    ['mobile/**', 'contract/src/**', 'package-lock.json', 'scripts/build-{web,service-worker}.ts'],
     {
       cwd: ROOT,
       ignore: [
@@ -47,6 +48,7 @@ export async function buildWeb(): Promise<void> {
     env: EXPO_ENVIRONMENT,
     toStderr: true,
   });
+  await buildServiceWorker(OUTPUT);
   console.error('Compressing the web app.');
   const files = globSync('**/*.{js,mjs,css,ttf,svg}', { cwd: OUTPUT, absolute: true });
   await Promise.all(files.map(precompress));

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import {
   findWritten,
+  isWritten,
   likeKey,
   needsAuthor,
   type Pending,
@@ -18,6 +19,10 @@ function usePending<Part>(select: (state: { pending: Pending[] }) => Part): Part
 }
 
 const isComment = (entry: Pending): entry is PendingComment => entry.item.kind === 'comment';
+
+export function useHasUnsentWriting(): boolean {
+  return usePending(({ pending }) => pending.some(({ item }) => isWritten(item)));
+}
 
 /** Newest first. */
 export function usePendingPosts(): PendingPost[] {

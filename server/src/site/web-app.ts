@@ -10,6 +10,7 @@ import { PLAIN_PAGE } from './first-page';
 import { html } from './markup';
 import { sendHtml, sendPage } from './page';
 import { previewOfOuting, previewOfPost, previewTags, type Preview } from './previews';
+import { UNCHANGING_FILE } from './unchanging-files';
 import { UNLISTED } from './unlisted';
 
 const APP_PAGES = [
@@ -38,8 +39,10 @@ const SHARED_PAGES = [
 
 const APP_ROOT = '<div id="root">';
 
-// The build names these after their content or version.
-const UNCHANGING_FILE = /[.-][0-9a-f]{32}[.@]|^maplibre\//;
+const CACHE_FOREVER = { immutable: true, maxAge: '1y' };
+// npm gives all of a package's files one date, so by date and size a new release's service worker
+// would pass for the old one.
+const NEVER_CACHE = { cacheControl: false, etag: false, lastModified: false };
 const PLAIN_FILE_PATH = /^(?!.*(^|\/)\.)[\w@+.[\]()-]+(\/[\w@+.[\]()-]+)*$/;
 
 /** Serves the web build: one page for all of the app's routes, and its files. */
@@ -95,8 +98,7 @@ export async function addWebApp(app: FastifyInstance, { db, settings }: Context)
   app.get<{ Params: { '*': string } }>('/*', UNLISTED, (request, reply) => {
     const path = request.params['*'];
     if (extname(path) && PLAIN_FILE_PATH.test(path)) {
-      const caching = UNCHANGING_FILE.test(path) ? { immutable: true, maxAge: '1y' } : {};
-      return reply.sendFile(path, caching);
+      return reply.sendFile(path, UNCHANGING_FILE.test(path) ? CACHE_FOREVER : NEVER_CACHE);
     }
     // A person gets the app's own "not found" screen, and a program the API's.
     const isPerson = request.headers.accept?.includes('text/html');

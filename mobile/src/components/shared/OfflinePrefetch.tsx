@@ -1,10 +1,13 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { prefetchGestures } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
+import { useHasUnsentWriting } from '@/hooks/useOutbox';
 import { useListedYears } from '@/hooks/useYearList';
 import { queryKeys } from '@/lib/api/queryKeys';
+import { askToKeepStorage, storeAppFiles } from '@/lib/offline/browser';
 import { photoPicker } from '@/lib/photos/picker';
 import { useConnectivity } from '@/store/connectivity';
 import { useSession } from '@/store/session';
@@ -18,6 +21,16 @@ function Prefetch(): ReactElement | null {
   useSpecies();
   useListedYears();
   useEffect(() => photoPicker.prefetch(), []);
+  // Again at each reconnection, should the signal have gone halfway.
+  const isLive = useConnectivity(({ stream }) => stream === 'live');
+  useEffect(() => {
+    prefetchGestures();
+    storeAppFiles();
+  }, [isLive]);
+  const hasUnsentWriting = useHasUnsentWriting();
+  useEffect(() => {
+    if (hasUnsentWriting) askToKeepStorage();
+  }, [hasUnsentWriting]);
   // A queued post shows its author's avatar, which has to be fetched while there is a signal.
   return (
     profile && (
@@ -29,8 +42,8 @@ function Prefetch(): ReactElement | null {
 }
 
 /**
- * Keeps the settings and the catalog on the device, for the trail. It shows nothing, and waits
- * for the first posts so that on a weak signal they have the connection to themselves.
+ * Keeps the app, its settings and the catalog on the device, for the trail. It shows nothing, and
+ * waits for the first posts so that on a weak signal they have the connection to themselves.
  */
 export function OfflinePrefetch(): ReactElement | null {
   const hasTried = useConnectivity(({ isOnline, stream }) => !isOnline || stream !== 'connecting');
