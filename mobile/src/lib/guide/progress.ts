@@ -37,6 +37,8 @@ export interface Trail {
   route: RouteLine;
   meters: number;
   isLoop: boolean;
+  /** The points a quarter of the way from its start and from its end. They tell which way it runs. */
+  quarters: [Place, Place];
   stops: Stop[];
 }
 
@@ -55,8 +57,9 @@ interface Course {
 }
 
 export interface Progress {
-  /** The length of the route on which the courses were measured. */
+  /** The route on which the courses were measured: its length, and the first of its `quarters`. */
   meters: number;
+  quarter?: Place;
   /** The best first. */
   courses: Course[];
 }
@@ -74,7 +77,13 @@ export function measureTrail(
     const passes = routePasses(route, { lat, lng }, reach).map(({ metersAlong }) => metersAlong);
     return { id, lat, lng, passes };
   });
-  return { route, meters, isLoop: gap < Math.min(2 * BESIDE_ROUTE_METERS, meters / 4), stops };
+  return {
+    route,
+    meters,
+    isLoop: gap < Math.min(2 * BESIDE_ROUTE_METERS, meters / 4),
+    quarters: [placeAlong(route, meters / 4), placeAlong(route, (3 * meters) / 4)],
+    stops,
+  };
 }
 
 export const modulo = (value: number, period: number): number =>
@@ -131,11 +140,15 @@ function extend(trail: Trail, course: Course, point: RoutePoint): Course {
   return beginsHere && !hasEnded(trail, extended) ? join(trail, direction, point) : extended;
 }
 
-/** An import may have redrawn the route. The share of it that was walked still holds. */
-function coursesOn(trail: Trail, { meters, courses }: Progress): Course[] {
+/** An import may have redrawn the route, or turned it round. The share that was walked still holds. */
+function coursesOn(trail: Trail, { meters, quarter, courses }: Progress): Course[] {
+  const [isFirst, isLast] = trail.quarters.map(
+    (place) => quarter && metersBetween(place, quarter) <= SLACK_METERS,
+  );
   const scale = meters > 0 ? trail.meters / meters : 0;
   return courses.map((course) => ({
     ...course,
+    direction: (isLast && !isFirst ? -course.direction : course.direction) as Direction,
     joinedAt: course.joinedAt * scale,
     along: course.along * scale,
   }));
@@ -153,7 +166,7 @@ export function advance(trail: Trail, progress: Progress, position: Place): Prog
       return bestFirst(ways)[0] ?? join(trail, direction, point);
     }),
   );
-  return { meters: trail.meters, courses: bestFirst(courses) };
+  return { meters: trail.meters, quarter: trail.quarters[0], courses: bestFirst(courses) };
 }
 
 export const directionOf = ({ courses }: Progress): Direction => courses[0]?.direction ?? 1;

@@ -235,6 +235,12 @@ describe('on a straight trail', () => {
     expect(walker.finish(550, 1400).opened).toEqual([1, 2, 'at 500', 3]);
   });
 
+  it('finishes where it was going when an import turns the route round', () => {
+    const walker = new Walker(trail).follow(0, 400);
+    walker.trail = measureTrail(route.toReversed(), trail.stops.toReversed());
+    expect(walker.finish(500, 0).opened).toEqual([1, 2, 3]);
+  });
+
   it('shows a neighbour, and not the finish, when an import removes the open stop', () => {
     const walker = new Walker(trail).follow(0, 600);
     walker.trail = trailOf(route, stops.slice(0, 2));
