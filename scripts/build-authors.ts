@@ -12,6 +12,7 @@ export async function buildAuthorSite(): Promise<void> {
     entryPoints: {
       main: './authors/src/main.tsx',
       site: './authors/src/styles/site.css',
+      'gpx-worker': './authors/src/lib/gpxWorker.ts',
       'map-worker': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
     },
     outdir,

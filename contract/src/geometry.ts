@@ -46,6 +46,14 @@ export function isInRegion({ bounds }: Region, { lat, lng }: Place): boolean {
   return bounds.south <= lat && lat <= bounds.north && bounds.west <= lng && lng <= bounds.east;
 }
 
+/** The message follows the name of the route's file. */
+export function outsideRegionProblem(route: RouteLine, region: Region): string | null {
+  const outside = route.filter(([lat, lng]) => !isInRegion(region, { lat, lng }));
+  if (outside.length === 0) return null;
+  const extent = outside.length < route.length ? 'goes partly' : 'lies';
+  return `${extent} outside ${region.name}, at ${outside[0]?.join(', ')}. This guide covers only that region.`;
+}
+
 /** The route must have a point. A distance beyond either end gives that end. */
 export function placeAlong(route: RouteLine, meters: number): Place {
   const [lng, lat] = rulerFor(route).along(route.map(swapped), meters);

@@ -4,9 +4,8 @@ import { DOMParser, type Document } from '@xmldom/xmldom';
 import CheapRuler from 'cheap-ruler';
 import type { Geometry, Position } from 'geojson';
 import simplify from 'simplify-js';
-import { isInRegion, roundDegrees, type Place, type RouteLine } from './geometry';
+import { roundDegrees, type Place, type RouteLine } from './geometry';
 import { OUTING_LIMITS } from './limits';
-import type { Region } from './schemas';
 
 const LARGEST_FILE_MEGABYTES = 20;
 /** Simplifying is quadratic at worst, so a long recording is taken a stretch at a time. */
@@ -99,12 +98,4 @@ export async function readGpx(file: Pick<Blob, 'size' | 'text'>): Promise<GpxCon
     throw new GpxProblem('has no line in it. Export a recorded track or a planned route.');
   }
   return content;
-}
-
-/** Follows the file's name, like a GpxProblem. */
-export function outsideRegionProblem({ route }: GpxTrack, region: Region): string | null {
-  const outside = route.filter(([lat, lng]) => !isInRegion(region, { lat, lng }));
-  if (outside.length === 0) return null;
-  const extent = outside.length < route.length ? 'goes partly' : 'lies';
-  return `${extent} outside ${region.name}, at ${outside[0]?.join(', ')}. This guide covers only that region.`;
 }

@@ -1,15 +1,31 @@
-import { distanceText, isInRegion, routeMeters } from '@nature-guide/contract';
+import {
+  distanceText,
+  isInRegion,
+  outsideRegionProblem,
+  routeMeters,
+} from '@nature-guide/contract';
 import type { GpxContent, GpxTrack, NamedPlace } from '@nature-guide/contract/gpx';
-import { GpxProblem, outsideRegionProblem, readGpx } from '@nature-guide/contract/gpx';
 import { FileUp } from 'lucide-react';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Problem } from '../components/Field';
+import type { GpxReading } from '../lib/gpxWorker';
 import { useSite } from '../site';
 
 interface GpxPickerProps {
   onPick: (track: GpxTrack, places: NamedPlace[]) => void;
   /** Stands in the button's row. */
   children: ReactNode;
+}
+
+/** A long recording takes seconds, in which the page would stand still. */
+function readInWorker(file: File): Promise<GpxReading> {
+  const worker = new Worker(new URL('gpx-worker.js', import.meta.url), { type: 'module' });
+  return new Promise<GpxReading>((resolve) => {
+    worker.onmessage = ({ data }) => resolve(data);
+    worker.onerror = () =>
+      resolve({ problem: 'could not be read. Check your signal, and try it again.' });
+    worker.postMessage(file);
+  }).finally(() => worker.terminate());
 }
 
 /** The file is read here in the browser, so its times and heart rates never leave the device. */
@@ -23,7 +39,7 @@ export function GpxPicker({ onPick, children }: GpxPickerProps): ReactElement {
   function choose(name: string, track: GpxTrack, { places }: GpxContent): void {
     // A track that only begins outside the region can be trimmed.
     if (!track.route.some(([lat, lng]) => isInRegion(region, { lat, lng }))) {
-      return setProblem(`“${name}” ${outsideRegionProblem(track, region)}`);
+      return setProblem(`“${name}” ${outsideRegionProblem(track.route, region)}`);
     }
     setProblem(null);
     setUndecided(null);
@@ -37,17 +53,12 @@ export function GpxPicker({ onPick, children }: GpxPickerProps): ReactElement {
     setIsReading(true);
     setProblem(null);
     setUndecided(null);
-    try {
-      const content = await readGpx(file);
-      const [track, another] = content.tracks;
-      if (track && !another) choose(file.name, track, content);
-      else setUndecided(content);
-    } catch (error) {
-      const cause =
-        error instanceof GpxProblem ? error.message : 'could not be read. Try it again.';
-      setProblem(`“${file.name}” ${cause}`);
-    }
+    const reading = await readInWorker(file);
     setIsReading(false);
+    if ('problem' in reading) return setProblem(`“${file.name}” ${reading.problem}`);
+    const [track, another] = reading.tracks;
+    if (track && !another) choose(file.name, track, reading);
+    else setUndecided(reading);
   }
 
   return (

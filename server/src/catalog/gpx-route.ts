@@ -1,6 +1,6 @@
 import { openAsBlob } from 'node:fs';
-import type { Region, RouteLine } from '@nature-guide/contract';
-import { outsideRegionProblem, readGpx } from '@nature-guide/contract/gpx';
+import { outsideRegionProblem, type Region, type RouteLine } from '@nature-guide/contract';
+import { readGpx } from '@nature-guide/contract/gpx';
 import { findNamedFile } from './named-files';
 
 /** Reads `walk.gpx`, or one track of it as `walk.gpx#NAME`. An error's message follows the path. */
@@ -18,7 +18,7 @@ export async function readGpxRoute(
     const example = JSON.stringify(`${path}#${tracks[0]?.name}`);
     throw new Error(`${cause}: ${names}. Choose one, as in ${example}`);
   }
-  const outside = outsideRegionProblem(track, region);
+  const outside = outsideRegionProblem(track.route, region);
   if (outside) throw new Error(outside);
   return track.route;
 }
