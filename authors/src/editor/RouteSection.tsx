@@ -7,8 +7,10 @@ import {
   type RouteLine,
 } from '@nature-guide/contract';
 import type { NamedPlace } from '@nature-guide/contract/gpx';
+import equal from 'fast-deep-equal';
 import { Eraser, Undo2 } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
+import { flushSync } from 'react-dom';
 import { Problem } from '../components/Field';
 import { RouteMap } from '../map/RouteMap';
 import { Segments } from '../components/Segments';
@@ -38,11 +40,22 @@ export function RouteSection({
   const [chosenTool, setTool] = useState<keyof typeof TOOLS>(hasRoute ? 'mark' : 'draw');
   const [earlierRoutes, setEarlierRoutes] = useState<RouteLine[]>([]);
   const [framed, setFramed] = useState(route);
+  const [lastSet, setLastSet] = useState(route);
   const tool = hasRoute ? chosenTool : 'draw';
+
+  // A route from another tab or device may lie anywhere.
+  if (!equal(route, lastSet)) {
+    setLastSet(route);
+    setFramed(route);
+    setEarlierRoutes([...earlierRoutes, lastSet]);
+  }
 
   function setRoute(next: RouteLine, isNewStep = true): void {
     if (isNewStep) setEarlierRoutes([...earlierRoutes, route]);
-    change(() => ({ route: next }));
+    flushSync(() => {
+      setLastSet(next);
+      change(() => ({ route: next }));
+    });
   }
 
   function undo(): void {

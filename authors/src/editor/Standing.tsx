@@ -2,7 +2,7 @@ import { AUTHOR_PAGES, outingPath, type Proposal } from '@nature-guide/contract'
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Action, RETIRE_QUESTION } from '../components/Action';
-import { isSaved, recordName, willPass, type Autosave } from '../lib/autosave';
+import type { Autosave } from '../lib/autosave';
 import { useSite } from '../site';
 
 const DELETE_QUESTION = {
@@ -15,25 +15,6 @@ const DISCARD_QUESTION = {
   message: 'The outing goes back to how it was last published.',
   action: 'Discard them',
 };
-
-export function SaveStatus({ autosave }: { autosave: Autosave }): ReactElement {
-  const { proposal, work, failure } = useStore(autosave.store);
-  const isDeviceFull = useStore(
-    useSite().drafts.store,
-    (records) => records[recordName(proposal.id)]?.isUnsaved,
-  );
-  if (isSaved(work) || !failure) {
-    return <p className="save-status figure hint">{isSaved(work) ? 'Saved' : 'Saving…'}</p>;
-  }
-  const waiting = isDeviceFull
-    ? 'Can’t reach the server. Keep this page open until it is back.'
-    : 'Can’t reach the server. Saved on this device.';
-  return (
-    <p className="save-status waiting" role="status">
-      {willPass(failure) ? waiting : `Not saved. ${failure.message}`}
-    </p>
-  );
-}
 
 /** Where the proposal stands, and what comes next. */
 export function Standing({

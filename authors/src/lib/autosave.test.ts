@@ -3,6 +3,7 @@ import { ApiError, createClient } from '@/lib/api/client';
 import { countUnsent } from '@/lib/outbox/losses';
 import { Drafts } from '@/runtime/drafts';
 import { ROUTE, WAYPOINTS } from '../../../server/src/catalog/fixtures';
+import { uploadPhoto } from '../../../server/src/testing/actions';
 import { makePhoto } from '../../../server/src/testing/pictures';
 import { propose, submit } from '../../../server/src/testing/proposals';
 import { useServer } from '../../../server/src/testing/use-server';
@@ -130,6 +131,36 @@ describe('saving as one types', () => {
     });
     expect(tab.store.getState().notice).toContain('somewhere else');
   });
+
+  it.each(['mine', 'theirs'])(
+    'overwrites no route, cover or number from another device until the author picks %s',
+    async (winner) => {
+      const { rin, proposal, laptop, tab, saved } = await begin();
+      const versions = {
+        mine: { route: ROUTE.slice(1), cover: await uploadPhoto(rin), durationMinutes: 30 },
+        theirs: { route: ROUTE.slice(0, 2), cover: await uploadPhoto(rin), durationMinutes: 45 },
+      };
+      const phone = await browserOf(rin).openTab(proposal);
+      type(phone, { ...versions.theirs, summary: 'By phone.' });
+      type(tab, { ...versions.mine, title: 'By laptop' });
+      await phone.flush();
+      await Autosave.sendLeftovers(laptop.workspace());
+      const reloaded = await laptop.openTab(proposal);
+      await expect(reloaded.flush()).rejects.toThrow('Pick which to keep');
+      expect(reloaded.store.getState().clashes).toEqual(['cover', 'durationMinutes', 'route']);
+      expect(await saved()).toMatchObject(versions.theirs);
+
+      await reloaded.resolveClashes(winner);
+      for (const copy of [await saved(), shown(reloaded)]) {
+        expect(copy).toMatchObject({
+          ...versions[winner],
+          title: 'By laptop',
+          summary: 'By phone.',
+        });
+      }
+      expect([reloaded.store.getState().clashes, laptop.records.size]).toEqual([[], 0]);
+    },
+  );
 
   it('holds what was typed while another device submitted, until it is taken back', async () => {
     const { rin, proposal, tab, saved } = await begin();

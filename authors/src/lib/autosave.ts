@@ -8,14 +8,14 @@ import { releasePhotos } from '@/lib/outbox/records';
 import type { Drafts } from '@/runtime/drafts';
 import type { AuthorApi } from './api';
 import { isUploaded, picturesOf, replacePicture, titleOf, toDraft, type Draft } from './draft';
-import { mergeDrafts } from './merge';
+import { mergeDrafts, type Choose } from './merge';
 
 const SAVE_AFTER_MS = 1000;
 const RETRY_AFTER_MS = 5000;
 const RECORD_PREFIX = 'proposal/';
 const PHOTO_LOST = 'One photo could not be saved. Please add it again.';
-const MERGED =
-  'You also changed this outing somewhere else. Both sets of changes are here, so give it a read.';
+const MERGED = 'What you changed somewhere else is here too, so give it a read.';
+const UNDECIDED = { code: 'edit_conflict', message: 'Pick which to keep.' };
 
 export interface Workspace {
   api: AuthorApi;
@@ -44,6 +44,8 @@ export interface AutosaveState {
   /** Why the last attempt to reach the server failed. */
   failure: ApiError | null;
   notice: string | null;
+  /** Fields that another device has set otherwise. Nothing is saved until the author picks a side. */
+  clashes: string[];
 }
 
 export const isSaved = ({ base, sent, draft }: Work): boolean => !sent && equal(base, draft);
@@ -77,6 +79,7 @@ export class Autosave {
       work: untouched(proposal),
       failure: null,
       notice: null,
+      clashes: [],
     }));
   }
 
@@ -136,6 +139,12 @@ export class Autosave {
   async flush(): Promise<void> {
     do await this.sync();
     while (this.hasWorkToSend);
+  }
+
+  async resolveClashes(winner: 'mine' | 'theirs'): Promise<void> {
+    await this.turn;
+    await this.takeIn(this.store.getState().proposal, winner);
+    await this.sync();
   }
 
   /** Gives up what is unsaved. */
@@ -224,16 +233,26 @@ export class Autosave {
     if (!url) this.store.setState({ notice: PHOTO_LOST });
   }
 
-  private async takeIn(answer: Promise<Proposal>): Promise<void> {
+  private async takeIn(
+    answer: Proposal | Promise<Proposal>,
+    winner?: 'mine' | 'theirs',
+  ): Promise<void> {
     const askedAt = this.work.revision;
     const proposal = await answer;
     const { base, sent, draft, revision } = this.work;
     // Another tab has brought a newer copy meanwhile.
     if (revision > Math.max(askedAt, proposal.revision)) return;
     const theirs = toDraft(proposal.outing);
-    const merged = mergeDrafts(sent ?? base, draft, mergeDrafts(base, sent ?? base, theirs));
+    const clashes: string[] = [];
+    const choose: Choose = (field, values) => {
+      if (!winner) clashes.push(field);
+      return values[winner ?? 'mine'];
+    };
+    const withSent = mergeDrafts(base, sent ?? base, theirs, choose);
+    const merged = mergeDrafts(sent ?? base, draft, withSent, choose);
+    this.store.setState({ proposal, clashes });
+    if (clashes.length > 0) throw new ApiError('refused', 409, UNDECIDED);
     if (!isSaved(this.work) && !equal(merged, draft)) this.store.setState({ notice: MERGED });
-    this.store.setState({ proposal });
     this.keep({ base: theirs, revision: proposal.revision, sent: null, draft: merged });
   }
 }

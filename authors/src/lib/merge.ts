@@ -12,6 +12,9 @@ const PROSE_SEPARATORS: Record<string, string> = {
 };
 const SETS = ['activities', 'species', 'photos'];
 
+/** Picks between two values that cannot be joined, such as two routes. */
+export type Choose = (field: string, values: Record<'mine' | 'theirs', unknown>) => unknown;
+
 /** What either side added is there, and what either removed is gone. */
 function mergeSets(base: string[], mine: string[], theirs: string[]): string[] {
   const all = new Set(equal(base, mine) ? theirs : [...mine, ...theirs]);
@@ -20,7 +23,13 @@ function mergeSets(base: string[], mine: string[], theirs: string[]): string[] {
   );
 }
 
-function mergeField(field: string, base: unknown, mine: unknown, theirs: unknown): unknown {
+function mergeField(
+  field: string,
+  base: unknown,
+  mine: unknown,
+  theirs: unknown,
+  choose: Choose,
+): unknown {
   if (equal(mine, theirs) || equal(base, theirs)) return mine;
   if (equal(base, mine)) return theirs;
   if (field === 'waypoints') {
@@ -28,12 +37,13 @@ function mergeField(field: string, base: unknown, mine: unknown, theirs: unknown
       base as DraftWaypoint[],
       mine as DraftWaypoint[],
       theirs as DraftWaypoint[],
+      choose,
     );
   }
   if (SETS.includes(field))
     return mergeSets((base ?? []) as string[], mine as string[], theirs as string[]);
   const separator = PROSE_SEPARATORS[field];
-  if (!separator) return mine;
+  if (!separator) return choose(field, { mine, theirs });
   // Nobody's words are thrown away.
   const [here, there] = [mine as string, theirs as string];
   if (here.includes(there)) return here;
@@ -44,10 +54,14 @@ function mergeFields<Fields extends object>(
   base: Partial<Fields>,
   mine: Fields,
   theirs: Fields,
+  choose: Choose,
 ): Fields {
   const fields = Object.keys(mine) as (keyof Fields & string)[];
   return Object.fromEntries(
-    fields.map((field) => [field, mergeField(field, base[field], mine[field], theirs[field])]),
+    fields.map((field) => [
+      field,
+      mergeField(field, base[field], mine[field], theirs[field], choose),
+    ]),
   ) as Fields;
 }
 
@@ -55,6 +69,7 @@ function mergeWaypoints(
   base: DraftWaypoint[],
   mine: DraftWaypoint[],
   theirs: DraftWaypoint[],
+  choose: Choose,
 ): DraftWaypoint[] {
   const keysOf = (waypoints: DraftWaypoint[]): string[] => waypoints.map(({ key }) => key);
   const inOrder = equal(keysOf(base), keysOf(mine)) ? [...theirs, ...mine] : [...mine, ...theirs];
@@ -62,14 +77,12 @@ function mergeWaypoints(
     const [before, here, there] = [base, mine, theirs].map((list) =>
       list.find((one) => one.key === key),
     );
-    if (here && there) return mergeFields(before ?? {}, here, there);
+    if (here && there) return mergeFields(before ?? {}, here, there, choose);
     // One that was removed on one side stays if the other side went on writing it.
     const survivor = here ?? there;
     return survivor && !equal(survivor, before) ? survivor : [];
   });
 }
 
-/** Where both changed a text, both versions are kept. For any other value, `mine` stands. */
-export function mergeDrafts(base: Draft, mine: Draft, theirs: Draft): Draft {
-  return mergeFields(base, mine, theirs);
-}
+/** Where both changed a text, both versions are kept. */
+export const mergeDrafts = mergeFields<Draft>;

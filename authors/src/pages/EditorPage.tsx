@@ -12,9 +12,10 @@ import { Preview } from '../components/Preview';
 import { Segments } from '../components/Segments';
 import type { Form } from '../editor/form';
 import { OutingForm } from '../editor/OutingForm';
-import { RemovalActions, SaveStatus, Standing } from '../editor/Standing';
+import { SaveNotices, SaveStatus } from '../editor/SaveNotices';
+import { RemovalActions, Standing } from '../editor/Standing';
 import { Autosave, recordName } from '../lib/autosave';
-import { titleOf } from '../lib/draft';
+import { titleOf, toDraft } from '../lib/draft';
 import { withGuesses } from '../lib/planning';
 import { problemsIn } from '../lib/problems';
 import { useSite } from '../site';
@@ -31,11 +32,10 @@ function useCatchingUp(autosave: Autosave, id: string): void {
     const sync = (): void => void autosave.sync();
     addEventListener('online', sync, { signal });
     addEventListener('focus', sync, { signal });
-    addEventListener(
-      'storage',
-      ({ key }) => key?.endsWith(recordName(id)) && autosave.followOtherTab(),
-      { signal },
-    );
+    const follow = (): void => void autosave.followOtherTab();
+    addEventListener('storage', ({ key }) => key?.endsWith(recordName(id)) && follow(), { signal });
+    // A page that Back brings out of the browser's cache has heard nothing meanwhile.
+    addEventListener('pageshow', ({ persisted }) => persisted && follow(), { signal });
     const timer = setInterval(sync, REFRESH_MS);
     return () => {
       listening.abort();
@@ -47,7 +47,7 @@ function useCatchingUp(autosave: Autosave, id: string): void {
 function Editor({ autosave }: { autosave: Autosave }): ReactElement {
   const { api, config, profile } = useSite();
   const state = useStore(autosave.store);
-  const { proposal, work, notice } = state;
+  const { proposal, work } = state;
   const [view, setView] = useState<keyof typeof VIEWS>('write');
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
   const isInReview = proposal.state === 'submitted';
@@ -103,19 +103,12 @@ function Editor({ autosave }: { autosave: Autosave }): ReactElement {
         </div>
       )}
       {(isInReview || view === 'preview') && (
-        <Preview draft={isInReview ? work.base : work.draft} proposal={proposal} />
+        <Preview draft={isInReview ? toDraft(proposal.outing) : work.draft} proposal={proposal} />
       )}
       <RemovalActions autosave={autosave} />
       {!isInReview && (
         <div className="bar row apart">
-          {notice && (
-            <p className="banner row apart" role="status">
-              {notice}
-              <button className="plain" onClick={() => autosave.store.setState({ notice: null })}>
-                Got it
-              </button>
-            </p>
-          )}
+          <SaveNotices autosave={autosave} />
           <SaveStatus autosave={autosave} />
           {!hasNothingToSend && (
             <Action className="main" run={submit}>
