@@ -41,8 +41,8 @@ export function CurrentPage(): ReactElement {
       <nav aria-label="Authors’ pages">
         <NavLink href={AUTHOR_PAGES.home}>My outings</NavLink>
         {role === 'moderator' && <NavLink href={AUTHOR_PAGES.review}>Review</NavLink>}
-        {mayAddSpecies(role) && <NavLink href={AUTHOR_PAGES.species}>Add a species</NavLink>}
-        <NavLink href={SERVER_PAGES.authoring}>Writing tips</NavLink>
+        {mayAddSpecies(role) && <NavLink href={AUTHOR_PAGES.species}>Species</NavLink>}
+        <NavLink href={SERVER_PAGES.authoring}>Tips</NavLink>
         <NavLink href="/settings">Account</NavLink>
       </nav>
       {suspended && (

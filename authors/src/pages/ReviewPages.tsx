@@ -43,7 +43,7 @@ export function ReviewListPage(): ReactElement {
           <div className="card narrow">
             {outings.length === 0 && <p className="hint">None yet.</p>}
             {outings.map(({ id, title, authorName }) => (
-              <div key={id} className="row apart">
+              <div key={id} className="row apart unbroken">
                 <p>
                   <a href={outingPath(id)}>{title}</a>{' '}
                   <span className="hint">

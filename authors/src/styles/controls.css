@@ -94,14 +94,27 @@ button.chip[aria-pressed='true'] {
 }
 .segments button {
   flex: 1 1 auto;
+  min-width: 5.5rem;
+  padding-inline: 0.25rem;
   color: var(--faded);
-  border: 3px solid var(--well);
+  border: 4px solid transparent;
   border-radius: 12px;
+  background-clip: padding-box;
   font-size: 0.875rem;
 }
 .segments button[aria-pressed='true'] {
-  background: var(--paper);
+  background-color: var(--paper);
   color: var(--fern);
+}
+/* The chosen one must be the lighter, or it looks sunken. */
+@media (prefers-color-scheme: dark) {
+  .segments {
+    background: var(--page);
+    box-shadow: inset 0 0 0 1px var(--line);
+  }
+  .segments button[aria-pressed='true'] {
+    background-color: var(--well);
+  }
 }
 .segments button:enabled:hover {
   filter: none;
@@ -133,6 +146,13 @@ button.chip[aria-pressed='true'] {
   border: 1px solid color-mix(in srgb, var(--faded) 55%, var(--line));
   border-radius: 10px;
 }
+/* The browser's own arrow touches the border. */
+.field > select {
+  padding-right: 2.25rem;
+  appearance: none;
+  background: conic-gradient(from -45deg at bottom, var(--faded) 90deg, transparent 0) right
+    0.875rem center / 0.75rem 0.375rem no-repeat var(--paper);
+}
 .field > textarea {
   min-height: 4.25rem;
   resize: vertical;
@@ -148,7 +168,7 @@ button.chip[aria-pressed='true'] {
   width: 100%;
   height: 2.75rem;
   margin: 0;
-  accent-color: var(--berry);
+  accent-color: var(--river);
   vertical-align: top;
 }
 .check {

@@ -50,6 +50,9 @@ section h3 {
   gap: 1rem;
   min-width: 0;
 }
+.stack > h2:not(:first-child) {
+  margin-top: 1rem;
+}
 .tight {
   gap: 0.5rem;
 }
@@ -64,6 +67,12 @@ section h3 {
 }
 .apart {
   justify-content: space-between;
+}
+.unbroken {
+  flex-wrap: nowrap;
+}
+.unbroken > button {
+  flex: none;
 }
 .end {
   justify-content: end;
@@ -108,15 +117,13 @@ section h3 {
 }
 
 nav {
-  flex-wrap: nowrap;
-  overflow-x: auto;
-  white-space: nowrap;
-  gap: 0;
-  margin: -0.5rem -1rem;
-  padding: 0 0.5rem;
+  gap: 0 0.75rem;
+  margin: -0.5rem -0.125rem;
 }
 nav a {
-  padding: 0.75rem 0.5rem;
+  min-width: 2.75rem;
+  padding: 0.75rem 0.125rem;
+  text-align: center;
   background: none;
   color: var(--faded);
   font-weight: 600;
@@ -209,7 +216,12 @@ a.card:hover {
 }
 .bar .banner {
   flex-basis: 100%;
+  gap: 0 0.5rem;
   padding-block: 0.25rem;
+  font-size: 0.875rem;
+}
+.bar .banner button {
+  padding-inline: 0 0.5rem;
 }
 .save-status {
   flex: 1;
@@ -238,6 +250,12 @@ dialog form {
   margin-top: 1rem;
 }
 
+@media (max-width: 36rem) {
+  .row > .segments {
+    flex-basis: 100%;
+    margin-top: 0.25rem;
+  }
+}
 @media (min-width: 60rem) {
   header {
     padding-bottom: 2rem;
@@ -249,7 +267,7 @@ dialog form {
     position: absolute;
     top: 1.75rem;
     right: 1rem;
-    gap: 0.5rem;
+    gap: 1.25rem;
   }
   .contours {
     right: 45%;
