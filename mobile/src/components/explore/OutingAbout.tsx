@@ -46,7 +46,9 @@ export function OutingAbout({
     <ScrollView contentContainerClassName="gap-6 px-4 pb-6">
       <View className="gap-3">
         {outing.status === 'retired' && <RetiredBanner />}
-        <Cover url={outing.coverUrl} className="aspect-[16/9] rounded-card" />
+        {outing.coverUrl !== '' && (
+          <Cover url={outing.coverUrl} className="aspect-[16/9] rounded-card" />
+        )}
         <View className="gap-1">
           <AppText role="heading" aria-level={2} kind="title">
             {outing.title}
