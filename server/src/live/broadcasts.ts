@@ -89,7 +89,7 @@ export async function broadcastComment(
   const isReply = isNew && row.status === 'visible' && post.status === 'visible';
   const readers = isReply ? await selectAwaitingReaders(db, row) : [];
   const recipientIds = new Set<string | null>(readers.map(({ profileId }) => profileId));
-  recipientIds.delete(row.profileId);
+  const wasInThread = recipientIds.delete(row.profileId);
 
   const countFrame = framesBy<number>((unreadCount) => ({ type: 'replies.unread', unreadCount }));
   const frameFor = framesBy<View>((view) => {
@@ -105,6 +105,8 @@ export async function broadcastComment(
       audience.sendFrames(member, frameFor(view), countFrame(++unread.count));
     } else audience.sendFrames(member, frameFor(view));
   }
+  // Coming back to a thread marks its earlier replies as read.
+  if (isReply && !wasInThread) await sendUnreadCount(db, audience, row.profileId);
   // A hidden post's counts are no one's news but its author's, who gets it whole.
   return bearsOnPost(row) || post.status !== 'visible';
 }

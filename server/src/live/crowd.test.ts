@@ -65,6 +65,24 @@ describe.each(ENGINES)('a crowd on %s', (engine) => {
     expect((await author.get('/replies')).body.unreadCount).toBe(4);
   });
 
+  it('counts afresh for someone who comes back to a thread that they had left', async () => {
+    const { server } = await start();
+    const [author, rin] = [await server.signIn(), await server.signIn()];
+    const thread = await post(author);
+    const first = await comment(rin, thread);
+    await comment(author, thread);
+    await rin.delete(`/comments/${first.id}`);
+    const live = await rin.listen();
+
+    await comment(rin, thread);
+    await comment(author, thread);
+
+    await post(author);
+    await live.next('post.new');
+    const told = live.events.findLast((event) => 'unreadCount' in event).unreadCount;
+    expect([told, (await rin.get('/replies')).body.unreadCount]).toEqual([1, 1]);
+  });
+
   it('does not count twice a comment whose notice comes after the socket was told its count', async () => {
     const { server, announce } = await start();
     const rin = await server.signIn();
