@@ -90,10 +90,14 @@ async function loadPostgres(databaseUrl: string, dump: string, { signal }: Task)
 }
 
 /** Migrates the restored database, and takes out of it what must not come back. */
-async function bringUpToDate(staged: StorageSettings, replaced?: Db): Promise<CarryOverReport> {
+async function bringUpToDate(
+  staged: StorageSettings,
+  { createdAt }: Manifest,
+  replaced?: Db,
+): Promise<CarryOverReport> {
   const storage = await openStorage(staged);
   try {
-    const report = await carryOver(storage, replaced);
+    const report = await carryOver(storage, Date.parse(createdAt), replaced);
     await storage.write(async (tx) => {
       await tx.deleteFrom('sessions').execute();
       // The backup's own hold is in the snapshot, and would keep deleted photos on disk.
@@ -141,7 +145,7 @@ export async function restoreBackup(
       await loadPostgres(databaseUrl, join(staging, POSTGRES_DUMP_FILE), task);
       isHalfDone = true;
     }
-    const report = await bringUpToDate(staged, replaced);
+    const report = await bringUpToDate(staged, manifest, replaced);
     const parts = [join(staging, DEMO_MARK), mediaFolder(staging), sqliteFile(staging)];
     for (const part of parts.filter((path) => existsSync(path))) {
       await rename(part, join(dataDir, basename(part)));

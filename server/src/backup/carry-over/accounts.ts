@@ -1,4 +1,4 @@
-import { CRITTERS } from '@nature-guide/contract';
+import { counted, CRITTERS } from '@nature-guide/contract';
 import { deleteAccount, finishDeletions } from '../../accounts/deletion';
 import { findProfile, setRole } from '../../accounts/profiles';
 import { keepSuspensionOf } from '../../accounts/suspensions';
@@ -7,7 +7,7 @@ import type { Storage } from '../../db/storage';
 import type { Db } from '../../db/tables';
 import { replaceAvatarPhoto } from '../../media/uses';
 import { setSuspension } from '../../moderation/suspension';
-import type { ReplacedData, Row } from './replaced';
+import { UnreadableData, type ReplacedData, type Row } from './replaced';
 import type { Step } from './step';
 
 type Copied = 'deletedSessions' | 'suspensions' | 'blocks';
@@ -26,7 +26,24 @@ async function addRows(tx: Db, table: Copied, rows: Row<Copied>[]): Promise<numb
   return count;
 }
 
-export const carryDeletions: Step = async (restored, replaced) => {
+const readDeletedSessions = async (replaced: ReplacedData): Promise<Row<'deletedSessions'>[]> =>
+  replaced.schemaVersion < 3
+    ? []
+    : replaced.read((db) => db.selectFrom('deletedSessions').selectAll().execute());
+
+/** Deleting an account leaves its tokens' hashes behind, and the backup knows whose those were. */
+export const carryKnownDeletions: Step = async (restored, replaced) => {
+  const ids = new Set<string>();
+  for (const { tokenHash } of await readDeletedSessions(replaced)) {
+    const session = restored.db.selectFrom('sessions').where('tokenHash', '=', tokenHash);
+    for (const { profileId } of await session.select('profileId').execute()) ids.add(profileId);
+  }
+  for (const id of ids) await deleteAccount(restored, id);
+  return ids.size;
+};
+
+/** Any other missing account was deleted with a later token, or else lost, and must come back. */
+export const carryOtherDeletions: Step = async (restored, replaced) => {
   const missing: Row<'profiles'>[] = [];
   // Data that is not later lacks the newest accounts because it never had them.
   let knownUntil = replaced.isLater ? Infinity : 0;
@@ -34,16 +51,16 @@ export const carryDeletions: Step = async (restored, replaced) => {
     if (later) knownUntil = Math.max(knownUntil, profile.createdAt);
     if (profile.authUid && !later?.authUid) missing.push(profile);
   }
-  const deleted = missing.filter(({ createdAt }) => createdAt <= knownUntil);
-  for (const { id } of deleted) await deleteAccount(restored, id);
-  await finishDeletions(restored);
-  if (replaced.schemaVersion >= 3) {
-    const ended = await replaced.read((db) =>
-      db.selectFrom('deletedSessions').selectAll().execute(),
-    );
-    await restored.write((tx) => addRows(tx, 'deletedSessions', ended));
+  const gone = missing.filter(({ createdAt }) => createdAt <= knownUntil);
+  const ended = await readDeletedSessions(replaced);
+  const laterTokens = await restored.write((tx) => addRows(tx, 'deletedSessions', ended));
+  if (replaced.tracesDeletions && gone.length > laterTokens) {
+    const count = counted(gone.length, 'account');
+    throw new UnreadableData(`it lacks ${count} that may have been lost rather than deleted`);
   }
-  return deleted.length;
+  for (const { id } of gone) await deleteAccount(restored, id);
+  await finishDeletions(restored);
+  return gone.length;
 };
 
 export const carryAvatars: Step = async ({ write }, replaced) => {

@@ -7,6 +7,7 @@ import { WAYPOINTS } from '../../catalog/fixtures';
 import { readStorageSettings } from '../../config/settings';
 import { openPostgres } from '../../db/postgres';
 import { openSqlite, sqliteFile } from '../../db/sqlite';
+import { DAY_MS } from '../../http/limits';
 import * as act from '../../testing/actions';
 import { createClient } from '../../testing/client';
 import { createDatabase, ENGINES } from '../../testing/databases';
@@ -46,6 +47,7 @@ async function restoreOver({ DATA_DIR, DATABASE_URL }, file) {
 
 const threadOf = async ({ guest }, { id }) =>
   (await guest.get(`/posts/${id}/comments`)).body.comments;
+const setLastUse = (db, lastUsedAt) => db.updateTable('sessions').set({ lastUsedAt }).execute();
 const twoPhotos = async (author) => [await uploadPhoto(author), await uploadPhoto(author)];
 
 describe.each(ENGINES)('a restore over later data, on %s', (engine) => {
@@ -193,6 +195,55 @@ describe.each(ENGINES)('a restore over later data, on %s', (engine) => {
     }
   });
 
+  it('brings back accounts that were lost, with their drafts, and none that was deleted', async () => {
+    const server = await start({ engine });
+    const [rin, leaver] = [await server.signIn({ sub: 'rin' }), await server.signIn()];
+    const [kept, draft] = [await post(rin), await propose(rin)];
+    await post(leaver);
+    const file = await backUp(server);
+    await leaver.delete('/me');
+    await server.context.write((tx) => tx.deleteFrom('profiles').execute());
+
+    const { summary, restored } = await restoreOver(server.env, file);
+    expect(await feedIds(restored.guest)).toEqual([kept.id]);
+    const author = await restored.signIn({ sub: 'rin' });
+    expect((await author.get(`/proposals/${draft.id}`)).status).toBe(200);
+    expect(summary).toMatchObject({
+      carried: { 'deleted accounts': 1 },
+      undone: ['deleted accounts'],
+      problem: expect.stringContaining('lacks 1 account'),
+    });
+  });
+
+  it('keeps away an account that was deleted with a token which the backup never had', async () => {
+    const server = await start({ engine });
+    await post(await server.signIn({ sub: 'leaver' }));
+    const file = await backUp(server);
+    await server.context.write((tx) => tx.deleteFrom('sessions').execute());
+    await (await server.signIn({ sub: 'leaver' })).delete('/me');
+
+    const { summary, restored } = await restoreOver(server.env, file);
+    expect([summary.undone, await feedIds(restored.guest)]).toEqual([[], []]);
+  });
+
+  it('takes nothing from the data that an earlier restore set aside', async () => {
+    const server = await start({ engine });
+    const moderator = await server.signIn({ sub: 'moderator', role: 'moderator' });
+    const rin = await server.signIn({ sub: 'rin' });
+    const sighting = await post(rin);
+    await judge(moderator, sighting, 'hide');
+    await suspend(moderator, rin);
+    const { restored: next } = await restoreOver(server.env, await backUp(server));
+    await server.context.write((tx) => setLastUse(tx, Date.now() - 2 * DAY_MS));
+    const desk = await next.signIn({ sub: 'moderator' });
+    await judge(desk, sighting, 'restore');
+    await suspend(desk, rin, { suspended: false });
+
+    const { summary, restored } = await restoreOver(server.env, await backUp(next));
+    expect([summary.carried, summary.problem]).toEqual([{}, 'it is older than this backup']);
+    expect(await feedIds(restored.guest)).toEqual([sighting.id]);
+  });
+
   describe('with the data of release 0.1.0', () => {
     const { postIds } = readRecording(engine);
     const oldBackup = releaseFile(`${engine}/backup.tar.gz`);
@@ -208,6 +259,7 @@ describe.each(ENGINES)('a restore over later data, on %s', (engine) => {
       const env = await oldData();
       const { db } = env.DATABASE_URL ? openPostgres(env.DATABASE_URL) : openSqlite(env.DATA_DIR);
       onTestFinished(() => db.destroy());
+      await setLastUse(db, Date.now());
       await db.deleteFrom('profiles').where('authUid', '=', 'sample-family').execute();
       await db
         .updateTable('posts')

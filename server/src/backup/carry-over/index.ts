@@ -10,7 +10,7 @@ import * as stream from './stream';
 
 /** Deletions go first, and leave less for the rest. A moderator must lose that role to be suspended. */
 const STEPS: Record<string, Step[]> = {
-  'deleted accounts': [accounts.carryDeletions],
+  'deleted accounts': [accounts.carryKnownDeletions, accounts.carryOtherDeletions],
   'deleted posts and comments': [stream.carryDeletions],
   'deleted and retired outings': [outings.carryDeletions, outings.carryRetirements],
   'removed photos': [stream.carryRemovedPhotos, outings.carryRemovedPhotos, accounts.carryAvatars],
@@ -30,13 +30,18 @@ export interface CarryOverReport {
   problem: string | null;
 }
 
-export async function carryOver(restored: Storage, db?: Db): Promise<CarryOverReport> {
+export async function carryOver(
+  restored: Storage,
+  backedUpAt: number,
+  db?: Db,
+): Promise<CarryOverReport> {
   const report: CarryOverReport = { carried: {}, undone: Object.keys(STEPS), problem: null };
   const noteProblem = (error: unknown): undefined => {
     if (!(error instanceof UnreadableData)) throw error;
     report.problem ??= error.message;
   };
-  const replaced = db && (await ReplacedData.beside(restored.db, db).catch(noteProblem));
+  const replaced =
+    db && (await ReplacedData.beside(restored.db, backedUpAt, db).catch(noteProblem));
   if (!replaced) return report;
   if (!replaced.isLater) report.problem = 'it was not in use when this backup was made';
 

@@ -12,8 +12,13 @@ type IsKept = (url: string) => boolean;
 export const carryDeletions: Step = async ({ write }, replaced) => {
   if (replaced.schemaVersion < 3 || !replaced.isLater) return 0;
   let count = 0;
-  for await (const [{ id, outingId }, later] of replaced.compare('proposals')) {
+  for await (const [{ id, outingId, profileId }, later] of replaced.compare('proposals')) {
     if (later || outingId) continue;
+    const author = await replaced.read((db) =>
+      db.selectFrom('profiles').select('id').where('id', '=', profileId).executeTakeFirst(),
+    );
+    // A draft that went with its author's account shares that account's fate.
+    if (!author) continue;
     await write((tx) => tx.deleteFrom('proposals').where('id', '=', id).execute());
     count++;
   }

@@ -7,6 +7,7 @@ import { openPostgres } from '../../db/postgres';
 import { readSecret } from '../../db/secrets';
 import { sqliteFile } from '../../db/sqlite';
 import type { Db, Tables } from '../../db/tables';
+import { DAY_MS } from '../../http/limits';
 
 const ROWS_PER_PAGE = 200;
 const OR_DO_WITHOUT = 'Check --carry-over, or give --no-carry-over if that data is lost.';
@@ -16,7 +17,7 @@ export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 /** A row of the backup, and the same row in the replaced data. In schema 2 that has fewer columns. */
 type Pair<Table extends Compared> = [Row<Table>, Partial<Row<Table>> | undefined];
 
-/** The replaced data is damaged, or is not this server's. */
+/** The replaced data is damaged, too old, or not this server's. */
 export class UnreadableData extends Error {}
 
 /** Opens it for reading, unmigrated, so that its own release could still run on it. */
@@ -49,13 +50,15 @@ export class ReplacedData {
   schemaVersion = 0;
   /** It went on from the backup's moment. Only then has all that it lacks been removed since. */
   isLater = false;
+  /** Each account that it has deleted since the backup left a token's hash. Schema 2 kept none. */
+  tracesDeletions = false;
 
   private constructor(
     private readonly backup: Db,
     private readonly replaced: Db,
   ) {}
 
-  static async beside(backup: Db, replaced: Db): Promise<ReplacedData> {
+  static async beside(backup: Db, backedUpAt: number, replaced: Db): Promise<ReplacedData> {
     const data = new ReplacedData(backup, replaced);
     const secret = await data.read((db) => readSecret(db, 'photoLinks'));
     if (secret !== (await readSecret(backup, 'photoLinks'))) {
@@ -63,7 +66,14 @@ export class ReplacedData {
     }
     const migrations = await data.read((db) => db.selectFrom('migrations').selectAll().execute());
     data.schemaVersion = migrations.length;
-    data.isLater = await data.sawBackup();
+    const own = backup.selectFrom('backups').selectAll().orderBy('createdAt', 'desc');
+    const record = await own.limit(1).executeTakeFirst();
+    data.tracesDeletions = record !== undefined && data.schemaVersion >= 3;
+    data.isLater = await data.sawBackup(record);
+    // What it had hidden or suspended may have been let back before the backup.
+    if (!data.isLater && (await data.wasLeftBefore(backedUpAt))) {
+      throw new UnreadableData('it is older than this backup');
+    }
     return data;
   }
 
@@ -90,9 +100,20 @@ export class ReplacedData {
     }
   }
 
-  private async sawBackup(): Promise<boolean> {
-    const own = this.backup.selectFrom('backups').select('createdAt').orderBy('createdAt', 'desc');
-    const record = await own.limit(1).executeTakeFirst();
+  /** A token's use is noted once a day. */
+  private async wasLeftBefore(moment: number): Promise<boolean> {
+    const latest = await this.read((db) =>
+      db
+        .selectFrom('sessions')
+        .selectAll()
+        .orderBy('lastUsedAt', 'desc')
+        .limit(1)
+        .executeTakeFirst(),
+    );
+    return latest !== undefined && latest.lastUsedAt + DAY_MS < moment;
+  }
+
+  private async sawBackup(record: Row<'backups'> | undefined): Promise<boolean> {
     if (record) {
       const findRecord = (db: Db): Promise<unknown[]> =>
         db.selectFrom('backups').selectAll().where('createdAt', '=', record.createdAt).execute();
