@@ -7,6 +7,8 @@ import { indexChangedPosts } from './search';
 import type { Db } from './tables';
 
 const MAX_BATCH = 64;
+const BUSY_TURN_MS = 0.5;
+const LONGEST_GATHERING_MS = 30;
 
 /**
  * Runs `work` as the database's only writer, all or nothing, and resolves once it is on disk.
@@ -65,6 +67,16 @@ async function commit(engine: Engine, tx: Db, batch: Job[]): Promise<Outcome[]> 
   }
 }
 
+/** Waits while other requests keep the server busy, so that more writes share a flush. An idle one goes on at once. */
+async function gatherWrites(): Promise<void> {
+  const deadline = performance.now() + LONGEST_GATHERING_MS;
+  let turnStart: number;
+  do {
+    turnStart = performance.now();
+    await nextTurn();
+  } while (performance.now() - turnStart > BUSY_TURN_MS && performance.now() < deadline);
+}
+
 /**
  * Writes run one at a time on both databases, so a check and the write that rests on it cannot be
  * raced, and sequences rise in commit order. Those that wait together share one flush to disk,
@@ -79,7 +91,7 @@ export function createWriter(
 
   async function drain(): Promise<void> {
     do {
-      await nextTurn();
+      await gatherWrites();
       const batch = waiting.splice(0, MAX_BATCH);
       try {
         const outcomes = await engine.db.connection().execute((tx) => commit(engine, tx, batch));

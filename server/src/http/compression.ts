@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
 import compress from '@fastify/compress';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
@@ -9,6 +9,8 @@ export async function compressAnswers(app: FastifyInstance): Promise<void> {
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
+    // A third of the default's time, for a feed page that is under a kilobyte longer.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     // Any page of a list is compressed in one go. As streams, thousands would hold their buffers at once.
     syncThreshold: 256 * 1024,
   });

@@ -20,6 +20,14 @@ const selectLikeState = prepared((db, { profileId, postId }: Pair) =>
     .where('posts.id', '=', postId),
 );
 
+const insertLike = prepared((db, { profileId, postId, createdAt }: Pair & { createdAt: number }) =>
+  db.insertInto('likes').values({ profileId, postId, createdAt }),
+);
+
+const deleteLike = prepared((db, { profileId, postId }: Pair) =>
+  db.deleteFrom('likes').where('postId', '=', postId).where('profileId', '=', profileId),
+);
+
 async function readLike(tx: Db, pair: Pair): Promise<LikeResult> {
   const [row] = await selectLikeState(tx, pair);
   if (!row) throw new Error('A post has gone in the middle of a write.');
@@ -60,10 +68,7 @@ export function setLike(
     if (tap && !(await recordTap(tx, pair, tap))) return current;
     if (liked === current.liked) return current;
 
-    const change = liked
-      ? tx.insertInto('likes').values({ ...pair, createdAt: now })
-      : tx.deleteFrom('likes').where('postId', '=', postId).where('profileId', '=', profileId);
-    await change.execute();
+    await (liked ? insertLike(tx, { ...pair, createdAt: now }) : deleteLike(tx, pair));
     const result = await readLike(tx, pair);
     announce({ kind: 'like', ...pair, result });
     return result;
