@@ -7,6 +7,7 @@ import type { Original, PhotoPicker } from '@/lib/photos/types';
 import type { Intake } from '@/store/screen';
 import { showToast } from '@/store/toast';
 import type { Account } from './account';
+import { currentAccount } from './session';
 import { changeDraft, type DraftSlot } from './writing';
 
 const LAST_TARGET = 'photo-target';
@@ -56,7 +57,8 @@ export async function addPhotos(
 ): Promise<string[]> {
   const { limit, edgePixels } = PHOTO_USES[target.use];
   const isWanted = (): boolean =>
-    account.screen.getState().intakes[target.name]?.batches.includes(batch) ?? false;
+    account === currentAccount() &&
+    Boolean(account.screen.getState().intakes[target.name]?.batches.includes(batch));
   const problems = new Set<string>();
   const notes: string[] = [];
 

@@ -246,8 +246,10 @@ describe('a photo that is still being prepared', () => {
       captureTime: async () => undefined,
       decode: async () => ({ ...size, encode, release() {} }),
     };
-    const adding = addPhotos(app.account, { name, blank: BLANK_POST, use }, [original]);
-    return { app, finish: () => (finish(), adding) };
+    const { account } = app;
+    const pick = () => addPhotos(account, { name, blank: BLANK_POST, use }, [original]);
+    const adding = pick();
+    return { app, pick, finish: () => (finish(), adding) };
   }
 
   it('is waited for by Save', async () => {
@@ -256,6 +258,14 @@ describe('a photo that is still being prepared', () => {
     await app.settle();
     await finish();
     expect(await saved).toContain('draft/avatar');
+  });
+
+  it('is not kept when the picker was still open as its account closed', async () => {
+    const { app, pick, finish } = await pickSlowly(POST_DRAFT, 'post');
+    await finish();
+    await Promise.all([signOut(app.account), app.answer(true)]);
+    await pick();
+    expect(app.stored).not.toMatch(/draft|jpg/);
   });
 
   it.each([
