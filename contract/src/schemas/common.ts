@@ -62,6 +62,7 @@ export const errorBodySchema = z.object({
     .array(z.string())
     .optional()
     .describe('With `photos_missing`: the photos to upload again.'),
+  isDeleted: z.literal(true).optional().describe("With a profile's 404: its account was deleted."),
   problems: z.array(fieldProblemSchema).optional().describe('With `incomplete_outing`.'),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

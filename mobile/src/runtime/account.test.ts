@@ -129,6 +129,17 @@ describe('after a 401', () => {
     expect(app.stored).toContain('Half a thought');
   });
 
+  it('a suspension that hides the account is not taken for its deletion', async () => {
+    const { me, app } = await expireWithDraft();
+    await app.untilLive();
+    const moderator = await server.signIn({ role: 'moderator' });
+    await moderator.put(`/profiles/${me.id}/suspension`, { suspended: true, hideAll: true });
+    const laterId = await postByAnother();
+    await app.until(() => expect(app.account.liveCache.copiesInFeeds(laterId)).not.toEqual([]));
+    await app.settle();
+    expect(app.stored).toContain('Half a thought');
+  });
+
   it('someone else is asked before the unsent work goes, and may turn back', async () => {
     const { me, app } = await expireWithDraft();
     const hesitant = await signIn();
@@ -168,8 +179,8 @@ describe('a deleted account is cleared, with a word,', () => {
     expect(app.disk.photos.size).toBe(0);
   }
 
-  async function quitWithDraft() {
-    const { me, app } = await startSignedIn();
+  async function quitWithDraft(sub?: string) {
+    const { me, app } = await startSignedIn(sub);
     await app.account.drafts.set('post', {
       key: 'draft',
       content: postOf('Half a thought', [await app.takePhoto(20)]),
@@ -191,6 +202,23 @@ describe('a deleted account is cleared, with a word,', () => {
     await me.delete('/me');
     await app.start();
     app.network.fateOf = () => 'hold';
+    await expectCleared(app, me.id);
+  });
+
+  it('from a device that is open', async () => {
+    const { me, app } = await startSignedIn();
+    await me.delete('/me');
+    await expectCleared(app, me.id);
+  });
+
+  it('from a device that had lost its token before', async () => {
+    const { me, app } = await quitWithDraft('has-two-devices');
+    await me.post('/auth/sign-out');
+    await app.start();
+    await app.until(() => expect(app.stored).not.toContain(me.token));
+    await app.quit();
+    await (await signIn('has-two-devices')).delete('/me');
+    await app.start();
     await expectCleared(app, me.id);
   });
 

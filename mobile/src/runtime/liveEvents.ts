@@ -1,5 +1,6 @@
 import type { Post, StreamEvent } from '@nature-guide/contract';
 import type { QueryKey } from '@tanstack/react-query';
+import { ApiError } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { useConnectivity } from '@/store/connectivity';
 import { useSession } from '@/store/session';
@@ -17,6 +18,16 @@ function refetch({ queryClient }: Account, ...keys: QueryKey[]): void {
   for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
 }
 
+/** Learns of changes to the account, and of its deletion. With a token, a 401 tells of that. */
+function checkOwnProfile(account: Account): void {
+  const { profile, token } = useSession.getState();
+  if (profile?.id !== account.id) return;
+  if (token) return void account.api.getOwnProfile().then(updateOwnProfile, ignoreFailure);
+  account.api.getPerson(account.id).catch((error: unknown) => {
+    if (error instanceof ApiError && error.body?.isDeleted) void forgetDeletedAccount(account);
+  });
+}
+
 async function resync(account: Account): Promise<void> {
   const { queryClient } = account;
   // A request already under way is left to finish, since it brings the first posts soonest. It
@@ -24,10 +35,7 @@ async function resync(account: Account): Promise<void> {
   await queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
   await afterDrawing();
   void queryClient.invalidateQueries();
-  const { profile, token } = useSession.getState();
-  if (token && profile?.id === account.id) {
-    account.api.getOwnProfile().then(updateOwnProfile, ignoreFailure);
-  }
+  checkOwnProfile(account);
 }
 
 function applyChangedPost(account: Account, post: Post): void {
@@ -47,8 +55,9 @@ function applyChangedPost(account: Account, post: Post): void {
 /** Brings an account up to date with one event from the server. */
 export function handleEvent(account: Account, event: StreamEvent): void {
   const { liveCache, outbox, unreadReplies } = account;
+  // A socket with no token hears the same when the account is only hidden by a suspension.
   if (event.type === 'profile.removed' && event.profileId === account.id) {
-    return void forgetDeletedAccount(account);
+    return checkOwnProfile(account);
   }
   refreshPages(account, event);
   if (event.type === 'post.changed') applyChangedPost(account, event.post);

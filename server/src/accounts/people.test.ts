@@ -12,6 +12,7 @@ describe.each(ENGINES)('finding people on %s', (engine) => {
     const suspend = (change) => moderator.put(`/profiles/${rin.id}/suspension`, change);
     await suspend({ suspended: true, hideAll: true });
     expect((await page()).status).toBe(404);
+    expect((await page()).body.isDeleted).toBeUndefined();
     await suspend({ suspended: true, hideAll: false });
     expect((await page()).body).toEqual({
       id: rin.id,
@@ -22,7 +23,7 @@ describe.each(ENGINES)('finding people on %s', (engine) => {
       avatarUrl: null,
     });
     await rin.delete('/me');
-    expect((await page()).status).toBe(404);
+    expect(await page()).toMatchObject({ status: 404, body: { isDeleted: true } });
   });
 
   it('matches names as it does all words, the best first', async () => {

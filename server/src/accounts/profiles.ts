@@ -19,6 +19,7 @@ import { ApiError, notFound } from '../http/errors';
 import { replaceAvatarPhoto } from '../media/uses';
 import { renameAuthor } from '../proposals/bylines';
 import { toAuthor } from './authors';
+import { digest, wasAccountDeleted } from './sessions';
 import { checkNewName } from './names';
 import { checkNotSuspended } from './suspensions';
 
@@ -61,8 +62,10 @@ export async function requireProfile(db: Db, id: string): Promise<Profile> {
 /** What anyone may know of a person, unless a suspension hides their page. */
 export async function requireAuthor(db: Db, id: string): Promise<Author> {
   const row = await db.selectFrom('profiles').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row?.authUid || row.hideAll) throw notFound('profile');
-  return toAuthor({ ...row, profileId: id });
+  if (row?.authUid && !row.hideAll) return toAuthor({ ...row, profileId: id });
+  const missing = notFound('profile');
+  if (!row?.authUid && (await wasAccountDeleted(db, digest(id)))) missing.details.isDeleted = true;
+  throw missing;
 }
 
 /** Takes nothing from the Google account: people choose the name that others see. */

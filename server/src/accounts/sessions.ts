@@ -66,7 +66,10 @@ export function endSession({ write }: Storage, tokenHash: string): Promise<void>
   });
 }
 
-/** Keeps the tokens' hashes, tied to nobody, so that a device which was off can learn why they ended. */
+/**
+ * Keeps the tokens' hashes, tied to nobody, so that a device which was off can learn why they ended.
+ * The id's hash does the same for a device that has lost its token.
+ */
 export async function endSessionsOfDeleted(tx: Db, profileId: string): Promise<void> {
   const ended = await tx
     .deleteFrom('sessions')
@@ -74,8 +77,12 @@ export async function endSessionsOfDeleted(tx: Db, profileId: string): Promise<v
     .returning('tokenHash')
     .execute();
   const expiresAt = Date.now() + DELETED_SESSION_MS;
-  for (const { tokenHash } of ended) {
-    await tx.insertInto('deletedSessions').values({ tokenHash, expiresAt }).execute();
+  for (const { tokenHash } of [...ended, { tokenHash: digest(profileId) }]) {
+    await tx
+      .insertInto('deletedSessions')
+      .values({ tokenHash, expiresAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   }
 }
 

@@ -59,7 +59,7 @@ export interface Tables {
     createdAt: Time;
   };
   sessions: { tokenHash: string; profileId: string; lastUsedAt: Time };
-  /** The tokens of deleted accounts, so that a device which comes back can be told. */
+  /** The hashed tokens and ids of deleted accounts, so that a device which comes back can be told. */
   deletedSessions: { tokenHash: string; expiresAt: Time };
   /** Suspensions that outlast their accounts, by a keyed hash of the sign-in's `sub`. */
   suspensions: { subHash: string; expiresAt: Time };

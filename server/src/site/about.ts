@@ -136,7 +136,7 @@ function privacy({ mapboxToken, mapboxPhoneToken }: Settings): Markup[] {
     section(
       'What outlasts a deleted account',
       list([
-        'For a year, a scrambled form of the key that each of your devices signed in with, tied to nobody. By it a device that was switched off learns to clear itself.',
+        'For a year, scrambled forms of your account’s random number and of the keys that your devices signed in with, tied to nobody. By them a device that was switched off learns to clear itself.',
         "If the account was suspended, for a year, a scrambled form (a keyed hash) of Google's number for it, and nothing else. By it the suspension goes on if you sign in again.",
       ]),
     ),
