@@ -100,8 +100,10 @@ test('after one visit the app opens with no signal, resumes a walk and queues a 
   await expect.poll(() => postsOf(rin)).toMatchObject([{ outingId, photos: [{ width: 300 }] }]);
 
   for (const path of ['/about/rules', '/author', '/auth/callback', '/posts', shared.photoUrls[0]]) {
-    const response = await page.goto(path, { waitUntil: 'commit' });
+    const other = await context.newPage();
+    const response = await other.goto(path, { waitUntil: 'commit' });
     expect(response.fromServiceWorker(), path).toBe(false);
+    await other.close();
   }
 });
 

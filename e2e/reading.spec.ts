@@ -84,6 +84,9 @@ test('the viewer shows a panorama whole, swipes, zooms, and closes on a pull dow
     .poll(() => boxOf(urls[0]))
     .toMatchObject({ x: 0, width: 390, height: expect.closeTo(32.6, 0) });
 
+  // The next photo is laid out once the gestures' code has come.
+  await expect(viewer.locator(`img[src$="${urls[1]}"]`)).toBeAttached();
+
   // With the clock stopped, two taps are a double tap on any machine. The viewer takes no
   // gesture until the last one's animation is over.
   await phone.clock.pauseAt(Date.now() + 10_000);
