@@ -14,6 +14,9 @@ describe('matching words', () => {
     ['iris', 'irises'],
     ['moss', 'mosses'],
     ['mosquito', 'mosquitoes'],
+    ['larva', 'larvae'],
+    ['woodlouse', 'woodlice'],
+    ['cache', 'caches'],
     ['Cooper’s', 'coopers'],
     ["Douglas'", 'douglas’s'],
     ['Red-tailed', 'redtailed'],
@@ -22,10 +25,12 @@ describe('matching words', () => {
     ['Redcedar', 'red cedar'],
     ['heron', '"heron."'],
     ['Café loop', 'LOOP cafe'],
+    ['Đặng Søren', 'dang soren'],
     ['gray', 'grey'],
     ['Sulphur', 'sulfur'],
     ['moulting', 'molting'],
     ['Mount Tabor', 'Mt. Tabor'],
+    ['Mt Tabor', '#MtTabor'],
     ['an 🦉!', '🦉 an'],
   ])('takes %j and %j for the same', (one, other) => {
     expect([search([one], other), search([other], one)]).toEqual([[one], [other]]);
@@ -34,6 +39,7 @@ describe('matching words', () => {
   it.each([
     ['Western Gull', 'tern'],
     ['a beetle', 'bees'],
+    ['a fir stump', 'first'],
     ['I saw her on the trail', 'heron'],
     ['a bee that can bumble', 'bumblebee'],
     ['Café loop', 'cafe heron'],

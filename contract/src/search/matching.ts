@@ -15,30 +15,41 @@ export type Fields = Word[][];
 
 export const MAX_SEARCH_LENGTH = 200;
 
-/** With shorter parts, "heron" would find "her on". */
+/** With shorter parts, "heron" would find "her on". An abbreviation counts in full. */
 const SHORTEST_PART = 3;
 
 /** "bumblebee" as "bumble bee", and at every other place where it could be split. */
 function splitReadings({ spelling }: Word): Reading[] {
   const letters = [...spelling];
   const readings: Reading[] = [];
-  for (let cut = SHORTEST_PART; cut <= letters.length - SHORTEST_PART; cut++) {
+  for (let cut = 2; cut <= letters.length - SHORTEST_PART; cut++) {
     const after = toWord(letters.slice(0, cut).join('')).root;
     const rest = toWord(letters.slice(cut).join(''));
-    if (rest.root.length >= SHORTEST_PART) readings.push({ ...rest, after });
+    if (Math.min(after.length, rest.root.length) >= SHORTEST_PART)
+      readings.push({ ...rest, after });
   }
   return readings;
+}
+
+/** "blue bird" as "bluebird": a word joined to the next, or to the one or two before it. */
+function joinedReadings(words: Word[], index: number): Reading[] {
+  const runs = [
+    [0, 1],
+    [-1, 0],
+    [-2, -1, 0],
+  ].map((run) => run.map((step) => words[index + step]?.spelling));
+  return runs.filter((run) => run.every(Boolean)).map((run) => toWord(run.join('')));
 }
 
 /** A match needs every term. So a blank search matches all, and punctuation alone nothing. */
 export function termsOf(search: string): Term[] {
   const words = wordsOf(search);
   if (words.length === 0 && search.trim()) return [[]];
-  return words.map((word, index) => {
-    const before = words[index - 1];
-    const joined = before ? [toWord(before.spelling + word.spelling)] : [];
-    return [word, ...joined, ...splitReadings(word)];
-  });
+  return words.map((word, index) => [
+    word,
+    ...joinedReadings(words, index),
+    ...splitReadings(word),
+  ]);
 }
 
 /** A name's last word says what the thing is: a Crane Fly is a fly. */

@@ -9,8 +9,13 @@ export interface Word {
   root: string;
 }
 
-// An emoji is a word too. An endless word is cut into pieces that an index can hold.
-const WORD = /[\p{L}\p{N}](?:'?[\p{L}\p{N}]){0,39}|\p{Extended_Pictographic}/gu;
+// An emoji is a word too, and so is each character of Chinese and Japanese, which have no spaces.
+// An endless word is cut into pieces that an index can hold.
+const WORD =
+  /[\u3041-\u3096\u30a1-\u30fa\u30fc\u3400-\u9fff]|[\p{L}\p{N}](?:'?[\p{L}\p{N}]){0,39}|\p{Extended_Pictographic}/gu;
+
+/** Unicode gives these letters no accent to drop. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', ø: 'o', đ: 'd', ł: 'l', œ: 'oe' };
 
 const SAME_WORDS = new Map(
   Object.entries({
@@ -42,10 +47,11 @@ const SPELLINGS: [RegExp, string][] = [
   [/(arb|behavi|col|fav|neighb)our/, '$1or'],
   [/(cent|met|och|theat)re$/, '$1er'],
   [/wooly/, 'woolly'],
+  [/(woodl|titm|deerm)ice$/, '$1ouse'],
   // No rule tells "magpies" from "poppies", or "irises" from "tortoises". These endings make each
   // singular meet its plural, whichever way that was read.
   [/ie$/, 'y'],
-  [/(...o)e$/, '$1'],
+  [/(...[ao]|ch)e$/, '$1'],
   [/(..[aiu])se?$/, '$1'],
 ];
 
@@ -61,8 +67,12 @@ export function foldForSearch(text: string): string {
     .toLowerCase();
 }
 
+const spellingOf = (folded: string): string =>
+  folded.replace(/['ßæøđłœ]/g, (sign) => PLAIN_LETTERS[sign] ?? '');
+
 function rootOf(folded: string): string {
-  const singular = pluralize.singular(folded.replace(/'s$|'/g, '')) || folded;
+  const spelling = spellingOf(folded.replace(/'s$/, ''));
+  const singular = pluralize.singular(spelling) || spelling;
   const inFull = SAME_WORDS.get(singular) ?? singular;
   return SPELLINGS.reduce((root, [variant, usual]) => root.replace(variant, usual), inFull);
 }
@@ -72,7 +82,7 @@ export function toWord(folded: string): Word {
   let word = knownWords.get(folded);
   if (!word) {
     if (knownWords.size >= MAX_KNOWN_WORDS) knownWords.clear();
-    knownWords.set(folded, (word = { spelling: folded.replace(/'/g, ''), root: rootOf(folded) }));
+    knownWords.set(folded, (word = { spelling: spellingOf(folded), root: rootOf(folded) }));
   }
   return word;
 }

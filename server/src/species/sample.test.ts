@@ -27,6 +27,8 @@ describe.each(ENGINES)('searching the sample catalog on %s', (engine) => {
     ['saint johns wort', ["Common St. John's Wort"]],
     ['roly polies', ['Common Pill Bug']],
     ['greatblueheron', ['Great Blue Heron']],
+    ['poison ivy', ['Pacific Poison Oak']],
+    ['white egret', ['Great Egret']],
     ['malard', ['Mallard']],
     ['ospreey', ['Osprey']],
     ['piliated woodpeckers', ['Pileated Woodpecker']],
@@ -43,6 +45,10 @@ describe.each(ENGINES)('searching the sample catalog on %s', (engine) => {
     expect(await names('bumblebee')).toEqual(all.filter((name) => name.endsWith('Bumble Bee')));
     expect(await names('ducks')).toEqual(expect.arrayContaining(['Mallard', 'Wood Duck']));
     expect(await names('ducks')).not.toContain('Common Duckweed');
+    expect(await names('raptors')).toEqual(expect.arrayContaining(['Osprey', 'Barred Owl']));
+    expect(await names('conifers')).toEqual(expect.arrayContaining(['Douglas-fir', 'Grand Fir']));
+    expect(await names('finches')).toContain('American Goldfinch');
+    expect((await names('blue bird'))[0]).toBe('Western Bluebird');
     expect((await names('crow'))[0]).toBe('American Crow');
     expect((await names('yellow warbler'))[0]).toBe('Yellow Warbler');
   });
