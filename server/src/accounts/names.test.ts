@@ -22,6 +22,12 @@ describe.each(ENGINES)('names on %s', (engine) => {
     'Ro\u200bbin\u2800Alder',
     '𝐑𝐨𝐛𝐢𝐧 Ａｌｄｅｒ',
     'ИВАН',
+    'Robin Alder 🌿',
+    '🌙 Robin A|der ❤️',
+    'Robin Alder 👍🏽',
+    'Robin Alder。',
+    'Robin Alder™',
+    'Robin Alder!',
   ])("refuses %j, which reads as a naturalist's or a moderator's", async (displayName) => {
     const { status, body } = await rin.patch('/me', { displayName });
     expect([status, body.message]).toEqual([400, expect.stringContaining('goes by that name')]);
@@ -31,9 +37,23 @@ describe.each(ENGINES)('names on %s', (engine) => {
     expect((await rin.patch('/me', { displayName })).status).toBe(400);
   });
 
-  it.each(['Robin', 'Robin Elder', 'Sam', 'Иванна', '🦉🌲'])('takes %j', async (displayName) => {
-    expect((await rin.patch('/me', { displayName })).body).toMatchObject({ displayName });
+  it.each([
+    'Robin (Naturalist)',
+    'Rin 🌿 naturaIist',
+    'Rin · Naturalist',
+    'Rin - Moderator',
+    '[MODERATOR] Rin',
+  ])('refuses %j, which wears a badge in words', async (displayName) => {
+    const { status, body } = await rin.patch('/me', { displayName });
+    expect([status, body.message]).toEqual([400, expect.stringContaining('looks like a badge')]);
   });
+
+  it.each(['Robin', 'Robin Elder', 'Sam', 'Иванна', '🦉🌲', 'Robin 🦉', 'Mia, junior naturalist'])(
+    'takes %j',
+    async (displayName) => {
+      expect((await rin.patch('/me', { displayName })).body).toMatchObject({ displayName });
+    },
+  );
 
   it('lets a naturalist respell their own name', async () => {
     expect((await robin.patch('/me', { displayName: 'robin alder' })).status).toBe(200);

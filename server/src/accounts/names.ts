@@ -4,18 +4,39 @@ import unhomoglyph from 'unhomoglyph';
 import type { Db } from '../db/tables';
 import { ApiError } from '../http/errors';
 
-/** Unicode's skeleton of a text (UTS #39), without case, accents, blanks or punctuation. */
-const skeleton = (text: string): string =>
-  unhomoglyph(foldForSearch(text)).replace(/\p{P}/gu, '') || text;
+const BADGE_LABELS = ['Naturalist', 'Moderator'];
+/** Punctuation, symbols and emoji. */
+const SIGNS = /[\p{P}\p{S}]/gu;
+/** A sign that sets words apart, unlike a hyphen or an underscore that joins them. */
+const DIVIDER = /\s[-_]|[-_]\s|(?![-_])[\p{P}\p{S}]/u;
 
-/** Case is dropped both before and after, since a capital I is an i and also looks like an l. */
+const withoutSigns = (text: string): string => text.replace(SIGNS, '') || text;
+
+/** Unicode's skeleton of a text (UTS #39), without case, accents or signs. */
+const skeleton = (text: string): string => withoutSigns(unhomoglyph(foldForSearch(text)));
+
+/** A sign may be an ornament or stand for a letter, and a capital I may be an i or stand for an l. */
 function readings(name: string): string[] {
-  const seen = visiblePart(name).normalize('NFKD');
-  return [skeleton(seen), skeleton(unhomoglyph(seen))];
+  const seen = visiblePart(name);
+  return [seen, withoutSigns(seen)]
+    .map((text) => text.normalize('NFKD'))
+    .flatMap((text) => [skeleton(text), skeleton(unhomoglyph(text))]);
+}
+
+function findSameReading(texts: string[], among: string[]): string | undefined {
+  const wanted = texts.flatMap(readings);
+  return among.find((other) => readings(other).some((reading) => wanted.includes(reading)));
+}
+
+/** A badge's own word, set beside a name as the badge is: "Robin (Naturalist)". */
+function labelProblem(name: string): string | undefined {
+  const parts = name.split(DIVIDER);
+  const label = parts.length > 1 ? findSameReading(parts, BADGE_LABELS) : undefined;
+  return label && `Please leave “${label}” out of your name, since it looks like a badge.`;
 }
 
 export async function checkNewName(tx: Db, profileId: string, name: string): Promise<void> {
-  const problem = nameProblem(name);
+  const problem = nameProblem(name) ?? labelProblem(name);
   if (problem) throw new ApiError(400, 'invalid_request', problem);
   const trusted = await tx
     .selectFrom('profiles')
@@ -23,9 +44,8 @@ export async function checkNewName(tx: Db, profileId: string, name: string): Pro
     .where('role', '<>', sql.lit('explorer'))
     .where('id', '<>', profileId)
     .execute();
-  const wanted = readings(name);
-  const taken = trusted.flatMap(({ displayName }) => readings(displayName));
-  if (taken.some((reading) => wanted.includes(reading))) {
+  const taken = trusted.map(({ displayName }) => displayName);
+  if (findSameReading([name], taken)) {
     const message = 'A naturalist or moderator here goes by that name. Please choose another.';
     throw new ApiError(400, 'invalid_request', message);
   }
