@@ -7,7 +7,7 @@ function postFields(post: Post, content: PostContent): Partial<Post> {
   const { isQuestion, hidePlace, outing, species, seenOn } = content;
   return {
     isQuestion,
-    hidePlace,
+    hidePlace: hidePlace ?? post.hidePlace,
     seenOn: seenOn ?? post.seenOn,
     outing:
       outing?.id === post.outingId ? post.outing : outing && { ...outing, status: 'published' },

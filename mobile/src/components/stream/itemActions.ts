@@ -75,7 +75,9 @@ export function canRemove({ id, queryClient }: Account, item: MenuItem): boolean
 export function editItem(item: MenuItem): void {
   closeItemMenu();
   const queued = findWritten(currentAccount().pending.getState().pending, item.submissionKey);
-  void startEditing(queued?.item ?? toEditable(item), 'postId' in item ? undefined : item.id);
+  const editable = queued?.item ?? toEditable(item);
+  if (editable) void startEditing(editable, 'postId' in item ? undefined : item.id);
+  else showToast(`Your ${kindOf(item)} needs a moment of signal first. Try again then.`, 'info');
 }
 
 export async function deleteItem(item: MenuItem): Promise<void> {
@@ -105,7 +107,8 @@ export async function deleteItem(item: MenuItem): Promise<void> {
         : { type: 'post.removed', postId: item.id },
     );
     if (isComment) refreshAnswer(account, item.postId);
-    if (item.submissionKey) await discard(account, toEditable(item));
+    const editable = toEditable(item);
+    if (editable) await discard(account, editable);
     showToast(isComment ? 'Comment deleted' : 'Post deleted');
   });
 }

@@ -2,10 +2,13 @@ import type { Comment, Post } from '@nature-guide/contract';
 import { photoNames, unsentStanding, type ServerStanding, type WrittenItem } from './items';
 import { newKey } from './records';
 
-/** One's own published post or comment, as the item that an edit of it begins from. */
-export function toEditable(published: Post | Comment): WrittenItem {
-  const { text, edition } = published;
-  const key = published.submissionKey ?? published.id;
+/**
+ * One's own published post or comment, as the item that an edit of it begins from. Null for a copy
+ * without its key, such as one read before signing in: an edit of that would be posted anew.
+ */
+export function toEditable(published: Post | Comment): WrittenItem | null {
+  const { text, edition, submissionKey: key } = published;
+  if (!key) return null;
   const item = {
     key,
     edition,
@@ -25,7 +28,8 @@ export function toEditable(published: Post | Comment): WrittenItem {
     const { postId, isAnswer, species } = published;
     return { ...item, kind: 'comment', content: { postId, text, photos, isAnswer, species } };
   }
-  const { isQuestion, authorSpecies: species, seenOn, hidePlace } = published;
+  const { isQuestion, authorSpecies: species, seenOn } = published;
+  const hidePlace = published.hidePlace || undefined;
   const outing = published.outing && { id: published.outing.id, title: published.outing.title };
   const content = { text, photos, isQuestion, outing, species, seenOn, hidePlace };
   return { ...item, kind: 'post', content };

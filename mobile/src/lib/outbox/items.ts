@@ -36,7 +36,8 @@ export interface PostContent {
   species: SpeciesLabel | null;
   /** Null until a day is chosen. */
   seenOn: string | null;
-  hidePlace: boolean;
+  /** An edit leaves it out until its author sets it, so a place made private meanwhile stays so. */
+  hidePlace?: boolean;
 }
 
 export interface CommentContent {

@@ -68,7 +68,11 @@ it('opens the copies that release 0.1.0 saved, in the shape of today', async () 
   const heron = { id: 'heron', commonName: 'Green Heron' };
   const post = { species: heron, answer: { text: 'Eats fish' }, createdAt: '2026-05-02T11:00:00Z' };
   const end = { nextCursor: null, isComplete: true };
-  storeOld(['feed', { filter: 'all' }], { posts: [post], held: [], ...end });
+  storeOld(['feed', { filter: 'all' }], {
+    posts: [{ ...post, submissionKey: 'mine' }],
+    held: [],
+    ...end,
+  });
   storeOld(['everyone', 'catalog', 'species'], [heron]);
   storeOld(['everyone', 'catalog', 'outings'], [{ id: 'loop', species: [heron] }]);
   storeOld(['taken'], [{ count: 2 }]);
@@ -80,6 +84,7 @@ it('opens the copies that release 0.1.0 saved, in the shape of today', async () 
       {
         ...post,
         authorSpecies: heron,
+        submissionKey: null,
         isAnswered: true,
         answerCount: 1,
         editedAt: null,

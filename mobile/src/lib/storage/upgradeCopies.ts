@@ -22,6 +22,8 @@ function upgradePost(post: Post): Post {
     ...post,
     species,
     authorSpecies: species,
+    // The species may be the answer's, which an edit would take for its author's own tag.
+    submissionKey: post.answer && species ? null : post.submissionKey,
     editedAt: null,
     hidePlace: false,
     seenOn: calendarDay(new Date(post.writtenAt ?? post.createdAt), timeZone),
