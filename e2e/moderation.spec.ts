@@ -1,5 +1,6 @@
 import type { ReportReason, ReportTarget } from '@nature-guide/contract';
 import type { Locator, Page } from '@playwright/test';
+import { countQueue } from '../server/src/moderation/queue';
 import {
   button,
   card,
@@ -10,6 +11,7 @@ import {
   test,
   waitUntilLive,
   type OpenPhone,
+  type Person,
   type Product,
 } from './support';
 
@@ -19,11 +21,14 @@ async function reportAll(
   targetType: ReportTarget,
   targetId: string,
   reasons: ReportReason[],
-): Promise<void> {
+): Promise<Person[]> {
+  const reporters = [];
   for (const reason of reasons) {
     const reporter = await product.signIn('Reporter');
     expect((await reporter.post('/reports', { targetType, targetId, reason })).status).toBe(204);
+    reporters.push(reporter);
   }
+  return reporters;
 }
 
 async function openAsModerator(
@@ -38,6 +43,24 @@ async function openAsModerator(
 async function chooseFromMenu(item: Locator, action: string | RegExp): Promise<void> {
   await button(item, /^(Post|Comment) menu$/).click();
   await button(item.page(), action).click();
+}
+
+/** The second tap comes once the first has taken its control away, and put the next in its place. */
+async function doubleTapAcrossChange(control: Locator): Promise<void> {
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const devtools = await control.page().context().newCDPSession(control.page());
+  const spot = { x: x + width / 2, y: y + height / 2, timestamp: Date.now() / 1000 };
+  for (const clickCount of [1, 2]) {
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      await devtools.send('Input.dispatchMouseEvent', {
+        ...spot,
+        type,
+        button: 'left',
+        clickCount,
+      });
+    }
+    await expect(control).toHaveCount(0);
+  }
 }
 
 async function report(page: Page, text: string, reason: string): Promise<void> {
@@ -93,14 +116,16 @@ test('a hidden post leaves open screens, its author is told why, and Dismiss bri
   await tab(author, 'My posts').click();
   await expect(card(author, 'Feeding the ducks')).toBeVisible();
 
-  await reportAll(product, 'post', post.id, ['unsafe', 'unsafe', 'other']);
+  const reporters = await reportAll(product, 'post', post.id, ['unsafe', 'unsafe', 'other']);
   await expect(reader.getByText('This post is no longer here')).toBeVisible();
   await expect(card(author, 'Feeding the ducks')).toContainText(
     'Hidden until a moderator reviews it. Reported as: unsafe, other.',
   );
   await expectAccessible(author);
 
+  for (const reporter of reporters) await reporter.delete('/me');
   const page = await openAsModerator(product, openPhone);
+  await expect(card(page, 'Feeding the ducks')).toContainText(/Unsafe.*by people who have left/);
   await button(page, 'Dismiss').click();
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await expect(card(reader, 'Feeding the ducks')).toBeVisible();
@@ -199,14 +224,14 @@ test('a double tap decides one card, and the queue pages to its end', async ({
     await rin.post('/reports', { targetType: 'comment', targetId: body.id, reason: 'spam' });
   }
   const page = await openAsModerator(product, openPhone);
-  const firstCard = card(page, /Advert 1\D/);
-  await button(firstCard, 'Hide').dblclick({ delay: 100 });
-  await expect(firstCard).toHaveCount(0);
-  await page.getByText('Advert 2', { exact: true }).hover();
+  await doubleTapAcrossChange(button(card(page, /Advert 1\D/), 'Hide'));
+  await doubleTapAcrossChange(button(card(page, /Advert 2\D/), 'Dismiss'));
+  await page.getByText('Advert 3', { exact: true }).hover();
   await page.mouse.wheel(0, 20_000);
   await page.getByText('That is the whole queue.').scrollIntoViewIfNeeded();
   await expect(card(page, 'Advert 25')).toBeVisible();
   expect((await rin.get(`/posts/${postId}`)).body.commentCount).toBe(24);
+  expect(await countQueue(product.context.db)).toMatchObject({ openReports: 23 });
 });
 
 test('people search grants and removes the badge, and leaves moderators alone', async ({
