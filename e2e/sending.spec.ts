@@ -172,7 +172,7 @@ test('the composer stays open, and says so, when the device cannot save', async 
   await expect.poll(() => postsOf(rin)).toMatchObject([{ text: 'A kingfisher' }]);
 });
 
-test('two tabs that queue offline lose nothing, though one is closed', async ({
+test('two tabs that queue and edit offline lose nothing, though one is closed', async ({
   product,
   openPhone,
 }) => {
@@ -184,6 +184,13 @@ test('two tabs that queue offline lose nothing, though one is closed', async ({
   await first.context().setOffline(true);
   await writePost(first, 'From the first tab', await twoPhotos());
   await writePost(second, 'From the second tab');
+  for (const page of [first, second]) {
+    await button(unsentPost(page).filter({ hasText: 'first tab' }), 'Edit post').click();
+  }
+  await postText(first).fill('Mended in the first tab');
+  await expect(postText(second)).toHaveValue('Mended in the first tab');
+  await button(second, 'Save and send').click();
+  await expect(first.getByText('This edit is closed')).toBeVisible();
   await first.close();
 
   await second.context().setOffline(false);
@@ -191,7 +198,7 @@ test('two tabs that queue offline lose nothing, though one is closed', async ({
     .poll(() => postsOf(rin))
     .toMatchObject([
       { text: 'From the second tab' },
-      { text: 'From the first tab', photos: [{}, {}] },
+      { text: 'Mended in the first tab', photos: [{}, {}] },
     ]);
 });
 

@@ -18,6 +18,7 @@ import { cancelIntake } from '@/runtime/photoIntake';
 import { changeDraft, closeEdit, replaceDraft, type DraftSlot } from '@/runtime/writing';
 import { useAccount } from './useAccount';
 import { useOuting, useSpecies } from './useCatalog';
+import { useOtherTabs } from './useOtherTabs';
 
 export type Change<Written> = (changesOf: (content: Written) => Partial<Written>) => void;
 
@@ -37,6 +38,8 @@ export function useDraft<Written extends Writing>(slot: DraftSlot<Written>): Dra
   const { name } = slot;
   const [loadedName, setLoadedName] = useState<string>();
   useEffect(() => void drafts.load(name).then(() => setLoadedName(name)), [drafts, name]);
+  // All tabs show the one draft, so none can save or discard it without seeing what another wrote.
+  useOtherTabs(name, () => void drafts.load(name));
   const draft = useStore(drafts.store, () => drafts.get<ContentDraft<Written>>(name));
   return {
     slot,

@@ -13,6 +13,8 @@ export async function askToDiscard(account: Account, key: string): Promise<void>
   const question = discardQuestion(asked);
   if (!(await askToConfirm(question))) return;
 
+  // Another tab may have begun an edit of it.
+  await account.outbox.refresh().catch(() => undefined);
   const present = findWritten(account.pending.getState().pending, key);
   if (!present) {
     return showToast('It was sent just now. You can edit or delete it from its menu.', 'info');

@@ -30,16 +30,18 @@ interface EditorProps {
 export function Editor({ editKey, postId }: EditorProps): ReactElement {
   const draft = useEditDraft(editKey);
   // The form stays as it was while its screen slides away.
-  const [last, setLast] = useState(draft.stored);
-  if (draft.stored && draft.stored !== last) setLast(draft.stored);
-  if (last) return <EditForm draft={{ ...draft, stored: draft.stored ?? last }} postId={postId} />;
+  const [closing, setClosing] = useState<ContentDraft>();
+  const stored = draft.stored ?? closing;
+  if (stored) {
+    return <EditForm draft={{ ...draft, stored }} postId={postId} onClosing={setClosing} />;
+  }
   return (
     <Screen title="Edit" leave="close">
       {draft.stored === null && (
         <EmptyState
           glyph={Check}
-          title="Nothing to edit here"
-          message="To change more, choose Edit in the menu of your post or comment."
+          title="This edit is closed"
+          message="It has been saved or discarded. To change more, choose Edit in the menu of your post or comment."
           action={{ label: 'Go back', onPress: goBack }}
         />
       )}
@@ -49,7 +51,13 @@ export function Editor({ editKey, postId }: EditorProps): ReactElement {
 
 type OpenEdit = Drafting<Content> & { stored: ContentDraft };
 
-function EditForm({ draft, postId }: { draft: OpenEdit; postId?: string }): ReactElement {
+interface EditFormProps {
+  draft: OpenEdit;
+  postId?: string;
+  onClosing: (last: ContentDraft) => void;
+}
+
+function EditForm({ draft, postId, onClosing }: EditFormProps): ReactElement {
   const account = useAccount();
   const { key, content, original } = draft.stored;
   const kind = 'postId' in content ? 'comment' : 'post';
@@ -65,8 +73,15 @@ function EditForm({ draft, postId }: { draft: OpenEdit; postId?: string }): Reac
     const isLoss = holdsWork(draft.stored) || picker.busy;
     if (isLoss && !(await askToConfirm(question))) return;
     cancelIntake(account, draft.slot.name);
+    onClosing(draft.stored);
     void closeEdit(account, key);
     goBack();
+  }
+
+  async function save(): Promise<boolean> {
+    onClosing(draft.stored);
+    await saveEdit(account, key);
+    return true;
   }
 
   return (
@@ -76,7 +91,7 @@ function EditForm({ draft, postId }: { draft: OpenEdit; postId?: string }): Reac
       draft={draft}
       picker={picker}
       action={original?.isPublished ? 'Save' : 'Save and send'}
-      onSubmit={() => saveEdit(account, key).then(() => true)}
+      onSubmit={save}
       onLeave={leave}
     >
       {subjectId ? <OptionsOnPost draft={draft} postId={subjectId} /> : <Options draft={draft} />}
