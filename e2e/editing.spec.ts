@@ -85,6 +85,10 @@ test('a comment takes pasted and dropped photos, and the viewer zooms a tall one
   await button(page, 'Photo 2 of 2').click();
   const tall = page.getByRole('dialog').locator(`img[src$="${comment.photoUrls[1]}"]`);
   await expect(tall).toBeInViewport();
+  // The other photo is laid out once the gestures' code has come.
+  await expect(
+    page.getByRole('dialog').locator(`img[src$="${comment.photoUrls[0]}"]`),
+  ).toBeAttached();
   // With the clock stopped, two taps are a double tap on any machine.
   await page.clock.pauseAt(Date.now() + 10_000);
   await page.mouse.dblclick(195, 420);

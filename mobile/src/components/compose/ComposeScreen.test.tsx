@@ -43,6 +43,10 @@ jest.mock(
   'expo-image-picker',
   () => jest.requireActual('@/lib/photos/testing/system').pickerModule,
 );
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
 jest.mock('@/utils/navigation');
 
 const signInAs = (id: string | null) =>
