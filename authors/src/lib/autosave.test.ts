@@ -109,6 +109,25 @@ describe('saving as one types', () => {
     }
   });
 
+  it("doubles nothing when a second tab's slow answer comes during the first one's save", async () => {
+    const { laptop, tab, saved, proposal } = await begin();
+    const workspace = laptop.workspace();
+    const second = await Autosave.open(workspace, proposal.id);
+    workspace.api.getProposal = async () => {
+      laptop.signal = 'answers lost';
+      type(tab, { title: 'Herron' });
+      await expect(tab.sync()).rejects.toThrow();
+      type(tab, { title: 'Heron pond' });
+      await second.followOtherTab();
+      return proposal;
+    };
+    await second.sync();
+    await tab.followOtherTab();
+    laptop.signal = 'good';
+    await tab.flush();
+    expect((await saved()).title).toBe('Heron pond');
+  });
+
   it("keeps both devices' changes, and both texts where they clash", async () => {
     const { rin, proposal, tab, saved } = await begin();
     const phone = await browserOf(rin).openTab(proposal);

@@ -237,11 +237,14 @@ export class Autosave {
     answer: Proposal | Promise<Proposal>,
     winner?: 'mine' | 'theirs',
   ): Promise<void> {
-    const askedAt = this.work.revision;
+    const asked = this.work;
     const proposal = await answer;
     const { base, sent, draft, revision } = this.work;
-    // Another tab has brought a newer copy meanwhile.
-    if (revision > Math.max(askedAt, proposal.revision)) return;
+    // Another tab has fetched or begun to save meanwhile, and knows at least as much as this answer.
+    const isOvertaken = revision !== asked.revision || !equal(sent, asked.sent);
+    if (isOvertaken && revision >= proposal.revision) {
+      return this.store.setState({ proposal, clashes: [] });
+    }
     const theirs = toDraft(proposal.outing);
     const clashes: string[] = [];
     const choose: Choose = (field, values) => {
