@@ -26,19 +26,24 @@ const MISSED_METERS = 100;
 /** Joining within this share of the route is a late start, and the walk still ends at its end. */
 const LATE_START = 1 / 4;
 
+/** Headings that differ by less, about 50 m, are the same. An out-and-back route has none. */
+const SAME_HEADING_DEGREES = 0.0005;
+
 export interface Stop extends Place {
   id: string;
   /** How far along the route is, each time that it comes by. */
   passes: number[];
 }
 
+type Heading = [north: number, east: number];
+
 /** An outing's route and waypoints, measured once. */
 export interface Trail {
   route: RouteLine;
   meters: number;
   isLoop: boolean;
-  /** The points a quarter of the way from its start and from its end. They tell which way it runs. */
-  quarters: [Place, Place];
+  /** Which way it runs: degrees north and east from its first quarter point to its last. */
+  heading: Heading;
   stops: Stop[];
 }
 
@@ -57,14 +62,14 @@ interface Course {
 }
 
 export interface Progress {
-  /** The route on which the courses were measured: its length, and the first of its `quarters`. */
+  /** The length and heading of the route on which the courses were measured. */
   meters: number;
-  quarter?: Place;
+  heading: Heading;
   /** The best first. */
   courses: Course[];
 }
 
-export const NO_PROGRESS: Progress = { meters: 0, courses: [] };
+export const NO_PROGRESS: Progress = { meters: 0, heading: [0, 0], courses: [] };
 
 export function measureTrail(
   route: RouteLine,
@@ -72,6 +77,7 @@ export function measureTrail(
 ): Trail {
   const meters = routeMeters(route);
   const gap = metersBetween(placeAlong(route, 0), placeAlong(route, Infinity));
+  const [from, to] = [placeAlong(route, meters / 4), placeAlong(route, (3 * meters) / 4)];
   const stops = waypoints.map(({ id, lat, lng }) => {
     const reach = nearestOnRoute(route, { lat, lng }).metersOff + ON_ROUTE_METERS;
     const passes = routePasses(route, { lat, lng }, reach).map(({ metersAlong }) => metersAlong);
@@ -81,7 +87,7 @@ export function measureTrail(
     route,
     meters,
     isLoop: gap < Math.min(2 * BESIDE_ROUTE_METERS, meters / 4),
-    quarters: [placeAlong(route, meters / 4), placeAlong(route, (3 * meters) / 4)],
+    heading: [to.lat - from.lat, to.lng - from.lng],
     stops,
   };
 }
@@ -141,14 +147,15 @@ function extend(trail: Trail, course: Course, point: RoutePoint): Course {
 }
 
 /** An import may have redrawn the route, or turned it round. The share that was walked still holds. */
-function coursesOn(trail: Trail, { meters, quarter, courses }: Progress): Course[] {
-  const [isFirst, isLast] = trail.quarters.map(
-    (place) => quarter && metersBetween(place, quarter) <= SLACK_METERS,
-  );
+function coursesOn(trail: Trail, { meters, heading, courses }: Progress): Course[] {
+  const isLike = (sign: Direction): boolean =>
+    Math.hypot(trail.heading[0] - sign * heading[0], trail.heading[1] - sign * heading[1]) <
+    SAME_HEADING_DEGREES;
+  const isTurned = isLike(-1) && !isLike(1);
   const scale = meters > 0 ? trail.meters / meters : 0;
   return courses.map((course) => ({
     ...course,
-    direction: (isLast && !isFirst ? -course.direction : course.direction) as Direction,
+    direction: (isTurned ? -course.direction : course.direction) as Direction,
     joinedAt: course.joinedAt * scale,
     along: course.along * scale,
   }));
@@ -166,7 +173,7 @@ export function advance(trail: Trail, progress: Progress, position: Place): Prog
       return bestFirst(ways)[0] ?? join(trail, direction, point);
     }),
   );
-  return { meters: trail.meters, quarter: trail.quarters[0], courses: bestFirst(courses) };
+  return { meters: trail.meters, heading: trail.heading, courses: bestFirst(courses) };
 }
 
 export const directionOf = ({ courses }: Progress): Direction => courses[0]?.direction ?? 1;
