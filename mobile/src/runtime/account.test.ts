@@ -66,6 +66,27 @@ describe('signing out', () => {
     await app.until(() => expect(app.stored).not.toContain(me.token));
     expect((await me.get('/me')).status).toBe(401);
   });
+
+  it.each([1, 2, 3])(
+    'is finished by the next start, if the app dies at write %i',
+    async (count) => {
+      const { me, app } = await startSignedIn();
+      const account = await app.open({ isOnline: false });
+      await account.savedCopies.write('feed', 'My newt');
+      const content = postOf('Half a thought', [await app.takePhoto(20)]);
+      await account.drafts.set('post', { key: 'draft', content });
+      app.process.writesLeft = count;
+      void signOut(account);
+      await app.answer(true);
+      await app.until(() => expect(app.process.isDead).toBe(true));
+      expect(app.disk.photos.size).toBe(1);
+
+      app.process.writesLeft = Infinity;
+      expect((await app.open()).isGuest).toBe(true);
+      expect(app.stored).not.toContain(me.id);
+      expect(app.disk.photos.size).toBe(0);
+    },
+  );
 });
 
 describe('a guest who signs in', () => {

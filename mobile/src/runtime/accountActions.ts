@@ -9,7 +9,7 @@ import { askToConfirm } from './screen';
 import {
   changeSession,
   currentAccount,
-  eraseFromDevice,
+  finishErasing,
   forgetAccount,
   forgetDeletedAccount,
 } from './session';
@@ -38,10 +38,10 @@ export async function acceptSignIn({
     await endToken(device, { token, discardedKeys: [] });
     return false;
   }
-  await changeSession({ token, profile, hasSeenWelcome: true });
+  const idsToErase = last && last.id !== profile.id ? [...others, last.id] : others;
+  await changeSession({ token, profile, hasSeenWelcome: true, idsToErase });
   if (lastToken) await endToken(device, { token: lastToken, discardedKeys: [] });
-  const replaced = new Set(last && last.id !== profile.id ? [...others, last.id] : others);
-  await Promise.allSettled([...replaced].map((id) => eraseFromDevice(device, id)));
+  await finishErasing().catch(() => undefined);
   return true;
 }
 

@@ -46,7 +46,10 @@ export async function openStoredAccount(device: AppDevice): Promise<Account> {
   const { account } = accountStore.getState();
   if (account) return account;
   useSession.setState(stored ?? useSession.getInitialState());
-  return openAccount(device, useSession.getState());
+  const opened = openAccount(device, useSession.getState());
+  // The app may have been killed during a sign-out. If this fails, the next start tries again.
+  await finishErasing().catch(() => undefined);
+  return opened;
 }
 
 /**
@@ -77,18 +80,26 @@ export function updateOwnProfile(changes: Partial<Profile> & Pick<Profile, 'id'>
   if (profile?.id === changes.id) void changeSession({ profile: { ...profile, ...changes } });
 }
 
-/** Removes what a closed account has left on the device. Its saved copies went when it closed. */
-export async function eraseFromDevice(device: AppDevice, profileId: string): Promise<void> {
-  await Promise.all([eraseAccount(device, profileId), device.notifier?.dismissAll()]);
-  await device.clearImageCache();
+/** Removes all that the session's `idsToErase` have left on the device. */
+export async function finishErasing(): Promise<void> {
+  const { idsToErase } = useSession.getState();
+  if (!idsToErase?.length) return;
+  const { device, savedCopies } = currentAccount();
+  for (const profileId of idsToErase) await eraseAccount(device, profileId);
+  await Promise.all([
+    savedCopies.removeOtherAccounts(),
+    device.notifier?.dismissAll(),
+    device.clearImageCache(),
+  ]);
+  await changeSession({ idsToErase: [] });
 }
 
 /** Closes the account, removes all that the device has of it, and then shows `message`. */
 export async function forgetAccount(account: Account, message: string): Promise<void> {
   if (account !== currentAccount()) return;
   useSignInGate.setState(useSignInGate.getInitialState());
-  await changeSession({ profile: null, token: null });
-  await eraseFromDevice(account.device, account.id).then(
+  await changeSession({ profile: null, token: null, idsToErase: [account.id] });
+  await finishErasing().then(
     () => showToast(message),
     () =>
       showToast(

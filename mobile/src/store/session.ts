@@ -6,6 +6,8 @@ export interface Session {
   profile: Profile | null;
   token: string | null;
   hasSeenWelcome: boolean;
+  /** Accounts that have left the device, until all that it had of them is gone. */
+  idsToErase?: string[];
 }
 
 /** Change it through `changeSession`, which also stores it and opens the right account. */

@@ -23,6 +23,7 @@ class PhoneSocket extends WebSocket {
  * runs at a time, and it quits when its test ends.
  */
 export class TestApp extends Phone {
+  readonly process = new Process(this.disk, this.clock);
   readonly largeFiles = new Disk();
   readonly notifier = new TestNotifier();
   readonly device: AppDevice;
@@ -30,7 +31,7 @@ export class TestApp extends Phone {
 
   constructor(serverOrigin: string) {
     super(serverOrigin);
-    const { storage, photos, clock } = new Process(this.disk, this.clock);
+    const { storage, photos, clock } = this.process;
     this.device = {
       serverOrigin,
       storage,
