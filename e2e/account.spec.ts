@@ -10,6 +10,7 @@ import {
   draftPost,
   expect,
   fillStream,
+  postText,
   publish,
   scrollBy,
   sightingsOnScreen,
@@ -37,7 +38,8 @@ test('after using every screen and signing out, nothing of the account is left',
   });
   const quill = await product.signIn('Quill', { sub: 'sample-explorer', role: 'moderator' });
   const other = await product.signIn('Sample author');
-  const newt = await publish(quill, { text: 'My secret newt' }, 1);
+  const [{ id: speciesTagId }] = (await quill.get('/species?q=Mallard')).body.species;
+  const newt = await publish(quill, { text: 'My secret newt', speciesTagId }, 1);
   await other.post('/comments', { postId: newt.id, text: 'A secret reply' });
   const page = await openPhone('newcomer');
   const back = () => button(page, 'Back').click();
@@ -46,12 +48,17 @@ test('after using every screen and signing out, nothing of the account is left',
   await page.getByRole('link', { name: /^Pond walk/ }).click();
   await button(page, 'Mark as taken').click();
   await button(page, /Mallard/).click();
+  await card(page, 'My secret newt').getByText('Quill').click();
+  await expect(page.getByRole('heading', { name: 'Quill' })).toBeVisible();
+  await back();
   await expect(page).toHaveURL(/sightings/);
   await back();
   await button(page, 'Start').click();
   await page.getByRole('link', { name: 'Details and directions' }).click();
   await back();
+  await button(page, 'Next').click();
   await button(page, 'Leave Guided Mode').click();
+  await expect(button(page, 'Resume')).toBeVisible();
   await back();
   await button(page, 'Filters').click();
   await page.getByText('Paddling').click();
@@ -63,6 +70,8 @@ test('after using every screen and signing out, nothing of the account is left',
   await draftPost(page, 'A secret draft', [await makePhoto()]);
   await button(page, 'Close').click();
   await tab(page, 'Questions').click();
+  await button(page, 'Search').click();
+  await page.getByRole('textbox', { name: 'Search posts and species' }).fill('secret words');
   await button(page, 'Replies, 1 unread').click();
   await page.getByRole('link', { name: /A secret reply/ }).click();
   await commentBox(page).fill('A secret comment');
@@ -74,6 +83,14 @@ test('after using every screen and signing out, nothing of the account is left',
 
   await tab(page, /^Profile/).click();
   await tab(page, 'My posts').click();
+  await button(page, 'My year: 1 species').click();
+  await expect(page.getByRole('link', { name: /^Mallard, first seen/ })).toBeVisible();
+  await back();
+  await page.route('**/posts', (route) => route.abort());
+  await button(page, 'Post menu').click();
+  await button(page, 'Edit post').click();
+  await postText(page).fill('A secret edit');
+  await button(page, 'Save').click();
   await button(page, 'Edit profile').click();
   await button(page, 'Use my photo').click();
   await choosePhotos(page, [await makePhoto()]);
@@ -90,7 +107,18 @@ test('after using every screen and signing out, nothing of the account is left',
 
   const { token } = await page.evaluate(() => JSON.parse(localStorage.session).state);
   const photoName = '\\d{13}-[\\w-]{10}\\.jpg';
-  const traces = [quill.id, 'Quill', 'secret', 'Remove filter', '1 unread', photoName];
+  const traces = [
+    quill.id,
+    'Quill',
+    'secret',
+    'Remove filter',
+    '1 unread',
+    '/walks',
+    'year-list',
+    'secret edit',
+    'secret words',
+    photoName,
+  ];
   const tracesFound = async () => {
     const everything = await everythingOn(page);
     return traces.filter((trace) => new RegExp(trace).test(everything));
