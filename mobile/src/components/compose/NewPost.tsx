@@ -60,7 +60,7 @@ export function NewPost(subject: PostSubject): ReactElement {
       action="Post"
       onSubmit={post}
       onLeave={leave}
-      notice={
+      banner={
         offeredOuting && (
           <Banner
             glyph={MapPin}

@@ -21,7 +21,7 @@ interface WritingFormProps {
   /** Gives false when the person turns back, and rejects when the writing cannot be queued. */
   onSubmit: () => Promise<boolean>;
   onLeave: () => Promise<void>;
-  notice?: ReactNode;
+  banner?: ReactNode;
   /** The choices below the text. */
   children: ReactNode;
 }
@@ -40,7 +40,7 @@ export function WritingForm({
   action,
   onSubmit,
   onLeave,
-  notice,
+  banner,
   children,
 }: WritingFormProps): ReactElement {
   const [stage, setStage] = useState<'writing' | 'refused' | 'saving'>('writing');
@@ -103,7 +103,7 @@ export function WritingForm({
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           contentContainerClassName="gap-4 px-4 pb-6 pt-1"
         >
-          {notice}
+          {banner}
           <PhotoSourceButtons picker={picker} />
           <PhotoMessages picker={picker} />
           <PhotoTray photos={photos} picker={picker} change={change} />
