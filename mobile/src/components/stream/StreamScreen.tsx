@@ -82,7 +82,8 @@ export function StreamScreen(): ReactElement {
   if (!visited.includes(filter)) setVisited([...visited, filter]);
 
   // A post just written is shown to its author, whichever filter they wrote it from.
-  const newestWrittenAt = usePendingPosts()[0]?.item.createdAt ?? 0;
+  const newestWrittenAt =
+    usePendingPosts().find(({ item }) => !item.isPublished)?.item.createdAt ?? 0;
   const [seenWrittenAt, setSeenWrittenAt] = useState(newestWrittenAt);
   if (newestWrittenAt > seenWrittenAt) {
     setSeenWrittenAt(newestWrittenAt);
