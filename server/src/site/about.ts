@@ -1,4 +1,10 @@
-import { APP_NAME, AUTHOR_PAGES, LIMITS, SERVER_PAGES } from '@nature-guide/contract';
+import {
+  APP_NAME,
+  AUTHOR_PAGES,
+  EATING_CAUTION,
+  LIMITS,
+  SERVER_PAGES,
+} from '@nature-guide/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../config/settings';
 import { html, type Markup } from './markup';
@@ -46,7 +52,7 @@ function rules({ region }: Settings): Markup[] {
     ),
     section(
       'Keep people safe',
-      'Do not encourage trespassing or dangerous shortcuts. Never eat or touch anything on the strength of a name given here.',
+      `Do not encourage trespassing or dangerous shortcuts. ${EATING_CAUTION} Never eat or touch anything on the strength of a name, even a naturalist’s.`,
     ),
     section(
       'Post what is yours',

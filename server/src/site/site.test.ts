@@ -128,6 +128,7 @@ describe('a shared link', () => {
 
 describe("the server's own pages", () => {
   it('give the rules, the privacy terms and a contact', async () => {
+    expect((await open(SERVER_PAGES.rules)).body).toContain('makes anything safe to eat');
     for (const path of Object.values(SERVER_PAGES)) expect((await open(path)).status).toBe(200);
     for (const path of [SERVER_PAGES.contact, SERVER_PAGES.childSafety]) {
       expect((await open(path)).body).toContain('mailto:hello@example.org');
