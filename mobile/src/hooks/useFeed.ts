@@ -1,13 +1,10 @@
 import type { FeedScope } from '@nature-guide/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { appendPage, applyToFeed, revealNewPosts, type Feed } from '@/lib/live/feed';
-import { feedQuery, fetchFeedPage, isSavedFeed, saveFeed } from '@/runtime/feeds';
+import { feedQuery, fetchFeedPage } from '@/runtime/feeds';
 import { useAccount } from './useAccount';
 import { useNextPage, type NextPage } from './useNextPage';
-
-const SAVE_DELAY_MS = 1000;
 
 interface FeedState {
   feed: Feed | undefined;
@@ -22,14 +19,6 @@ export function useFeed(scope: FeedScope, keepsPlace: () => boolean): FeedState 
   const queryKey = queryKeys.feed(scope);
   const view = account.liveCache.viewOf(scope);
   const { data: feed, error, refetch } = useQuery(feedQuery(account, scope, keepsPlace));
-
-  const { filter } = scope;
-  const isSaved = isSavedFeed(scope);
-  useEffect(() => {
-    if (!isSaved || !feed) return;
-    const timer = setTimeout(() => saveFeed(account, { filter }), SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [account, isSaved, feed, filter]);
 
   return {
     feed,

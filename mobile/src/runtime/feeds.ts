@@ -1,17 +1,18 @@
 import { LIMITS, type FeedPage, type FeedScope } from '@nature-guide/contract';
-import type { FetchQueryOptions, Query } from '@tanstack/react-query';
-import { queryKeys } from '@/lib/api/queryKeys';
+import { partialMatchKey, type FetchQueryOptions, type Query } from '@tanstack/react-query';
+import { queryKeys, scopeOfFeedKey } from '@/lib/api/queryKeys';
 import { applyToFeed, catchUp, partToSave, type Feed } from '@/lib/live/feed';
 import type { Account } from './account';
 
 const STREAM: FeedScope = { filter: 'all' };
 const SAVED_FILTERS = ['all', 'questions', 'naturalists', 'mine'];
 const SAVED_LENGTH = 80_000;
+const SAVE_DELAY_MS = 1000;
 const SEARCH_KEPT_MS = 10_000;
 
 const trimFeed = (feed: Feed): Feed => partToSave(feed, SAVED_LENGTH);
 
-export function isSavedFeed({ filter, ...narrowing }: FeedScope): boolean {
+function isSavedFeed({ filter, ...narrowing }: FeedScope): boolean {
   return SAVED_FILTERS.includes(filter) && !Object.values(narrowing).some(Boolean);
 }
 
@@ -19,8 +20,23 @@ function findFeedQuery({ queryClient }: Account, scope: FeedScope): Query | unde
   return queryClient.getQueryCache().find({ queryKey: queryKeys.feed(scope) });
 }
 
-export function saveFeed(account: Account, scope: FeedScope): Promise<void> {
-  return account.savedCopies.saveQuery(findFeedQuery(account, scope), trimFeed);
+/**
+ * Saves feeds as they change, on screen or not, until the result is called. So what was hidden or
+ * made private does not come back at a start with no signal.
+ */
+export function keepFeedsSaved({ queryClient, savedCopies, device }: Account): () => void {
+  const changed = new Set<Query>();
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || !['setState', 'success'].includes(event.action.type)) return;
+    const { query } = event;
+    const isFeed = partialMatchKey(query.queryKey, queryKeys.allFeeds);
+    if (!isFeed || changed.has(query) || !isSavedFeed(scopeOfFeedKey(query.queryKey))) return;
+    changed.add(query);
+    device.clock.after(SAVE_DELAY_MS, () => {
+      changed.delete(query);
+      void savedCopies.saveQuery(query, trimFeed);
+    });
+  });
 }
 
 export async function fetchFeedPage(
@@ -75,9 +91,10 @@ export function feedQuery(
  * on the device even if its tab is first opened with no signal.
  */
 export function prefetchStream(account: Account): void {
+  const stream = findFeedQuery(account, STREAM);
   // Just after a sign-in this is the guest's copy, which serves if the signal goes now.
-  void saveFeed(account, STREAM);
+  void account.savedCopies.saveQuery(stream, trimFeed);
   // A stream that is on screen fetches for itself, and keeps its reader's place.
-  if (findFeedQuery(account, STREAM)?.isActive()) return;
+  if (stream?.isActive()) return;
   void account.queryClient.prefetchQuery(feedQuery(account, STREAM));
 }

@@ -4,7 +4,7 @@ import { useConnectivity } from '@/store/connectivity';
 import { useSession } from '@/store/session';
 import { afterTouch } from '@/utils/touch';
 import type { Account } from './account';
-import { prefetchStream } from './feeds';
+import { keepFeedsSaved, prefetchStream } from './feeds';
 import { handleEvent } from './liveEvents';
 import { currentAccount, handleRefusedToken } from './session';
 
@@ -28,6 +28,7 @@ function listen(account: Account, token: string | null): () => void {
 export function followServer(): () => void {
   let followed: { account: Account; token: string | null; shouldListen: boolean } | undefined;
   let stopListening: (() => void) | undefined;
+  let stopSaving: (() => void) | undefined;
 
   function update(): void {
     const { isOnline, isForeground } = useConnectivity.getState();
@@ -37,7 +38,11 @@ export function followServer(): () => void {
     // A new socket on each return to the foreground: iOS can take an hour to report a dead one.
     followed = { account, token, shouldListen: isOnline && isForeground };
     if (shallow(before, followed)) return;
-    if (account !== before?.account) prefetchStream(account);
+    if (account !== before?.account) {
+      stopSaving?.();
+      stopSaving = keepFeedsSaved(account);
+      prefetchStream(account);
+    }
     stopListening?.();
     stopListening = followed.shouldListen ? listen(account, token) : undefined;
   }
@@ -47,5 +52,6 @@ export function followServer(): () => void {
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();
     stopListening?.();
+    stopSaving?.();
   };
 }

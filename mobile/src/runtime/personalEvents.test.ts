@@ -3,7 +3,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { withRealServer } from '@/lib/outbox/testing/server';
 import { useSession } from '@/store/session';
-import { judge, post, publishCatalog, suspend } from '../../../server/src/testing/actions';
+import { edit, judge, post, publishCatalog, suspend } from '../../../server/src/testing/actions';
 import { acceptSignIn } from './accountActions';
 import { feedQuery } from './feeds';
 import { TestApp } from './testing/app';
@@ -54,6 +54,22 @@ describe('an open app', () => {
 
     await me.post('/taken', { outingId });
     await app.until(() => expect(taken()).toMatchObject([{ outing: { id: outingId } }]));
+  });
+
+  it('takes a place that turns private out of its saved stream, though that is not on screen', async () => {
+    const [author, { outingId }] = [await signIn(), await publishCatalog(server)];
+    const app = await startSignedIn(await signIn());
+    await app.untilLive();
+    const isPlaceSaved = async () => {
+      await app.wait(1);
+      return app.stored.includes(outingId);
+    };
+    const nest = await post(author, { outingId });
+    await app.until(async () => expect(await isPlaceSaved()).toBe(true));
+
+    await edit(author, nest, { hidePlace: true });
+    await app.until(async () => expect(await isPlaceSaved()).toBe(false));
+    expect(app.stored).toContain(nest.id);
   });
 
   it('learns of a suspension that came while it was closed', async () => {
