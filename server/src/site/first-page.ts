@@ -159,7 +159,7 @@ export function outingPage(outing: Outing, { distanceUnit }: Region): Markup {
         <div class="cover">${pictures('aspect-ratio: 16 / 9; border-radius: 12px', cover)}</div>
         <div>
           <h2>${outing.title}</h2>
-          <p class="small faded">By ${outing.authorName}</p>
+          <p class="small faded">By ${shownName({ displayName: outing.authorName })}</p>
         </div>
         <p class="row facts small figure">
           ${facts.map(

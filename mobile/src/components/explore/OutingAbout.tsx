@@ -1,4 +1,10 @@
-import { distanceText, durationText, type Outing, type TakenOuting } from '@nature-guide/contract';
+import {
+  distanceText,
+  durationText,
+  shownName,
+  type Outing,
+  type TakenOuting,
+} from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -55,7 +61,7 @@ export function OutingAbout({
           </AppText>
           <View className="flex-row flex-wrap items-center gap-2">
             <AppText kind="small" tone="faded" className="shrink">
-              By {outing.authorName}
+              By {shownName({ displayName: outing.authorName })}
             </AppText>
             {record && (
               <Badge glyph={Check} tone="river" label={`Taken ${counted(record.count, 'time')}`} />
