@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { toEditable } from '@/lib/outbox/edits';
 import { withRealServer } from '@/lib/outbox/testing/server';
+import { Account } from './account';
 import { acceptSignIn } from './accountActions';
 import { feedQuery } from './feeds';
 import { WritingApp } from './testing/writingApp';
+import { openEdit } from './writing';
 
 const { server, signIn } = withRealServer();
 const KEY = { 'idempotency-key': 'A' };
@@ -30,6 +32,18 @@ describe('the copy that an edit begins from', () => {
     await app.type(editable(), 'A nest');
     await app.save('A');
     expect(await me.texts()).toEqual(['A nest']);
+  });
+
+  it('is the edit that another tab has just queued', async () => {
+    const { me, app, read, editable } = await readThenSignIn();
+    await read();
+    app.setOnline(false);
+    const otherTab = new Account(app.device, { id: me.id, token: null });
+    const content = { ...editable().content, text: 'A nest' };
+    await otherTab.outbox.saveEdit({ ...editable(), content });
+    await otherTab.close();
+    await openEdit(app.account, editable());
+    expect(await app.draftOf('A')).toBe('A nest');
   });
 
   it('does not make public a place that was made private since, until its author does', async () => {

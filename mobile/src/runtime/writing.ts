@@ -54,9 +54,13 @@ export async function changeDraft<Written extends Writing>(
   await replaceDraft(writer, name, isSameContent(content, blank) ? null : next);
 }
 
-/** Begins an edit, or finds the unfinished one. The item is not sent until that is saved or closed. */
-export async function openEdit(writer: Writer, item: WrittenItem): Promise<void> {
+/**
+ * Finds the unfinished edit, or begins one from the last that was saved. The item is not sent until
+ * that is saved or closed.
+ */
+export async function openEdit(writer: Writer, shown: WrittenItem): Promise<void> {
   const { drafts, outbox } = writer;
+  const item = (await outbox.findQueued(shown.key)) ?? shown;
   const name = editDraftName(item.key);
   await drafts.load(name);
   if (drafts.get(name)?.value) return;

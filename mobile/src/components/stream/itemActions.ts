@@ -71,11 +71,9 @@ export function canRemove({ id, queryClient }: Account, item: MenuItem): boolean
   return queryClient.getQueryData<Post | null>(queryKeys.post(item.postId))?.profileId === id;
 }
 
-/** Goes on from an edit that is still in the queue, if there is one. */
 export function editItem(item: MenuItem): void {
   closeItemMenu();
-  const queued = findWritten(currentAccount().pending.getState().pending, item.submissionKey);
-  const editable = queued?.item ?? toEditable(item);
+  const editable = toEditable(item);
   if (editable) void startEditing(editable, 'postId' in item ? undefined : item.id);
   else showToast(`Your ${kindOf(item)} needs a moment of signal first. Try again then.`, 'info');
 }

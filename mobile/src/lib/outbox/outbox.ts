@@ -115,6 +115,13 @@ export class Outbox {
     await this.sender?.queue.refresh();
   }
 
+  /** What is queued under this key now, by any tab. */
+  async findQueued(key: string): Promise<WrittenItem | undefined> {
+    await this.refresh();
+    const item = this.sender?.queue.get(key);
+    return item && isWritten(item) ? item : undefined;
+  }
+
   setLiked(postId: string, liked: boolean): void {
     const stamp = { ...this.stamp(likeKey(postId)), edition: this.taps.next() };
     this.sender?.queue.put({ kind: 'like', ...stamp, postId, liked });
