@@ -20,16 +20,25 @@ export function usePost(postId: string): UseQueryResult<LivePost | null> {
   const account = useAccount();
   const { liveCache, queryClient } = account;
   const queryKey = queryKeys.post(postId);
+  function showFeedCopy(): void {
+    const [copy] = liveCache.copiesInFeeds(postId);
+    if (copy && queryClient.getQueryData(queryKey) === undefined)
+      queryClient.setQueryData(queryKey, copy);
+  }
   return useQuery({
     queryKey,
     queryFn: () => {
-      const [copy] = liveCache.copiesInFeeds(postId);
-      if (copy && queryClient.getQueryData(queryKey) === undefined)
-        queryClient.setQueryData(queryKey, copy);
-      return liveCache.fetchAndReplay(
-        () => fetchPost(account, postId),
-        (post, change) => post && applyToPost(post, change),
-      );
+      showFeedCopy();
+      return liveCache
+        .fetchAndReplay(
+          () => fetchPost(account, postId),
+          (post, change) => post && applyToPost(post, change),
+        )
+        .catch((error: unknown) => {
+          // When the app starts on this page, the saved stream has been read only since.
+          showFeedCopy();
+          throw error;
+        });
     },
     refetchOnMount: 'always',
   });
