@@ -153,6 +153,7 @@ test('the composer dates a sighting by its photo, makes its offers, and asks for
   await expect(page.getByRole('switch', { name: /Always on for the Barred Owl/ })).toBeDisabled();
   await button(page, 'Post').click();
   await page.getByRole('textbox', { name: 'Display name' }).fill('Rin');
+  await expectAccessible(page);
   await button(page, 'Save and send').click();
   await expect
     .poll(() => postsOf(rin))

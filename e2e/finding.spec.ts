@@ -29,9 +29,11 @@ test('a search leads to a species, its outing, a post of it and the year list', 
   await button(phone, 'Search').click();
   await phone.keyboard.type('ducks');
   await expect(posts).toHaveText([/A duck on the ice/]);
+  await expectAccessible(phone);
   await card(phone, 'A duck').getByText('Sample walker').click();
   await expect(heading('Sample walker')).toBeVisible();
   await expect(posts).toHaveText([/Otters/, /A duck/]);
+  await expectAccessible(phone);
   await button(phone, 'Back').click();
 
   await button(phone, 'Species: Mallard').click();
@@ -60,6 +62,7 @@ test('a search leads to a species, its outing, a post of it and the year list', 
   await tab(phone, 'My posts').click();
   await button(phone, 'My year: 1 species').click();
   await expect(heading('Birds · 1')).toBeVisible();
+  await expectAccessible(phone);
   await phone.getByRole('link', { name: /^Mallard, first seen/ }).click();
   await expect(card(phone, 'A pair by the reeds.')).toBeVisible();
 });

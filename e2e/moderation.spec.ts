@@ -135,6 +135,7 @@ test('a hidden post leaves open screens, its author is told why, and Dismiss bri
   await tab(author, 'Stream, 1 unread').click();
   await button(author, 'Replies, 1 unread').click();
   await expect(author.getByRole('link', { name: /Your post was restored.*ducks/ })).toBeVisible();
+  await expectAccessible(author);
   await button(author, 'Back').click();
   await expect(button(author, 'Replies')).toBeVisible();
 });
@@ -154,6 +155,7 @@ test("a moderator hides a reported comment and restores it, and the post's autho
   await expect(card(page, 'Take it home')).toContainText(/Comment.*Unsafe.*1 report /);
   await page.getByRole('link', { name: 'Open the post' }).click();
   await expect(card(page, 'My newt')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Back').click();
   await button(page, 'Hide').click();
   await expect(page.getByText('Nothing to review')).toBeVisible();

@@ -6,6 +6,7 @@ import {
   choosePhotos,
   commentBox,
   expect,
+  expectAccessible,
   fillStream,
   publish,
   scrollBy,
@@ -124,6 +125,7 @@ test('a wrong answer about a mushroom is corrected and agreed on, and each step 
   await button(asker, 'Add photos').click();
   await choosePhotos(asker, [await makePhoto({ width: 600, height: 300 })]);
   await expect(asker.getByText('1 of 2')).toBeVisible();
+  await expectAccessible(asker);
   await comment(asker, 'Here are the gills.');
   await expect(button(card(third, 'Here are the gills.'), /^Photo/)).toHaveCount(1);
 

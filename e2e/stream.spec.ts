@@ -134,6 +134,28 @@ test('an author deletes a comment and a post, and both leave another’s open sc
   expect(await reader.content()).not.toContain('Otters');
 });
 
+/** Presses a control, whose toast may lie over no control or post, and move none. */
+async function expectToastOutOfTheWay(page, control, message) {
+  const places = () =>
+    page
+      .locator('button, [role=tab], [role=article]')
+      .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
+  await waitUntilLive(page);
+  await expect(control).toBeVisible();
+  const before = await places();
+  await control.click();
+  const toast = page.getByRole('alert').filter({ hasText: message });
+  await expect(toast.locator('..')).toHaveCSS('opacity', '1');
+  const { x, y, width, height } = await toast.boundingBox();
+  expect(await places()).toEqual(before);
+  expect(
+    before.filter(
+      ({ left, right, top, bottom }) =>
+        left < x + width && right > x && top < y + height && bottom > y,
+    ),
+  ).toEqual([]);
+}
+
 test('Share hands over text and a link, or copies the link where there is no share sheet', async ({
   product,
   openPhone,
@@ -142,9 +164,16 @@ test('Share hands over text and a link, or copies the link where there is no sha
   const url = `${product.url}/post/${id}`;
   const phone = await openPhone('guest', { permissions: ['clipboard-read', 'clipboard-write'] });
   await phone.evaluate(() => (navigator.share = undefined));
-  await button(phone, 'Share').click();
-  await expect(phone.getByText('Link copied')).toBeVisible();
+  await expectToastOutOfTheWay(phone, button(phone, 'Share'), 'Link copied');
   expect(await phone.evaluate(() => navigator.clipboard.readText())).toBe(url);
+
+  await phone.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new Error('Refused'));
+    document.execCommand = () => {
+      throw new Error('Refused');
+    };
+  });
+  await expectToastOutOfTheWay(phone, button(phone, 'Share'), `Copy this link: ${url}`);
 
   await phone.evaluate(() => void (navigator.share = async (data) => (window.shared = data)));
   await button(phone, 'Share').click();

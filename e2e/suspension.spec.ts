@@ -32,6 +32,8 @@ test("a moderator clears a spammer's 50 items in three taps, and undoes it", asy
 
   await button(card(page, 'Buy now').first(), 'Post menu').click();
   await button(page, 'Suspend Deals').click();
+  await expect(button(page, 'Suspend only')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Suspend and hide all they wrote').click();
 
   for (const phone of [page, reader]) {

@@ -2,7 +2,7 @@ import { PALETTES, type Palette } from '@nature-guide/contract/palette';
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-import { FONTS } from './src/theme/typography';
+import { FONTS, inRem, LINE_HEIGHTS } from './src/theme/typography';
 
 function asVariables(palette: Palette): Record<string, string> {
   const channels = (hex: string): string =>
@@ -46,15 +46,12 @@ export default {
       strong: [FONTS.strong, 'FrauncesStrong', 'Georgia', 'serif'],
       figure: [FONTS.figure, 'IBM Plex Mono', 'monospace'],
     },
-    fontSize: {
-      12: ['0.75rem', '1rem'],
-      14: ['0.875rem', '1.25rem'],
-      16: ['1rem', '1.4375rem'],
-      18: ['1.125rem', '1.625rem'],
-      20: ['1.25rem', '1.625rem'],
-      24: ['1.5rem', '1.875rem'],
-      30: ['1.875rem', '2.25rem'],
-    },
+    fontSize: Object.fromEntries(
+      Object.entries(LINE_HEIGHTS).map(([size, line]) => [
+        size,
+        [inRem(Number(size)), inRem(line)],
+      ]),
+    ),
     extend: {
       maxWidth: { column: '560px' },
       keyframes: {

@@ -10,10 +10,10 @@ const RULES = `
 header { display: flex; align-items: center; gap: 4px; min-height: 56px; padding: 4px 6px 0; }
 header a { display: grid; place-items: center; width: 44px; height: 44px; }
 header svg { width: 22px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; }
-h1 { font-size: 1.25rem; line-height: 1.625rem; font-weight: 600; }
+h1 { font-size: min(1.25rem, 26px); line-height: min(1.625rem, 33.8px); font-weight: 600; }
 h2 { font-size: 1.5rem; line-height: 1.875rem; font-weight: 600; margin-bottom: 4px; }
 b { font-weight: 600; }
-.name { padding: 16px 16px 12px; font-size: 1.875rem; line-height: 2.25rem; }
+.name { padding: 16px 16px 12px; font-size: min(1.875rem, 39px); line-height: min(2.25rem, 46.8px); }
 .words { white-space: pre-wrap; overflow: hidden; }
 .small { font-size: 0.875rem; line-height: 1.25rem; }
 .caption { font-size: 0.75rem; line-height: 1rem; }
@@ -29,7 +29,6 @@ b { font-weight: 600; }
 .byline { display: grid; grid-template-columns: 40px minmax(0, 1fr); align-items: center; gap: 12px; }
 .byline.small { grid-template-columns: 24px minmax(0, 1fr); gap: 8px; margin-bottom: 6px; }
 .byline .stack { gap: 1px; }
-.byline b:not(:last-child) { max-width: 59%; }
 .post .byline { min-height: 44px; margin: 0 36px -4px 0; }
 .avatar { aspect-ratio: 1; width: 100%; border-radius: 50%; background: var(--well); object-fit: cover; }
 .mark { flex: none; width: 14px; height: 14px; background: radial-gradient(circle, currentColor 3px, transparent 3.5px); }

@@ -41,42 +41,40 @@ export function CommentMarks({
   const invitation = post?.namingCount ? 'Name another' : 'Name the species';
   return (
     <ChipRow>
-      {children && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          className={mayAnswer ? 'basis-full' : 'grow-0'}
-          contentContainerClassName="gap-2"
-        >
-          {children}
-        </ScrollView>
-      )}
       {mayAnswer && (
         <SwitchRow
           title="This answers it"
           value={isAnswer}
           // On a question only an answer can name a species.
           onChange={(value) => change(() => ({ isAnswer: value, species: value ? species : null }))}
-          className="-mx-3 min-w-52 grow"
+          className="-mx-3 -my-1 min-w-52 grow"
         />
       )}
-      {mayName ? (
-        <Chip
-          glyph={Leaf}
-          tone="fern"
-          label={species?.commonName ?? invitation}
-          onPress={() => setIsPicking(true)}
-        />
-      ) : (
-        species && (
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        className="max-w-full grow-0"
+        contentContainerClassName="gap-2"
+      >
+        {children}
+        {mayName ? (
           <Chip
             glyph={Leaf}
-            label={`Take back ${species.commonName}`}
-            onPress={() => change(() => ({ species: null }))}
+            tone="fern"
+            label={species?.commonName ?? invitation}
+            onPress={() => setIsPicking(true)}
           />
-        )
-      )}
+        ) : (
+          species && (
+            <Chip
+              glyph={Leaf}
+              label={`Take back ${species.commonName}`}
+              onPress={() => change(() => ({ species: null }))}
+            />
+          )
+        )}
+      </ScrollView>
       {isPicking && (
         <SpeciesPicker
           selected={species}

@@ -12,7 +12,7 @@ export function DayInput({ day, latest, onChoose }: DayInputProps): ReactElement
       <AppText kind="smallLabel" tone="faded">
         Another day
       </AppText>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap justify-end gap-2">
         <input
           type="date"
           aria-label="Another day"
@@ -20,7 +20,7 @@ export function DayInput({ day, latest, onChoose }: DayInputProps): ReactElement
           max={latest}
           value={typed}
           onChange={({ target }) => setTyped(target.value)}
-          className="min-w-0 flex-1 rounded-card border border-line bg-paper px-3 font-text text-16 text-ink [color-scheme:light_dark]"
+          className="min-h-12 max-w-full grow rounded-card border border-line bg-paper px-3 font-text text-16 text-ink [color-scheme:light_dark]"
         />
         <Button
           label="Done"

@@ -21,7 +21,7 @@ const LEAVE_UNSAVED = {
 
 const START_OVER = {
   title: 'Clear this draft?',
-  message: 'Its words, photos and choices will be removed.',
+  message: 'Its words and photos go, and you start with a fresh page.',
   action: 'Clear',
 };
 
@@ -73,7 +73,7 @@ export function NewPost(subject: PostSubject): ReactElement {
     >
       <PostOptions content={content} change={change} />
       <AppText kind="caption" tone="faded">
-        Anyone can see this post. Photos lose their location data.
+        Anyone can see this post. We remove each photo’s location.
       </AppText>
       {stored && (
         <Button weight="text" tone="faded" label="Clear draft" onPress={() => void startOver()} />

@@ -25,7 +25,7 @@ export function PhotoSourceButtons({ picker }: { picker: PhotoPicking }): ReactE
             glyph={glyph}
             disabled={picker.refused[source] || picker.busy}
             onPress={() => picker.pick(source)}
-            className="min-w-[48%] grow bg-paper"
+            className="min-w-[40%] grow bg-paper"
           />
         ))}
       </View>

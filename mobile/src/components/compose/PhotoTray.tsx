@@ -1,5 +1,4 @@
 import type { Photo } from '@nature-guide/contract';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -118,9 +117,8 @@ function Thumbnail({ photo, number, onDescribe, onRemove }: ThumbnailProps): Rea
         className="flex-1 overflow-hidden rounded-chip bg-well"
       >
         <PhotoPreview photo={photo} style={{ flex: 1 }} />
-        <View className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-0.5 bg-black/70 py-0.5">
-          {description ? <Icon glyph={Check} tone="white" size={12} /> : null}
-          <AppText kind="caption" tone="white" numberOfLines={1} className="shrink">
+        <View className="absolute inset-x-0 bottom-0 items-center bg-black/70 py-0.5">
+          <AppText kind="caption" tone="white" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {description ? 'Described' : 'Describe'}
           </AppText>
         </View>

@@ -78,7 +78,7 @@ export function SendStatus({ pending: { item, status }, postId }: SendStatusProp
       {status.state === 'refused' && <Reason refusal={status} />}
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         {!isStranded && (
-          <View role="status" className="shrink grow basis-40 items-start">
+          <View role="status" className="shrink grow basis-52 items-start">
             {needsAuthor(status) || status.state === 'signed_out' ? (
               <Action
                 label={sentence}

@@ -38,7 +38,7 @@ export function FilterSheet({
   }
   return (
     <Sheet title="Filter outings" onClose={onClose}>
-      <View className="gap-3 px-4">
+      <View className="gap-4 px-4">
         <ChipSection title="Time available">
           {DURATION_BUCKETS.map((bucket) => (
             <Chip
@@ -72,7 +72,7 @@ export function FilterSheet({
           ))}
         </ChipSection>
         <Section title="Species">
-          <Card className="mt-1">
+          <Card>
             <Row
               glyph={Leaf}
               tone="fern"
@@ -81,7 +81,7 @@ export function FilterSheet({
             />
           </Card>
         </Section>
-        <View className="mt-2 flex-row gap-2">
+        <View className="flex-row gap-2">
           <Button weight="outline" tone="faded" label="Reset" onPress={onClear} />
           <Button
             className="flex-1"

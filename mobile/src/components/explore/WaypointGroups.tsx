@@ -50,7 +50,7 @@ export function WaypointGroups({
         return (
           ofKind.length > 0 && (
             <Section key={kind} title={KIND_LOOKS[kind].heading}>
-              <Card className="mt-1">
+              <Card>
                 {ofKind.map((waypoint) => (
                   <WaypointRow
                     key={waypoint.id}

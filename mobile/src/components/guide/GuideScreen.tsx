@@ -13,7 +13,7 @@ import { RetiredBanner } from '@/components/explore/RetiredBanner';
 import { waypointMarks } from '@/components/map/marks';
 import { OutingMap } from '@/components/map/OutingMap';
 import { legPlaces, outingPlaces } from '@/components/map/scene';
-import { IconButton, AppText, TitleSlot, ToastStrip } from '@/components/ui';
+import { IconButton, AppText, TitleSlot, ToastStrip, Pinned } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useStoredWalk, useWalk } from '@/hooks/useWalk';
 import type { Walk } from '@/lib/guide/walk';
@@ -105,11 +105,13 @@ function Guide({ outing, walk }: { outing: Outing; walk: Walk }): ReactElement {
           <View className="flex-row items-center gap-2">
             <IconButton raised glyph={X} label="Leave Guided Mode" onPress={leave} />
             <TitleSlot>
-              <View className="min-h-11 justify-center rounded-full border border-line bg-paper px-4">
-                <AppText role="heading" kind="label" numberOfLines={1} className="text-center">
-                  {outing.title}
-                </AppText>
-              </View>
+              <Pinned>
+                <View className="min-h-11 justify-center rounded-full border border-line bg-paper px-4">
+                  <AppText role="heading" kind="label" numberOfLines={1} className="text-center">
+                    {outing.title}
+                  </AppText>
+                </View>
+              </Pinned>
             </TitleSlot>
             <IconButton
               raised
@@ -118,8 +120,10 @@ function Guide({ outing, walk }: { outing: Outing; walk: Walk }): ReactElement {
               onPress={() => shareOuting(outing, 'I am out on this outing')}
             />
           </View>
-          {outing.status === 'retired' && <RetiredBanner />}
-          {problem && <PositionBanner problem={problem} />}
+          <Pinned>
+            {outing.status === 'retired' && <RetiredBanner />}
+            {problem && <PositionBanner problem={problem} />}
+          </Pinned>
         </View>
         <View pointerEvents="box-none" className="items-end gap-2 px-4 pt-2">
           <ToastStrip className="pointer-events-none absolute left-4 right-17 top-2 rounded-card" />

@@ -3,7 +3,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, Row, Segments } from '@/components/ui';
+import { Card, Icon, Row, Segments, Pinned } from '@/components/ui';
 import { useQueueCounts } from '@/hooks/useModeration';
 import { openPage } from '@/lib/api/openPage';
 import { PeopleSearch } from './PeopleSearch';
@@ -41,7 +41,11 @@ export default function ModerationTools({ report }: { report?: string }): ReactE
       <View className="px-4 pb-3 pt-1">
         <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
-      {segment === 'open' && <ProposalsRow />}
+      {segment === 'open' && (
+        <Pinned>
+          <ProposalsRow />
+        </Pinned>
+      )}
       {segment === 'people' ? <PeopleSearch /> : <ReportedList key={segment} state={segment} />}
     </>
   );

@@ -29,7 +29,7 @@ export function PeopleSearch(): ReactElement {
           onChangeText={setSearch}
         />
         <AppText kind="small" tone="faded" className="px-1">
-          The switch gives the naturalist badge. Anyone who is suspended comes first.
+          The switch gives the naturalist badge.
         </AppText>
       </View>
       <QueryList

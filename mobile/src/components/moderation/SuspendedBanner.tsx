@@ -2,7 +2,7 @@ import { SERVER_PAGES, suspendedMessage } from '@nature-guide/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/ui';
+import { Banner, Pinned } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { openPage } from '@/lib/api/openPage';
 import { useSession } from '@/store/session';
@@ -14,12 +14,14 @@ export function SuspendedBanner(): ReactElement | null {
   if (!isSuspended) return null;
   return (
     <View className="px-4 pb-3">
-      <Banner
-        glyph={Ban}
-        tone="berry"
-        message={suspendedMessage(config?.contactEmail)}
-        action={{ label: 'Contact', onPress: () => openPage(SERVER_PAGES.contact) }}
-      />
+      <Pinned>
+        <Banner
+          glyph={Ban}
+          tone="berry"
+          message={suspendedMessage(config?.contactEmail)}
+          action={{ label: 'Contact', onPress: () => openPage(SERVER_PAGES.contact) }}
+        />
+      </Pinned>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { shownName, type Author } from '@nature-guide/contract';
+import type { Author } from '@nature-guide/contract';
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
@@ -7,7 +7,7 @@ import { Avatar } from '@/components/shared/Avatar';
 import { PostFeed } from '@/components/stream/PostFeed';
 import { AppText, EmptyState, Screen } from '@/components/ui';
 import { usePerson } from '@/hooks/usePerson';
-import { RoleBadge } from './ProfileHeader';
+import { PersonName } from './PersonName';
 
 const ROLE_NOTES = {
   explorer: 'Out exploring, like you.',
@@ -26,8 +26,8 @@ function PersonHeader({ person }: { person: Author }): ReactElement {
   return (
     <View className="flex-row items-center gap-3 px-4 pb-4 pt-1">
       <Avatar person={person} size={64} />
-      <View className="flex-1 items-start gap-1">
-        <RoleBadge role={person.role} />
+      <View className="flex-1 gap-1">
+        <PersonName person={person} />
         <AppText kind="small" tone="faded">
           {ROLE_NOTES[person.role]}
         </AppText>
@@ -39,7 +39,7 @@ function PersonHeader({ person }: { person: Author }): ReactElement {
 export function PersonScreen({ profileId }: { profileId: string }): ReactElement {
   const { person, isGone } = usePerson(profileId);
   return (
-    <Screen title={person && !isGone ? shownName(person) : 'Posts'}>
+    <Screen title="Posts">
       {isGone ? (
         <EmptyState title="This page is no longer available" {...BACK_TO_STREAM} />
       ) : (

@@ -11,7 +11,7 @@ import { QueueBanner } from '@/components/moderation/QueueBanner';
 import { SuspendedBanner } from '@/components/moderation/SuspendedBanner';
 import { YearListLink } from '@/components/species/YearScreen';
 import { PostFeed } from '@/components/stream/PostFeed';
-import { IconButton, Segments, TabScreen, type EmptyStateProps } from '@/components/ui';
+import { IconButton, Segments, TabScreen, type EmptyStateProps, Pinned } from '@/components/ui';
 import { useSession } from '@/store/session';
 import { GuestInvitation } from './GuestInvitation';
 import { ProfileHeader } from './ProfileHeader';
@@ -64,11 +64,13 @@ function OwnProfile({ profile }: { profile: Profile }): ReactElement {
   const isSignedIn = useSession(({ token }) => token !== null);
   return (
     <>
-      <View className="px-4 pb-4">
-        <ProfileHeader profile={profile} />
-      </View>
-      <SuspendedBanner />
-      <QueueBanner />
+      <Pinned>
+        <View className="px-4 pb-4">
+          <ProfileHeader profile={profile} />
+        </View>
+        <SuspendedBanner />
+        <QueueBanner />
+      </Pinned>
       {isSignedIn ? <ProfileTabs /> : <SignInNeeded subject="your outings, posts and likes" />}
     </>
   );

@@ -50,7 +50,7 @@ function LinkRow({ page, ...row }: { page: string; glyph: Glyph; title: string }
 function ProfileId({ id }: { id: string }): ReactElement {
   const copy = async (): Promise<void> => {
     if (await setStringAsync(id)) showToast('Profile ID copied');
-    else showToast('Could not copy. Select the ID instead.', 'problem');
+    else showToast('That did not copy. Try selecting the ID.', 'problem');
   };
   return (
     <View className="flex-row items-center gap-3 py-2 pl-3">
@@ -69,7 +69,7 @@ function ProfileId({ id }: { id: string }): ReactElement {
 const DELETION_QUESTION = {
   title: 'Delete your account?',
   message:
-    'Your profile, posts, photos, comments, likes, taken marks and draft outings are removed for good. Outings that you published are retired, without your name and photos. This cannot be undone.',
+    'Your profile, posts, photos, comments, likes, list of outings and draft outings go for good. Outings that you published are retired, without your name and photos. This cannot be undone.',
   action: 'Delete my account',
 };
 

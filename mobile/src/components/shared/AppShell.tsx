@@ -17,7 +17,7 @@ import { AccountScope } from './AccountScope';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { OfflinePrefetch } from './OfflinePrefetch';
 import { PhotoViewer } from './PhotoViewer';
-import { ToastHost } from './ToastHost';
+import { ToastTimer } from './ToastTimer';
 
 // The web stack takes a covered screen out of the layout, which loses a list's place, unless the
 // screen above is transparent. So all are, and StackLayer hides the covered ones instead.
@@ -95,7 +95,7 @@ function App({ children }: AppShellProps): ReactElement {
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="compose" options={{ animation: 'slide_from_bottom' }} />
           </Stack>
-          <ToastHost />
+          <ToastTimer />
         </View>
       </View>
       <SkipWelcome />

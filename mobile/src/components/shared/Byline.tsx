@@ -8,8 +8,20 @@ import { useNow } from '@/hooks/useNow';
 import { timeAgo } from '@/utils/wording';
 import { Avatar } from './Avatar';
 
-export function NaturalistBadge(): ReactElement {
-  return <Badge glyph={BadgeCheck} label="Naturalist" tone="fern" />;
+/** On every screen the badge follows the name, as its next word would. */
+export function WithBadge({
+  person,
+  children,
+}: {
+  person: Pick<Author, 'role'>;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      {children}
+      {person.role === 'naturalist' && <Badge glyph={BadgeCheck} label="Naturalist" tone="fern" />}
+    </View>
+  );
 }
 
 interface BylineProps {
@@ -45,17 +57,16 @@ export function Byline({
   const nameTap = useDeliberateTap(openPerson);
   const words = (
     <>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <WithBadge person={author}>
         <AppText
           kind={compact ? 'smallLabel' : 'label'}
           numberOfLines={1}
-          className={author.role === 'naturalist' ? 'max-w-[59%]' : 'max-w-full'}
+          className="max-w-full"
           {...nameTap}
         >
           {shownName(author)}
         </AppText>
-        {author.role === 'naturalist' && <NaturalistBadge />}
-      </View>
+      </WithBadge>
       <View className="flex-row flex-wrap items-center gap-x-2">
         {details ? (
           <AppText kind="smallFigure" tone="faded" className="max-w-full">

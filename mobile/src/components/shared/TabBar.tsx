@@ -52,7 +52,6 @@ function Tabs({ state, navigation }: BottomTabBarProps): ReactElement {
               kind="captionLabel"
               tone={isChosen ? 'fern' : 'faded'}
               maxFontSizeMultiplier={1.3}
-              className="web:text-[length:min(0.75rem,16px)] web:leading-[1.35]"
             >
               {label}
             </AppText>
@@ -82,12 +81,7 @@ export function TabBar(bar: BottomTabBarProps): ReactElement {
         className="ml-1 min-h-11 flex-row items-center gap-1.5 rounded-full bg-fern px-4"
       >
         <Icon glyph={Camera} tone="onFill" />
-        <AppText
-          kind="label"
-          tone="onFill"
-          maxFontSizeMultiplier={1.15}
-          className="web:text-[length:min(1rem,18px)]"
-        >
+        <AppText kind="label" tone="onFill" maxFontSizeMultiplier={1.15}>
           Post
         </AppText>
       </Touchable>

@@ -11,7 +11,12 @@ export function LiveStatus(): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       {isLive && <View className="size-2 rounded-full bg-fern" />}
-      <AppText kind="smallFigure" tone="faded" numberOfLines={1} className="shrink">
+      <AppText
+        kind="smallFigure"
+        tone="faded"
+        numberOfLines={1}
+        className="shrink tracking-[-0.3px]"
+      >
         {[isLive && 'Live', config?.region.name].filter(Boolean).join(' · ') || ' '}
       </AppText>
     </View>

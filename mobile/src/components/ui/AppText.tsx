@@ -1,20 +1,28 @@
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { AccessibilityInfo, Text } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, Platform, Text } from 'react-native';
+import { inRem, LINE_HEIGHTS } from '@/theme/typography';
 
 const STYLES = {
-  display: 'font-strong text-30',
-  title: 'font-strong text-24',
-  heading: 'font-strong text-20',
-  subheading: 'font-strong text-18',
-  lead: 'font-text text-18',
-  body: 'font-text text-16',
-  label: 'font-strong text-16',
-  small: 'font-text text-14',
-  smallLabel: 'font-strong text-14',
-  caption: 'font-text text-12',
-  captionLabel: 'font-strong text-12',
-  figure: 'font-figure text-14',
-  smallFigure: 'font-figure text-12',
+  display: { classes: 'font-strong text-30', size: 30 },
+  title: { classes: 'font-strong text-24', size: 24 },
+  heading: { classes: 'font-strong text-20', size: 20 },
+  subheading: { classes: 'font-strong text-18', size: 18 },
+  lead: { classes: 'font-text text-18', size: 18 },
+  body: { classes: 'font-text text-16', size: 16 },
+  label: { classes: 'font-strong text-16', size: 16 },
+  small: { classes: 'font-text text-14', size: 14 },
+  smallLabel: { classes: 'font-strong text-14', size: 14 },
+  caption: { classes: 'font-text text-12', size: 12 },
+  captionLabel: { classes: 'font-strong text-12', size: 12 },
+  figure: { classes: 'font-figure text-14', size: 14 },
+  smallFigure: { classes: 'font-figure text-12', size: 12 },
 } as const;
 
 const TONES = {
@@ -42,6 +50,19 @@ function SpokenText(text: ComponentProps<typeof Text>): ReactElement {
   return <Text {...text} />;
 }
 
+const GrowthLimit = createContext<number | undefined>(undefined);
+
+/** Holds what never scrolls away. Its text grows less, which leaves large text room to be read. */
+export function Pinned({ children }: { children: ReactNode }): ReactElement {
+  return <GrowthLimit value={1.3}>{children}</GrowthLimit>;
+}
+
+/** A browser knows nothing of `maxFontSizeMultiplier`, so there it is said in CSS. */
+function limitedInCss(size: keyof typeof LINE_HEIGHTS, limit: number): object {
+  const limited = (points: number): string => `min(${inRem(points)}, ${points * limit}px)`;
+  return { fontSize: limited(size), lineHeight: limited(LINE_HEIGHTS[size]) };
+}
+
 /** The app's one text component. */
 export function AppText({
   kind = 'body',
@@ -50,5 +71,16 @@ export function AppText({
   ...text
 }: AppTextProps): ReactElement {
   const Shown = text.role === 'alert' ? SpokenText : Text;
-  return <Shown className={`${STYLES[kind]} ${TONES[tone]} ${className}`} {...text} />;
+  const { classes, size } = STYLES[kind];
+  const limit = text.maxFontSizeMultiplier ?? use(GrowthLimit);
+  return (
+    <Shown
+      className={`${classes} ${TONES[tone]} ${className}`}
+      maxFontSizeMultiplier={limit}
+      {...text}
+      {...(Platform.OS === 'web' && limit
+        ? { style: [limitedInCss(size, limit), text.style] }
+        : null)}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Touchable } from './Touchable';
-import { AppText, type TextTone } from './AppText';
+import { AppText, Pinned, type TextTone } from './AppText';
 
 interface BannerProps {
   glyph: Glyph;
@@ -23,9 +23,11 @@ export function Banner({ glyph, message, tone = 'amber', action }: BannerProps):
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} className="min-h-11 min-w-11 items-end justify-center">
-          <AppText kind="smallLabel" tone="fern">
-            {action.label}
-          </AppText>
+          <Pinned>
+            <AppText kind="smallLabel" tone="fern">
+              {action.label}
+            </AppText>
+          </Pinned>
         </Touchable>
       )}
     </View>

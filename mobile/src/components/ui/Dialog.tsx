@@ -31,12 +31,12 @@ export function Dialog({ onClose, children, ...headline }: DialogProps): ReactEl
       >
         <View
           pointerEvents="box-none"
-          className="flex-1 items-center justify-center px-6"
+          className="flex-1 items-center justify-center px-4"
           style={{ paddingTop: top + MARGIN, paddingBottom: bottom + MARGIN }}
         >
-          <Card className="max-h-full w-full max-w-[360px] overflow-hidden">
+          <Card className="max-h-full w-full max-w-[344px] overflow-hidden">
             {headline.glyph && <Contours />}
-            <FormScroll contentContainerClassName="gap-2 p-6 pb-4">
+            <FormScroll contentContainerClassName="gap-2 px-4 pb-3 pt-5">
               <View className="mb-2">
                 <Headline {...headline} />
               </View>

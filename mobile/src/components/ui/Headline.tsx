@@ -17,11 +17,16 @@ export function Headline({ glyph, tone, title, message }: HeadlineProps): ReactE
   return (
     <View className="items-center gap-2 self-stretch">
       {glyph && <IconDisc glyph={glyph} tone={tone} />}
-      <AppText role="heading" aria-level={2} kind="heading" className="mt-2 text-center">
+      <AppText
+        role="heading"
+        aria-level={2}
+        kind="heading"
+        className="mt-2 text-center web:text-balance"
+      >
         {title}
       </AppText>
       {message ? (
-        <AppText tone="faded" className="text-center">
+        <AppText tone="faded" className="text-center web:text-balance">
           {message}
         </AppText>
       ) : null}

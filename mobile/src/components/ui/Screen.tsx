@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 import { TitleSlot, ToastStrip } from './Toast';
 import { KeyboardAvoidingView } from './phoneViews';
 import { useSystemBack } from './useSystemBack';
-import { AppText } from './AppText';
+import { AppText, Pinned } from './AppText';
 
 interface TabScreenProps {
   title: string;
@@ -29,12 +29,14 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
       <Contours />
       <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
         <TitleSlot>
-          <AppText role="heading" kind="display" maxFontSizeMultiplier={1.4}>
-            {title}
-          </AppText>
-          {subtitle}
+          <Pinned>
+            <AppText role="heading" kind="display">
+              {title}
+            </AppText>
+            {subtitle}
+          </Pinned>
         </TitleSlot>
-        {actions}
+        <Pinned>{actions}</Pinned>
       </View>
       <View className="flex-1">{children}</View>
       <ToastStrip />
@@ -80,11 +82,13 @@ export function Screen({
             onPress={onLeave ?? goBack}
           />
           <TitleSlot>
-            <AppText role="heading" kind="heading" numberOfLines={1} className="pr-2.5">
-              {title}
-            </AppText>
+            <Pinned>
+              <AppText role="heading" kind="heading" numberOfLines={1} className="pr-2.5">
+                {title}
+              </AppText>
+            </Pinned>
           </TitleSlot>
-          {actions}
+          <Pinned>{actions}</Pinned>
         </View>
         <View className="flex-1">{children}</View>
         <ToastStrip />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '@/theme';
 import { Touchable } from './Touchable';
-import { AppText } from './AppText';
+import { AppText, Pinned } from './AppText';
 
 // What is raised is lighter than its track, and in the dark `well` is lighter than `paper`.
 const RAISED = 'border-paper bg-paper dark:border-line dark:bg-well';
@@ -34,9 +34,11 @@ export function Segments<Value extends string>({
               className={`grow items-center justify-center rounded-chip border px-2 py-1 ${chosen ? RAISED : 'border-transparent bg-transparent'}`}
               style={chosen && SHADOWS.resting}
             >
-              <AppText kind="smallLabel" tone={chosen ? 'fern' : 'faded'}>
-                {option.label}
-              </AppText>
+              <Pinned>
+                <AppText kind="smallLabel" tone={chosen ? 'fern' : 'faded'}>
+                  {option.label}
+                </AppText>
+              </Pinned>
             </View>
           </Touchable>
         );

@@ -11,8 +11,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const LOOKS = {
-  done: { glyph: CircleCheck, fill: 'bg-fern' },
-  info: { glyph: Info, fill: 'bg-river' },
+  done: { glyph: CircleCheck, fill: 'bg-ink' },
+  info: { glyph: Info, fill: 'bg-ink' },
   problem: { glyph: CircleAlert, fill: 'bg-berry' },
 } as const;
 
@@ -49,13 +49,11 @@ export function TitleSlot({ children }: { children: ReactNode }): ReactElement {
     >
       <View className={isTaken ? 'opacity-0' : ''}>{children}</View>
       {toast && toast.place !== 'strip' && (
-        <View
-          className={`pointer-events-none absolute inset-x-0 items-start ${isTaken ? '' : 'opacity-0'}`}
-        >
+        <View className={`pointer-events-none absolute inset-x-0 ${isTaken ? '' : 'opacity-0'}`}>
           <Message
             key={toast.id}
             toast={toast}
-            className="max-w-full rounded-card px-3"
+            className="rounded-sheet px-3"
             onLayout={({ nativeEvent }) =>
               placeToast(toast, nativeEvent.layout.height < room + 1 ? 'title' : 'strip')
             }

@@ -22,6 +22,6 @@ export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { TitleSlot, ToastStrip } from './Toast';
 export { Touchable } from './Touchable';
-export { AppText, type TextTone } from './AppText';
+export { AppText, Pinned, type TextTone } from './AppText';
 export { useDeliberateTap } from './useDeliberateTap';
 export { prefetchGestures, useGestures } from './useGestures';
