@@ -34,6 +34,7 @@ async function openLiveAsRin(product: Product, openPhone: OpenPhone) {
 async function openSettings(page: Page): Promise<void> {
   await tab(page, 'Profile').click();
   await button(page, 'Settings').click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 }
 
 async function expectGuest(page: Page): Promise<void> {
@@ -43,7 +44,7 @@ async function expectGuest(page: Page): Promise<void> {
 
 async function expectLinkOpens(page: Page, name: string, url: string): Promise<void> {
   const opening = page.context().waitForEvent('page');
-  await page.getByRole('link', { name }).click();
+  await page.getByRole('link', { name }).last().click();
   const opened = await opening;
   await expect(opened).toHaveURL(url);
   await expect(opened.getByRole('heading', { level: 1 })).toBeVisible();

@@ -37,6 +37,15 @@ describe('matching words', () => {
   });
 
   it.each([
+    ['Barred Owl', 'an owl'],
+    ['A heron, Oaks Bottom', 'herons at oaks bottom'],
+    ['Tree of Heaven', 'tree of heaven'],
+    ["Anna's Hummingbird", 'an'],
+  ])('finds %j by %j, whose small words need no match', (text, typed) => {
+    expect(search([text, 'Osprey'], typed)).toEqual([text]);
+  });
+
+  it.each([
     ['Western Gull', 'tern'],
     ['a beetle', 'bees'],
     ['a fir stump', 'first'],

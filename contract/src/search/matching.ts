@@ -41,9 +41,14 @@ function joinedReadings(words: Word[], index: number): Reading[] {
   return runs.filter((run) => run.every(Boolean)).map((run) => toWord(run.join('')));
 }
 
+/** Passed over before another word. At the end, "an" may be the start of "Anna's". */
+const FILLERS = new Set(['a', 'an', 'and', 'at', 'by', 'in', 'near', 'of', 'on', 'the']);
+
 /** A match needs every term. So a blank search matches all, and punctuation alone nothing. */
 export function termsOf(search: string): Term[] {
-  const words = wordsOf(search);
+  const words = wordsOf(search).filter(
+    ({ spelling }, index, all) => !FILLERS.has(spelling) || index === all.length - 1,
+  );
   if (words.length === 0 && search.trim()) return [[]];
   return words.map((word, index) => [
     word,

@@ -12,17 +12,19 @@ export interface TapOnControl {
 
 let lastTap: TapOnControl | null = null;
 
+const follows = (first: TapOnControl, second: TapOnControl): boolean =>
+  Math.abs(second.time - first.time) < WITHIN_MS &&
+  Math.hypot(second.x - first.x, second.y - first.y) < WITHIN_POINTS;
+
 /**
  * False for the second tap of a double tap when it lands on another control than the first did,
- * which the first must have put there. `isSingle` is for a tap that is known to stand alone.
+ * which the first must have put there. `isRepeat` is the system's own word, where it gives one.
  */
-export function acceptTap(tap: TapOnControl, isSingle = false): boolean {
-  const isStray =
-    !isSingle &&
-    lastTap !== null &&
-    tap.control !== lastTap.control &&
-    Math.abs(tap.time - lastTap.time) < WITHIN_MS &&
-    Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < WITHIN_POINTS;
+export function acceptTap(
+  tap: TapOnControl,
+  isRepeat = lastTap !== null && follows(lastTap, tap),
+): boolean {
+  const isStray = isRepeat && tap.control !== lastTap?.control;
   if (!isStray) lastTap = tap;
   return !isStray;
 }

@@ -16,9 +16,12 @@ export function useDeliberateTap(onTap: () => void, purpose = ''): TapHandlers {
     // The event's own time holds even when drawing the next screen has kept it waiting.
     const { pageX: x, pageY: y, timestamp: time = timeStamp } = nativeEvent;
     // Browsers count the clicks of a mouse and give a key none, but Safari does not count taps.
-    const isSingle = !isFinger.current && 'detail' in nativeEvent && Number(nativeEvent.detail) < 2;
+    const isCounted = !isFinger.current && 'detail' in nativeEvent;
     isFinger.current = false;
-    return acceptTap({ control, x, y, time }, isSingle);
+    return acceptTap(
+      { control, x, y, time },
+      isCounted ? Number(nativeEvent.detail) > 1 : undefined,
+    );
   }
 
   return {
