@@ -1,3 +1,4 @@
+import { judge } from '../server/src/testing/actions';
 import type { Page, Route } from '@playwright/test';
 import { makePhoto } from '../server/src/testing/pictures';
 import {
@@ -120,17 +121,25 @@ test('the hourly limit is shown with the time at which it lifts', async ({
   await expect(unsentPost(page)).toContainText(/20 posts an hour.* at \d+:\d\d/);
 });
 
-test('a comment on a deleted post says why, and can be copied', async ({ product, openPhone }) => {
+test('a comment on a post that has gone says why, can be copied, and can be sent if the post comes back', async ({
+  product,
+  openPhone,
+}) => {
   const [rin, sam] = [await product.signIn('Rin'), await product.signIn('Sam')];
   const post = await publish(sam, { text: 'Who made these tracks?' });
+  const moderator = await product.signIn('Sample moderator', { role: 'moderator' });
   const page = await openPhone(rin, {
     path: `/post/${post.id}`,
     permissions: ['clipboard-read', 'clipboard-write'],
     prepare: (phone) =>
-      phone.route('**/comments', async (route) => {
-        await sam.delete(`/posts/${post.id}`);
-        await route.continue();
-      }),
+      phone.route(
+        '**/comments',
+        async (route) => {
+          await judge(moderator, post, 'hide');
+          await route.continue();
+        },
+        { times: 1 },
+      ),
   });
   await commentBox(page).fill('A raccoon');
   const refusal = page.waitForResponse('**/comments');
@@ -143,6 +152,11 @@ test('a comment on a deleted post says why, and can be copied', async ({ product
   await expect(card(page, 'A raccoon').getByRole('button', { name: /retry|Edit/ })).toHaveCount(0);
   await button(page, 'Copy comment').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('A raccoon');
+
+  await judge(moderator, post, 'restore');
+  await page.getByText('Who made these tracks?').click();
+  await button(page, 'Not sent – tap to retry').click();
+  await expect(button(card(page, 'A raccoon'), 'Comment menu')).toBeVisible();
 });
 
 test('the composer stays open, and says so, when the device cannot save', async ({

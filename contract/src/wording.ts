@@ -1,5 +1,5 @@
 // Words that the app and a shared link's first page both show.
-import type { Activity } from './choices';
+import type { Activity, WaypointKind } from './choices';
 import { calendarDay } from './outings';
 import type { Post } from './schemas';
 import { withThousands } from './text';
@@ -53,4 +53,11 @@ export const ACTIVITY_LABELS: Record<Activity, string> = {
   biking: 'Biking',
   paddling: 'Paddling',
   hammocking: 'Hammocking',
+};
+
+export const KIND_LABELS: Record<WaypointKind, string> = {
+  nature: 'Nature',
+  food_drink: 'Food and drink',
+  landmark: 'Landmark',
+  event: 'Event',
 };

@@ -1,5 +1,6 @@
 import {
   ACTIVITY_LABELS,
+  KIND_LABELS,
   type Activity,
   type ListedProposal,
   type WaypointKind,
@@ -31,10 +32,10 @@ export const ACTIVITY_LOOKS: Record<string, Look> = {
 } satisfies Record<Activity, Look>;
 
 export const KIND_LOOKS: Record<string, Look> = {
-  nature: { label: 'Nature', icon: Leaf },
-  food_drink: { label: 'Food and drink', icon: Utensils },
-  landmark: { label: 'Landmark', icon: Landmark },
-  event: { label: 'Event', icon: CalendarDays },
+  nature: { label: KIND_LABELS.nature, icon: Leaf },
+  food_drink: { label: KIND_LABELS.food_drink, icon: Utensils },
+  landmark: { label: KIND_LABELS.landmark, icon: Landmark },
+  event: { label: KIND_LABELS.event, icon: CalendarDays },
 } satisfies Record<WaypointKind, Look>;
 
 export function stateOf({ state, note, outing }: ListedProposal): { label: string; tone: Tone } {

@@ -58,14 +58,20 @@ interface SendStatusProps {
   pending: Pending<WrittenItem>;
   /** The id of the published post that this is an edit of. */
   postId?: string;
+  /** Its post is on screen, so one that was hidden when this was refused has come back. */
+  isPostOpen?: boolean;
 }
 
 /** Says where a queued post, comment or edit stands, and offers what can be done with it. */
-export function SendStatus({ pending: { item, status }, postId }: SendStatusProps): ReactElement {
+export function SendStatus({
+  pending: { item, status },
+  postId,
+  isPostOpen,
+}: SendStatusProps): ReactElement {
   const account = useAccount();
   const noun = item.kind;
   const sentence = sentenceFor(status);
-  const isStranded = hasNowhereToGo(status);
+  const isStranded = hasNowhereToGo(status) && !isPostOpen;
   const edit = (): void => void startEditing(item, postId);
   const retry = (): void =>
     withAccount(noun, ({ outbox }) =>

@@ -1,5 +1,6 @@
 import {
   ACTIVITY_LABELS,
+  KIND_LABELS,
   type Activity,
   type DurationBucket,
   type WaypointKind,
@@ -27,10 +28,10 @@ export const ACTIVITY_LOOKS: Record<Activity, Look> = {
 };
 
 export const KIND_LOOKS: Record<WaypointKind, Look & { heading: string }> = {
-  nature: { label: 'Nature', heading: 'Nature', glyph: Leaf },
-  food_drink: { label: 'Food and drink', heading: 'Food and drink', glyph: Utensils },
-  landmark: { label: 'Landmark', heading: 'Landmarks', glyph: Landmark },
-  event: { label: 'Event', heading: 'Events', glyph: CalendarDays },
+  nature: { label: KIND_LABELS.nature, heading: 'Nature', glyph: Leaf },
+  food_drink: { label: KIND_LABELS.food_drink, heading: 'Food and drink', glyph: Utensils },
+  landmark: { label: KIND_LABELS.landmark, heading: 'Landmarks', glyph: Landmark },
+  event: { label: KIND_LABELS.event, heading: 'Events', glyph: CalendarDays },
 };
 
 export const DURATION_LABELS: Record<DurationBucket, string> = {

@@ -28,7 +28,7 @@ const CONTROLS_WIDTH = 44;
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** What the map keeps in view. `walk` is the walker, with the card's stop until it is reached. */
-type MapFocus = 'walk' | 'walker' | 'route' | 'dragged';
+type CameraTarget = 'walk' | 'walker' | 'route' | 'dragged';
 
 function KeepAwake(): null {
   // A browser may refuse the lock, and then has none to give back.
@@ -58,7 +58,7 @@ function Guide({ outing, walk }: { outing: Outing; walk: Walk }): ReactElement {
   const { shown, isOutOnRoute } = guidance;
   const waypoint = waypoints[shown];
   const [headHeight, setHeadHeight] = useState(insets.top + 56);
-  const [focus, setFocus] = useState<MapFocus>('walk');
+  const [focus, setFocus] = useState<CameraTarget>('walk');
 
   const wholeRoute = useMemo(() => outingPlaces(outing), [outing]);
   const leg = useMemo(() => legPlaces(outing, shown), [outing, shown]);

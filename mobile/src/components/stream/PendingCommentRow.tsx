@@ -10,7 +10,15 @@ import { isNotSent, type PendingComment } from '@/lib/outbox';
 import { useSession } from '@/store/session';
 import { PostTags } from './PostTags';
 
-export function PendingCommentRow({ pending }: { pending: PendingComment }): ReactElement | null {
+interface PendingCommentRowProps {
+  pending: PendingComment;
+  isPostOpen?: boolean;
+}
+
+export function PendingCommentRow({
+  pending,
+  isPostOpen,
+}: PendingCommentRowProps): ReactElement | null {
   const profile = useSession((session) => session.profile);
   const { item, status } = pending;
   const photos = useShownPhotos(item.content.photos);
@@ -33,7 +41,7 @@ export function PendingCommentRow({ pending }: { pending: PendingComment }): Rea
         <PhotoGrid photos={photos} />
         <PostTags species={item.content.species} />
       </View>
-      <SendStatus pending={pending} />
+      <SendStatus pending={pending} isPostOpen={isPostOpen && !item.isPublished} />
     </Card>
   );
 }

@@ -95,7 +95,9 @@ export function PostThread({ post, opensAs, target }: ThreadEntry & { post: Post
           namedNow={namings.find(({ author }) => author?.id === row.comment.profileId)?.species}
         />
       )}
-      {row.type === 'pending' && <PendingCommentRow key={row.key} pending={row.pending} />}
+      {row.type === 'pending' && (
+        <PendingCommentRow key={row.key} pending={row.pending} isPostOpen={!post.hidden} />
+      )}
       {row.type === 'gap' && <MoreComments from={row.sequence} nextPage={nextPage} />}
     </View>
   );
