@@ -54,6 +54,15 @@ test('acceptance 2: the paddling filter lists only the paddling outing', async (
   const { page } = await openExplore(product, openPhone);
   await button(page, 'Filters').click();
   await choice(page, 'Paddling').click();
+  // The last activity wraps, and stands as near to the line above as to a neighbour.
+  const face = (name) => choice(page, name).locator('> div').boundingBox();
+  await expect
+    .poll(async () => {
+      const [first, wrapped] = [await face('Walking'), await face('Hammocking')];
+      const target = await choice(page, 'Walking').boundingBox();
+      return [wrapped.y - first.y - first.height, target.height].map(Math.round);
+    })
+    .toEqual([8, 44]);
   await button(page, 'Show 1 outing').click();
   await expect(outingCards(page)).toHaveText([/Island paddle/]);
 });

@@ -17,7 +17,7 @@ export function Consent(): ReactElement {
       <AppText kind="small" tone="faded" className="text-center">
         By continuing, you accept the rules.
       </AppText>
-      <View className="-my-2 flex-row flex-wrap justify-center">
+      <View className="-mx-3 -my-2 flex-row flex-wrap justify-center">
         {LINKS.map(({ label, page }) => (
           <Touchable
             key={page}

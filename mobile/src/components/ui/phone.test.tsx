@@ -6,7 +6,7 @@ import { colorScheme } from 'nativewind';
 import { AccessibilityInfo, Platform, processColor, StyleSheet, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { PALETTES } from '@/theme';
-import { Badge, Button, Field, FormScroll, Sheet, Touchable, AppText } from '.';
+import { Badge, Button, Field, FormScroll, Segments, Sheet, Touchable, AppText } from '.';
 
 const isIos = Platform.OS === 'ios';
 const styleOf = (element) => StyleSheet.flatten(element.props.style);
@@ -42,6 +42,19 @@ it('draws classes in the light palette, and follows a change to dark', () => {
       styledWith(screen.getByText('Answered'), 'backgroundColor'),
     ];
     expect(drawn.map(processColor)).toEqual([fern, onFill, `${amber}1a`].map(processColor));
+  }
+});
+
+it('raises the chosen segment in both themes, and limits how far its text grows', () => {
+  render(<Segments options={[{ value: 'all', label: 'All' }]} value="all" onChange={jest.fn()} />);
+  const lightness = (element) =>
+    (Number(processColor(styledWith(element, 'backgroundColor'))) >> 8) & 0xff;
+  for (const scheme of ['light', 'dark']) {
+    act(() => colorScheme.set(scheme));
+    const label = screen.getByText('All');
+    const track = nearest(label, (node) => node.props.role === 'tablist');
+    expect(lightness(label)).toBeGreaterThan(lightness(track));
+    expect(label.props.maxFontSizeMultiplier).toBe(1.3);
   }
 });
 
