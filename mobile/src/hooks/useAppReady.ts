@@ -3,9 +3,8 @@ import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import { FontDisplay, useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
 import { accountStore } from '@/runtime/session';
 import { FONTS } from '@/theme';
 
@@ -18,7 +17,9 @@ const FONT_FILES = {
 /** Holds the splash screen until the app knows who is using it and has its fonts. */
 export function useAppReady(): boolean {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const hasAccount = useStore(accountStore, ({ account }) => account !== null);
+  // State, since a store's hook would draw the whole app at once, before the stream's request has left.
+  const [hasAccount, setHasAccount] = useState(accountStore.getState().account !== null);
+  useEffect(() => accountStore.subscribe(({ account }) => setHasAccount(account !== null)), []);
   // A browser downloads its fonts, and swaps them in when they come.
   const isReady = hasAccount && (hasFonts || fontError !== null || Platform.OS === 'web');
   useEffect(() => {

@@ -8,17 +8,18 @@ import { useUnreadCount } from './useReplies';
 const NONE: ModerationUpdate[] = [];
 
 /** What has lately been hidden or restored, of all that this account wrote. */
-export function useModerationUpdates(): ModerationUpdate[] {
+export function useModerationUpdates({ enabled = true } = {}): ModerationUpdate[] {
   const account = useAccount();
   const { data } = useQuery({
     queryKey: queryKeys.moderationUpdates,
     queryFn: () => account.api.getModerationUpdates(),
-    enabled: useSession(({ token }) => token !== null),
+    enabled: useSession(({ token }) => token !== null) && enabled,
   });
   return data ?? NONE;
 }
 
-/** All that is new on the Replies screen. */
+/** All that is new on the Replies screen. OfflinePrefetch asks for the updates, after the first posts. */
 export function useBellCount(): number {
-  return useUnreadCount() + useModerationUpdates().filter(({ unread }) => unread).length;
+  const updates = useModerationUpdates({ enabled: false });
+  return useUnreadCount() + updates.filter(({ unread }) => unread).length;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { prefetchGestures } from '@/components/ui';
 import { useAppConfig } from '@/hooks/useAppConfig';
 import { useOutings, useSpecies } from '@/hooks/useCatalog';
+import { useModerationUpdates } from '@/hooks/useModerationUpdates';
 import { useHasUnsentWriting } from '@/hooks/useOutbox';
 import { useListedYears } from '@/hooks/useYearList';
 import { queryKeys } from '@/lib/api/queryKeys';
@@ -20,6 +21,7 @@ function Prefetch(): ReactElement | null {
   useOutings();
   useSpecies();
   useListedYears();
+  useModerationUpdates();
   useEffect(() => photoPicker.prefetch(), []);
   // Again at each reconnection, should the signal have gone halfway.
   const isLive = useConnectivity(({ stream }) => stream === 'live');

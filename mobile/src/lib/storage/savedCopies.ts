@@ -21,7 +21,7 @@ export interface CopyStores {
   largeStorage: KeyValueStorage;
 }
 
-/** Picks the part of a query's data that is worth keeping. */
+/** Picks the part of a query's data that is worth keeping, which is small enough for `storage`. */
 type Trim<Data> = (data: Data) => Data;
 
 type Persister = ReturnType<typeof experimental_createQueryPersister<string>>;
@@ -102,7 +102,9 @@ export class SavedCopies {
       serialize: (copy) => JSON.stringify(trimmed(copy, trim)),
       deserialize: (text) => upgradeCopy(JSON.parse(text)),
       storage: {
-        getItem: (name) => this.read(name, owner),
+        // The stream's first request waits for this, and the large store is slow to open.
+        getItem: (name) =>
+          trim ? this.stores.storage.getItem(folderOf(owner) + name) : this.read(name, owner),
         setItem: (name, text) => this.write(name, text, owner),
         removeItem: (name) => this.write(name, null, owner),
       },
