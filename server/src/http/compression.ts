@@ -9,8 +9,12 @@ export async function compressAnswers(app: FastifyInstance): Promise<void> {
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
-    // A third of the default's time, for a feed page that is under a kilobyte longer.
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    // Quality 1 takes a third of the default's time, for a feed page that is under a kilobyte
+    // longer. The window and the buffer suit a page, since a burst leaves thousands to be collected.
+    brotliOptions: {
+      chunkSize: 8192,
+      params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 16 },
+    },
     // Any page of a list is compressed in one go. As streams, thousands would hold their buffers at once.
     syncThreshold: 256 * 1024,
   });
